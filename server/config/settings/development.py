@@ -1,0 +1,20 @@
+"""Settings for a developer's machine, where only PostgreSQL is required."""
+
+from config.settings.base import *  # noqa: F403
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+
+DEBUG = True
+SECRET_KEY = "development-only-key-that-production-never-loads"  # noqa: S105
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=["localhost", "127.0.0.1"])
+PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
+DATABASES = build_database_settings(env.str("DATABASE_URL", default="postgres:///porchnote"))
+
+vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
+
+CELERY_TASK_ALWAYS_EAGER = True
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+# The browser preview calls the API from another port.
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
