@@ -103,10 +103,17 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PARSER_CLASSES": ["core.parsers.BoundedJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "core.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["core.throttles.UserThrottle", "core.throttles.ClientIpThrottle"],
     "EXCEPTION_HANDLER": "core.exception_handler.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
 }
+# Maps a view's `throttle_scope` to its rate per user and per client IP address.
+THROTTLE_RATES = {
+    "search": {"user": "240/min", "ip": "1200/min"},
+}
+# Replaces every rate above, for load tests.
+THROTTLE_RATE_OVERRIDE = env.str("THROTTLE_RATE_OVERRIDE", default="")
 SPECTACULAR_SETTINGS = {
     "TITLE": "Porchnote API",
     "VERSION": "1.0.0",
