@@ -1,0 +1,33 @@
+from rest_framework import serializers
+
+from geocoding.fields import LatitudeField, LongitudeField
+from geocoding.results import ResultType
+
+MAX_SEARCH_LENGTH = 200
+
+
+class SearchQuerySerializer(serializers.Serializer):
+    q = serializers.CharField(max_length=MAX_SEARCH_LENGTH, allow_blank=True)
+    lat = LatitudeField(required=False, help_text="With `lng`, prefers results near this point.")
+    lng = LongitudeField(required=False)
+
+
+class ReverseQuerySerializer(serializers.Serializer):
+    lat = LatitudeField()
+    lng = LongitudeField()
+
+
+class GeoResultSerializer(serializers.Serializer):
+    result_type = serializers.ChoiceField(ResultType.choices)
+    address = serializers.CharField(allow_blank=True)
+    unit = serializers.CharField(allow_blank=True)
+    city = serializers.CharField(allow_blank=True)
+    region = serializers.CharField(allow_blank=True)
+    postcode = serializers.CharField(allow_blank=True)
+    lat = serializers.FloatField()
+    lng = serializers.FloatField()
+    place_ref = serializers.CharField(allow_null=True)
+
+
+class GeoResultListSerializer(serializers.Serializer):
+    results = GeoResultSerializer(many=True)
