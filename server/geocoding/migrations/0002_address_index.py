@@ -2,8 +2,9 @@
 
 import django.contrib.postgres.fields
 import django.contrib.postgres.indexes
-import geocoding.spatial
 from django.db import migrations, models
+
+import geocoding.spatial
 
 
 class Migration(migrations.Migration):

@@ -3,7 +3,8 @@
 from string import ascii_lowercase
 
 from django.contrib.postgres.search import TrigramDistance
-from django.db.models import Func, TextField, Value
+from django.db.models import BooleanField
+from django.db.models.expressions import RawSQL
 
 from geocoding.models import VocabularyWord
 from geocoding.search.query import (
@@ -38,13 +39,16 @@ def find_corrections(word: str) -> list[str]:
         return []
     words = VocabularyWord.objects.values_list("word", flat=True)
     # Trigrams miss most typos in short words: "mian" and "main" share one of five.
-    # One array parameter compiles several times faster than hundreds in `word__in`.
-    variants = Func(Value(list(_generate_edits(word))), function="ANY", output_field=TextField())
-    corrections = list(words.filter(word=variants))
+    corrections = list(words.filter(_build_membership_condition(_generate_edits(word))))
     if corrections or len(word) < MIN_LENGTH_FOR_TWO_TYPOS:
         return corrections
     similar_words = words.filter(word__trigram_similar=word).order_by(TrigramDistance("word", word))
     return list(similar_words[:MAX_SIMILAR_WORD_COUNT])
+
+
+def _build_membership_condition(words: set[str]) -> RawSQL:
+    """Equals `word__in=words`, with one parameter in place of hundreds for the ORM to compile."""
+    return RawSQL("word = ANY(string_to_array(%s, ' '))", [" ".join(words)], BooleanField())
 
 
 def _generate_edits(word: str) -> set[str]:
