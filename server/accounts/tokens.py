@@ -1,8 +1,11 @@
 from dataclasses import dataclass
 
+from django.utils import timezone
+from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
 from accounts.models import DeviceSession, User
+from core.errors import UnauthorizedError
 
 SESSION_ID_CLAIM = "sid"
 
@@ -26,3 +29,16 @@ def issue_access_token(session: DeviceSession) -> str:
     access_token[SESSION_ID_CLAIM] = str(session.id)
     access_token["role"] = session.user.role
     return str(access_token)
+
+
+def renew_access_token(*, refresh: str) -> str:
+    try:
+        session_id = RefreshToken(refresh)[SESSION_ID_CLAIM]  # type: ignore[arg-type]
+        session = DeviceSession.objects.select_related("user").get(
+            id=session_id, user__is_active=True
+        )
+    except (TokenError, DeviceSession.DoesNotExist) as error:
+        raise UnauthorizedError("session_ended", "The device session has ended.") from error
+    session.last_used_at = timezone.now()
+    session.save(update_fields=["last_used_at"])
+    return issue_access_token(session)

@@ -13,6 +13,10 @@ class BadRequestError(ApiError):
     status_code = status.HTTP_400_BAD_REQUEST
 
 
+class UnauthorizedError(ApiError):
+    status_code = status.HTTP_401_UNAUTHORIZED
+
+
 class ForbiddenError(ApiError):
     status_code = status.HTTP_403_FORBIDDEN
 
