@@ -3,6 +3,60 @@ info:
   title: Porchnote API
   version: 1.0.0
 paths:
+  /account:
+    get:
+      operationId: accountRetrieve
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /auth/guest:
+    post:
+      operationId: authGuestCreate
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Credentials'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /auth/refresh:
+    post:
+      operationId: authRefreshCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /health:
     get:
       operationId: healthRetrieve
@@ -21,6 +75,87 @@ paths:
           $ref: '#/components/responses/Refusal'
 components:
   schemas:
+    AccessToken:
+      type: object
+      properties:
+        access:
+          type: string
+      required:
+      - access
+    Account:
+      type: object
+      description: A user, as only that user sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          nullable: true
+        displayName:
+          type: string
+        role:
+          enum:
+          - buyer
+          - agent
+          - guest
+          type: string
+          x-spec-enum-id: b7cb74b262bde57c
+        isAnonymous:
+          type: boolean
+        wantsNotificationMail:
+          type: boolean
+        agentProfile:
+          allOf:
+          - $ref: '#/components/schemas/AgentProfile'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - agentProfile
+      - createdAt
+      - displayName
+      - email
+      - id
+      - isAnonymous
+      - role
+      - wantsNotificationMail
+    AgentProfile:
+      type: object
+      properties:
+        licenceNumber:
+          type: string
+        brokerage:
+          type: string
+        region:
+          type: string
+        verified:
+          type: boolean
+        acceptsRequests:
+          type: boolean
+        followerCount:
+          type: integer
+      required:
+      - acceptsRequests
+      - brokerage
+      - followerCount
+      - licenceNumber
+      - region
+      - verified
+    Credentials:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/Account'
+      required:
+      - access
+      - refresh
+      - user
     Health:
       type: object
       properties:
@@ -28,6 +163,14 @@ components:
           type: string
       required:
       - status
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+      required:
+      - refresh
     ErrorBody:
       type: object
       properties:
@@ -53,6 +196,11 @@ components:
       - code
       - message
       - fieldErrors
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
   responses:
     Refusal:
       description: The request was refused.

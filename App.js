@@ -1,0 +1,36 @@
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Provider as StoreProvider } from "react-redux";
+
+import ToastHost from "./src/components/feedback/ToastHost";
+import ServicesProvider from "./src/contexts/ServicesProvider";
+import RootNavigator from "./src/navigation/RootNavigator";
+import { createStore } from "./src/redux/store";
+import { createSession } from "./src/services/session/session";
+
+/** Builds the root component around `adapters`, the app's only access to the device. */
+const createApp = (adapters) => {
+  const { SafeAreaProvider } = adapters;
+  const store = createStore(adapters.keyValueStorage);
+  const session = createSession({ adapters, store });
+
+  const App = ({ initialNavigationState }) => (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StoreProvider store={store}>
+            <StatusBar style="dark" />
+            <ServicesProvider session={session}>
+              <RootNavigator initialState={initialNavigationState} />
+            </ServicesProvider>
+            <ToastHost />
+          </StoreProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+  return App;
+};
+
+export default createApp;

@@ -1,0 +1,44 @@
+const ESM_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "@rnmapbox",
+  "nativewind",
+  "immer",
+  "react-redux",
+  "@reduxjs",
+];
+
+// These directories hold plain JavaScript, so their tests run once, without a platform preset.
+const PLAIN_DIRECTORIES = "api|redux|services|utils";
+
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ["<rootDir>/src"],
+  testPathIgnorePatterns: [`<rootDir>/src/(${PLAIN_DIRECTORIES})/`],
+  resolver: "react-native-worklets/jest/resolver",
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ESM_PACKAGES.join("|")})`,
+    "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
+  ],
+  setupFilesAfterEnv: ["<rootDir>/dev/jest/setupNative.js"],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+    {
+      displayName: "node",
+      roots: ["<rootDir>/src"],
+      testMatch: [`<rootDir>/src/@(${PLAIN_DIRECTORIES})/**/*.test.js`],
+    },
+  ],
+};

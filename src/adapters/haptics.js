@@ -1,0 +1,6 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from "expo-haptics";
+
+export default {
+  playSelection: () => selectionAsync(),
+  playImpact: () => impactAsync(ImpactFeedbackStyle.Medium),
+};

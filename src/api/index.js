@@ -1,0 +1,6 @@
+import { createAuthApi } from "./resources/auth";
+
+/** Every call to the server, bound to one `sendRequest`. */
+export const createApi = (sendRequest) => ({
+  ...createAuthApi(sendRequest),
+});

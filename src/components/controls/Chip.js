@@ -1,0 +1,39 @@
+import { clsx } from "clsx";
+import { View } from "react-native";
+
+import Icon from "../display/Icon";
+import Typography from "../display/Typography";
+
+import Touchable from "./Touchable";
+
+/** A small action or, when `isSelected` is given, one option of a choice. */
+const Chip = ({ label, icon, iconColor, isSelected, ...touchableProps }) => {
+  const tone = isSelected ? "inverse" : "default";
+  return (
+    <Touchable
+      role={isSelected === undefined ? "button" : "radio"}
+      aria-checked={isSelected}
+      aria-label={label}
+      className="min-h-target min-w-target justify-center"
+      {...touchableProps}
+    >
+      <View
+        className={clsx(
+          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+          isSelected
+            ? "border-surface-inverse bg-surface-inverse"
+            : "border-stroke bg-surface",
+        )}
+      >
+        {icon ? (
+          <Icon name={icon} size={15} tone={tone} color={iconColor} />
+        ) : null}
+        <Typography variant="small" weight="medium" tone={tone}>
+          {label}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+};
+
+export default Chip;

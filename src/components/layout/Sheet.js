@@ -1,0 +1,103 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GUTTER_WIDTH } from "../../constants/theme";
+import InsideSheetContext from "../../contexts/InsideSheetContext";
+import Typography from "../display/Typography";
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.35}
+    accessibilityLabel="Dismiss"
+  />
+);
+
+// The library's own background and handle announce themselves as sliders.
+const Background = ({ style }) => (
+  <View style={style} className="rounded-t-card bg-surface" />
+);
+
+const Handle = () => (
+  <View className="my-2.5 h-1 w-11 self-center rounded-full bg-stroke-input" />
+);
+
+/**
+ * A bottom sheet that is open for as long as it is mounted. `onClose` asks the parent to unmount
+ * it, after a swipe, a tap outside or Android's back button.
+ */
+const Sheet = ({ title, subtitle, onClose, children }) => {
+  const sheetRef = useRef(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  const handleDismiss = () => {
+    // The closing animation also ends here after an unmount, when the parent already knows.
+    if (sheetRef.current) onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      stackBehavior="push"
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // By default the sheet is one element, which hides its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="gap-4 px-gutter pt-1"
+          style={{ paddingBottom: Math.max(insets.bottom, GUTTER_WIDTH) }}
+        >
+          <View className="gap-1">
+            <Typography role="heading" variant="subtitle">
+              {title}
+            </Typography>
+            {subtitle ? (
+              <Typography variant="small" tone="secondary">
+                {subtitle}
+              </Typography>
+            ) : null}
+          </View>
+          <InsideSheetContext value>{children}</InsideSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+export default Sheet;

@@ -1,0 +1,72 @@
+import { useEffect, useState } from "react";
+import { useDebouncedCallback } from "use-debounce";
+
+import { showToast } from "../utils/toast";
+
+import { useServices } from "./useServices";
+import { useValidatedForm } from "./useValidatedForm";
+
+const SAVE_DELAY_MS = 300;
+
+/**
+ * A `useValidatedForm` whose values are kept on the phone under `draftKey` until `onSubmit`
+ * resolves. Adds `hasDraft`, `saveDraft` (at once, as before the camera opens) and `discardDraft`.
+ */
+export const useDraftForm = ({ draftKey, schema, defaultValues, onSubmit }) => {
+  const { draftStorage } = useServices();
+  const [hasDraft, setHasDraft] = useState(
+    draftStorage.getDraft(draftKey) !== undefined,
+  );
+
+  const writeDraft = async (values) => {
+    try {
+      await draftStorage.saveDraft(draftKey, values);
+      setHasDraft(true);
+    } catch {
+      setHasDraft(false);
+      showToast(
+        "Your draft couldn't be saved. Free up some space on this phone.",
+        {
+          icon: "alert-circle",
+        },
+      );
+    }
+  };
+  const scheduleWrite = useDebouncedCallback(writeDraft, SAVE_DELAY_MS, {
+    maxWait: SAVE_DELAY_MS,
+  });
+
+  const discardDraft = () => {
+    scheduleWrite.cancel();
+    setHasDraft(false);
+    return draftStorage.removeDraft(draftKey);
+  };
+
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { ...defaultValues, ...draftStorage.getDraft(draftKey) },
+    onSubmit: async (values) => {
+      await onSubmit(values);
+      await discardDraft();
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: ({ values }) => scheduleWrite(values),
+    });
+    return () => {
+      unsubscribe();
+      scheduleWrite.flush();
+    };
+  }, [subscribe, scheduleWrite]);
+
+  return {
+    ...form,
+    hasDraft,
+    discardDraft,
+    saveDraft: () => writeDraft(form.getValues()),
+  };
+};

@@ -1,0 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useUser } from "./useUser";
+
+/** Returns a `navigate` that takes a guest through the upgrade first, then on to the route. */
+export const useNavigateWithAccount = () => {
+  const navigation = useNavigation();
+  const { isAnonymous } = useUser();
+
+  return (name, params) => {
+    if (isAnonymous)
+      navigation.navigate("CreateAccount", { nextRoute: { name, params } });
+    else navigation.navigate(name, params);
+  };
+};

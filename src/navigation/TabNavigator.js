@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { useUser } from "../hooks/useUser";
+import AccountScreen from "../screens/account/AccountScreen";
+import FeedScreen from "../screens/agents/FeedScreen";
+import ListingListScreen from "../screens/listings/ListingListScreen";
+import MapScreen from "../screens/map/MapScreen";
+import InboxScreen from "../screens/requests/InboxScreen";
+import RequestListScreen from "../screens/requests/RequestListScreen";
+import VisitListScreen from "../screens/visits/VisitListScreen";
+
+import TabBar from "./TabBar";
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = {
+  Map: { component: MapScreen, options: { title: "Map", icon: "map" } },
+  VisitList: {
+    component: VisitListScreen,
+    options: { title: "My homes", icon: "home" },
+  },
+  RequestList: {
+    component: RequestListScreen,
+    options: { title: "Requests", icon: "message-circle" },
+  },
+  ListingList: {
+    component: ListingListScreen,
+    options: { title: "Listings", icon: "key" },
+  },
+  Inbox: { component: InboxScreen, options: { title: "Inbox", icon: "inbox" } },
+  Feed: { component: FeedScreen, options: { title: "Feed", icon: "rss" } },
+  Account: {
+    component: AccountScreen,
+    options: { title: "Account", icon: "user" },
+  },
+};
+const BUYER_TAB_NAMES = ["Map", "VisitList", "RequestList", "Feed", "Account"];
+const AGENT_TAB_NAMES = ["Map", "ListingList", "Inbox", "Feed", "Account"];
+
+const TabNavigator = () => {
+  const tabNames =
+    useUser().role === "agent" ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabNames.map((name) => (
+        <Tabs.Screen key={name} name={name} {...TABS[name]} />
+      ))}
+    </Tabs.Navigator>
+  );
+};
+
+export default TabNavigator;

@@ -1,0 +1,6 @@
+import Screen from "../../components/layout/Screen";
+import TabHeader from "../../components/layout/TabHeader";
+
+const AccountScreen = () => <Screen header={<TabHeader title="Account" />} />;
+
+export default AccountScreen;

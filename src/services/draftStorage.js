@@ -1,0 +1,30 @@
+const KEY_PREFIX = "drafts/";
+const FORMAT_VERSION = 1;
+
+/** Loads the user's unsent form values, so that an editor can read its draft synchronously. */
+export const loadDraftStorage = async (userStorage) => {
+  const drafts = new Map();
+
+  const loadDraft = async (storageKey) => {
+    const { values } = JSON.parse(await userStorage.getItem(storageKey));
+    drafts.set(storageKey.slice(KEY_PREFIX.length), values);
+  };
+  // An unreadable draft is skipped, so it cannot block the launch.
+  await Promise.allSettled(
+    (await userStorage.listKeys(KEY_PREFIX)).map(loadDraft),
+  );
+
+  return {
+    getDraft: (draftKey) => drafts.get(draftKey),
+    saveDraft: (draftKey, values) => {
+      const record = JSON.stringify({ formatVersion: FORMAT_VERSION, values });
+      // Parsed again because the form goes on mutating `values`.
+      drafts.set(draftKey, JSON.parse(record).values);
+      return userStorage.setItem(KEY_PREFIX + draftKey, record);
+    },
+    removeDraft: (draftKey) => {
+      drafts.delete(draftKey);
+      return userStorage.removeItem(KEY_PREFIX + draftKey);
+    },
+  };
+};

@@ -1,0 +1,83 @@
+import { jwtDecode } from "jwt-decode";
+
+import ApiError from "../../api/ApiError";
+import { createAuthApi } from "../../api/resources/auth";
+
+const RENEWAL_MARGIN_MS = 60_000;
+
+/** Measures from the token's lifetime, not its expiry time, so a wrong device clock is harmless. */
+const computeRenewalTime = (accessToken) => {
+  const { exp, iat } = jwtDecode(accessToken);
+  return Date.now() + (exp - iat) * 1000 - RENEWAL_MARGIN_MS;
+};
+
+/**
+ * Sends requests as one device session and renews its access token. After `close`, every request
+ * fails, so work that outlives a sign-out can never use the next user's token.
+ */
+export const createAuthorizedClient = ({
+  sendRequest,
+  access,
+  refresh,
+  onUnauthorized,
+}) => {
+  const authApi = createAuthApi(sendRequest);
+  let accessToken = access;
+  let renewalTime = access ? computeRenewalTime(access) : 0;
+  let pendingRenewal = null;
+  let isClosed = false;
+
+  const renewAccessToken = async () => {
+    try {
+      accessToken = (await authApi.refreshAccessToken(refresh)).access;
+      renewalTime = computeRenewalTime(accessToken);
+    } finally {
+      pendingRenewal = null;
+    }
+  };
+
+  const getAccessToken = async () => {
+    if (!isClosed && Date.now() >= renewalTime) {
+      pendingRenewal ??= renewAccessToken();
+      await pendingRenewal;
+    }
+    if (isClosed)
+      throw new ApiError({
+        code: "signed_out",
+        message: "The session is closed.",
+      });
+    return accessToken;
+  };
+
+  const sendWithToken = (config, token) =>
+    sendRequest({
+      ...config,
+      headers: { ...config.headers, Authorization: `Bearer ${token}` },
+    });
+
+  const sendWithRenewal = async (config) => {
+    const token = await getAccessToken();
+    try {
+      return await sendWithToken(config, token);
+    } catch (error) {
+      if (error.code !== "token_expired") throw error;
+      if (token === accessToken) renewalTime = 0;
+      return sendWithToken(config, await getAccessToken());
+    }
+  };
+
+  return {
+    getAccessToken,
+    sendRequest: async (config) => {
+      try {
+        return await sendWithRenewal(config);
+      } catch (error) {
+        if (error.status === 401 && !isClosed) await onUnauthorized();
+        throw error;
+      }
+    },
+    close: () => {
+      isClosed = true;
+    },
+  };
+};

@@ -1,0 +1,20 @@
+/** Counts Unicode code points, as the server's text limits do. */
+export const countCodePoints = (text) => Array.from(text).length;
+
+export const formatNumber = (number) => number.toLocaleString("en-US");
+
+/** Returns "1 review" or "1,200 reviews". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+
+/** Joins the non-empty `details` into one line, as in "Bayline Realty · Jan 7". */
+export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
+
+export const getInitials = (name) =>
+  name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map((word) => Array.from(word)[0])
+    .join("")
+    .toUpperCase();
