@@ -1,0 +1,6 @@
+import FixedInsetsProvider from "./FixedInsetsProvider";
+
+/** Fakes for the adapters that are React components. */
+export default {
+  SafeAreaProvider: FixedInsetsProvider,
+};

@@ -1,0 +1,22 @@
+// Replaces native modules with their libraries' own mocks, under both platform presets.
+import failOnConsole from "jest-fail-on-console";
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+// FlashList draws no rows until it has been measured, which never happens without a screen.
+jest.mock("@shopify/flash-list", () => ({
+  FlashList: require("react-native").FlatList,
+}));
+jest.mock("expo-font", () => ({ isLoaded: () => true }));
+
+// Animations, debounces and toasts then advance only while a test waits, and cost no real time.
+jest.useFakeTimers();
+
+failOnConsole({
+  // Logged once when @react-navigation/stack is imported.
+  silenceMessage: (message) =>
+    message.startsWith("InteractionManager has been deprecated"),
+});

@@ -1,0 +1,40 @@
+"""Fills an empty database with fictional content: `python -m dev.seed base|demo`."""
+
+import sys
+from collections.abc import Callable
+
+from django.conf import settings
+from django.db import transaction
+
+from accounts.models import User
+
+# What a test cannot arrange through the API.
+BASE_STEPS: list[Callable[[], None]] = [
+    # Staff
+    # Addresses
+]
+
+DEMO_STEPS: list[Callable[[], None]] = [
+    *BASE_STEPS,
+    # Accounts
+    # Properties
+    # Visits
+    # Listings
+    # Reviews
+    # Follows
+    # Second opinions
+    # Partners and links
+]
+
+
+@transaction.atomic
+def main() -> None:
+    if not settings.DEBUG:
+        sys.exit("The seed creates test logins, so it runs only with DEBUG=True.")
+    if User.objects.exists():
+        return
+    for run_step in {"base": BASE_STEPS, "demo": DEMO_STEPS}[sys.argv[1]]:
+        run_step()
+
+
+main()
