@@ -30,6 +30,8 @@ export const startTestBackend = async ({ hasDemoData = false } = {}) => {
     MEDIA_ROOT: await mkdtemp(path.join(tmpdir(), "porchnote-media-")),
     EMAIL_URL: mailServer.smtpUrl,
     PUBLIC_URL: apiUrl,
+    // Every test calls from the same IP address.
+    THROTTLE_RATE_OVERRIDE: "10000/s",
   };
 
   let apiProcess;
