@@ -16,7 +16,7 @@ class ClaimStatus(models.TextChoices):
 
 
 class ListingClaim(models.Model):
-    """An agent's claim to list a property.
+    """An agent's claim to list a property. Claiming it again reopens the same row.
 
     Rejected and released claims are kept: an agent who has ever claimed a property must never
     see its opinion requests.
@@ -35,7 +35,10 @@ class ListingClaim(models.Model):
                 fields=["property"],
                 condition=Q(status=ClaimStatus.APPROVED),
             ),
+            models.UniqueConstraint(
+                name="one_claim_per_agent_and_property", fields=["agent", "property"]
+            ),
         ]
 
     def __str__(self) -> str:
-        return f"{self.agent} for {self.property}"
+        return f"Claim on {self.property}"

@@ -42,6 +42,7 @@ INSTALLED_APPS = [
     "visits",
     "listings",
     "reviews",
+    "moderation",
     "agents",
 ]
 
@@ -126,6 +127,12 @@ SPECTACULAR_SETTINGS = {
         "core.schema.add_error_responses",
     ],
 }
+
+# Background work. Everything runs inside the API process until settings/redis.py is applied.
+
+CELERY_TASK_ALWAYS_EAGER = True
+CHANNEL_LAYERS: dict[str, Any] = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+DISPATCH_IN_BACKGROUND = False
 
 # Files
 
