@@ -1,8 +1,8 @@
 from typing import Any
 
-from django.db import transaction
 from django.template.loader import render_to_string
 
+from core.dispatch import dispatch_after_commit
 from core.tasks import deliver_mail
 
 
@@ -11,6 +11,6 @@ def enqueue_mail(
 ) -> None:
     """Send a plain-text mail after the transaction commits. `subject` holds no user text."""
     body = render_to_string(template_name, context)
-    transaction.on_commit(
-        lambda: deliver_mail.delay(recipient=recipient, subject=subject, body=body), robust=True
+    dispatch_after_commit(
+        lambda: deliver_mail.delay(recipient=recipient, subject=subject, body=body)
     )

@@ -3,6 +3,8 @@
 from typing import TYPE_CHECKING
 
 from django.conf import settings
+from django.core.cache.backends.locmem import LocMemCache
+from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import ScopedRateThrottle
 
@@ -13,6 +15,14 @@ if TYPE_CHECKING:
 
 class ConfiguredRateThrottle(ScopedRateThrottle):
     subject: str
+
+    def allow_request(self, request: Request, view: "APIView") -> bool:
+        try:
+            return super().allow_request(request, view)
+        except RedisError:
+            # While Redis is down, each process counts for itself.
+            self.cache = LocMemCache("throttle-fallback", {})
+            return super().allow_request(request, view)
 
     def get_rate(self) -> str | None:
         rate = settings.THROTTLE_RATES[str(self.scope)].get(self.subject)

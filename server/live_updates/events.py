@@ -6,7 +6,8 @@ from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
-from django.db import transaction
+
+from core.dispatch import dispatch_after_commit
 
 
 class EventType(StrEnum):
@@ -26,7 +27,7 @@ def get_group_name(user_id: UUID) -> str:
 def publish_event(*, event_type: EventType, user_ids: Iterable[UUID]) -> None:
     """Send `event_type` to every device of `user_ids` after the transaction commits."""
     group_names = [get_group_name(user_id) for user_id in user_ids]
-    transaction.on_commit(lambda: async_to_sync(_send_event)(event_type, group_names), robust=True)
+    dispatch_after_commit(lambda: async_to_sync(_send_event)(event_type, group_names))
 
 
 async def _send_event(event_type: EventType, group_names: list[str]) -> None:

@@ -44,6 +44,9 @@ INSTALLED_APPS = [
     "reviews",
     "moderation",
     "agents",
+    "seller_reports",
+    "pages",
+    "sharing",
 ]
 
 MIDDLEWARE = [
@@ -111,6 +114,7 @@ REST_FRAMEWORK: dict[str, Any] = {
 }
 # Maps a view's `throttle_scope` to its rate per user and per client IP address.
 THROTTLE_RATES = {
+    "shares": {"user": "60/min"},
     "search": {"user": "240/min", "ip": "1200/min"},
 }
 # Replaces every rate above, for load tests.

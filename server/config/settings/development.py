@@ -2,6 +2,7 @@
 
 from config.settings.base import *  # noqa: F403
 from config.settings.base import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+from config.settings.redis import build_redis_settings
 
 DEBUG = True
 SECRET_KEY = "development-only-key-that-production-never-loads"  # noqa: S105
@@ -11,8 +12,8 @@ DATABASES = build_database_settings(env.str("DATABASE_URL", default="postgres://
 
 vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 
-CELERY_TASK_ALWAYS_EAGER = True
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+if "REDIS_URL" in env:
+    vars().update(build_redis_settings(env.str("REDIS_URL")))
 
 # The browser preview calls the API from another port.
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]

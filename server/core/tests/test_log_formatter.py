@@ -1,0 +1,25 @@
+import logging
+
+import pytest
+
+from core.log_formatter import RedactingFormatter
+
+
+@pytest.mark.parametrize(
+    ("message", "expected"),
+    [
+        ("Not Found: /share/aB3_x-9/photos/1", "Not Found: /share/<token>/photos/1"),
+        ("Refused {'alex@example.com': 550}", "Refused {'<email>': 550}"),
+    ],
+)
+def test_redacts_message(message, expected):
+    record = logging.makeLogRecord({"msg": message})
+
+    assert RedactingFormatter().format(record) == expected
+
+
+def test_logs_exception_type_without_its_message():
+    error = ValueError("Failing row contains (offer 1.2m at most)")
+    record = logging.makeLogRecord({"msg": "Failed", "exc_info": (ValueError, error, None)})
+
+    assert RedactingFormatter().format(record) == "Failed\n<class 'ValueError'>"
