@@ -7,16 +7,19 @@ from django.conf import settings
 from django.db import transaction
 
 from accounts.models import User
+from dev.seed.accounts import create_demo_users, create_moderator
 
 # What a test cannot arrange through the API.
 BASE_STEPS: list[Callable[[], None]] = [
     # Staff
+    create_moderator,
     # Addresses
 ]
 
 DEMO_STEPS: list[Callable[[], None]] = [
     *BASE_STEPS,
     # Accounts
+    create_demo_users,
     # Properties
     # Visits
     # Listings

@@ -1,4 +1,5 @@
 from typing import cast
+from uuid import UUID
 
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
@@ -40,3 +41,7 @@ class DeviceSessionScheme(SimpleJWTScheme):
 def get_request_user(request: Request) -> User:
     """Return the user of a `request` that has passed the IsAuthenticated permission."""
     return cast(User, request.user)
+
+
+def get_request_session_id(request: Request) -> UUID:
+    return UUID(cast(Token, request.auth)[SESSION_ID_CLAIM])

@@ -91,3 +91,43 @@ class DeviceSession(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class CodePurpose(models.TextChoices):
+    REGISTRATION = "registration"
+    PASSWORD_RESET = "password_reset"  # noqa: S105
+    ACCOUNT_DELETION = "account_deletion"
+
+
+class VerificationCode(models.Model):
+    """The latest six-digit code for one address and purpose. Both are stored as keyed hashes."""
+
+    email_hash = models.CharField(max_length=64)
+    purpose = models.CharField(max_length=20, choices=CodePurpose)
+    code_hash = models.CharField(max_length=64)
+    failure_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="one_code_per_email_and_purpose", fields=["email_hash", "purpose"]
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.purpose} code"
+
+
+class QuotaUsage(models.Model):
+    """One use of a daily quota. `subject_hash` is a keyed hash of whoever or whatever used it."""
+
+    quota_name = models.CharField(max_length=40)
+    subject_hash = models.CharField(max_length=64)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [models.Index(name="quota_usage_by_subject", fields=["subject_hash"])]
+
+    def __str__(self) -> str:
+        return self.quota_name

@@ -37,6 +37,7 @@ INSTALLED_APPS = [
     "core",
     "accounts",
     "live_updates",
+    "account_moderation",
     "geocoding",
     "properties",
     "visits",
@@ -92,6 +93,7 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
+GUEST_SESSIONS_PER_IP_PER_DAY = env.int("GUEST_SESSIONS_PER_IP_PER_DAY", default=30)
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     # The DeviceSession row, not the token's expiry, decides when a session ends.
@@ -114,6 +116,8 @@ REST_FRAMEWORK: dict[str, Any] = {
 }
 # Maps a view's `throttle_scope` to its rate per user and per client IP address.
 THROTTLE_RATES = {
+    "code": {"user": "5/min", "ip": "60/hour"},
+    "login": {"user": "10/min", "ip": "60/min"},
     "shares": {"user": "60/min"},
     "search": {"user": "240/min", "ip": "1200/min"},
 }

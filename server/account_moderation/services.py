@@ -1,0 +1,21 @@
+"""Staff decisions about accounts."""
+
+from django.db import transaction
+
+from accounts.models import AgentProfile, User
+from live_updates.events import EventType, publish_event
+
+
+@transaction.atomic
+def set_agent_verified(*, profile: AgentProfile, is_verified: bool) -> None:
+    profile.verified = is_verified
+    profile.save(update_fields=["verified"])
+    publish_event(event_type=EventType.ACCOUNT, user_ids=[profile.user_id])
+
+
+@transaction.atomic
+def set_user_suspended(*, user: User, is_suspended: bool) -> None:
+    """While `is_suspended`, every token and sign-in of `user` is refused."""
+    user.is_active = not is_suspended
+    user.save(update_fields=["is_active"])
+    publish_event(event_type=EventType.ACCOUNT, user_ids=[user.id])
