@@ -1,11 +1,12 @@
 import { AxiosError } from "axios";
 import { match } from "path-to-regexp";
 
+import { createAgentRoutes } from "./agentRoutes";
 import { createAuthRoutes } from "./authRoutes";
 import { Refusal } from "./responses";
 
 /** Each takes the fake's `data` and returns handlers keyed like "GET /reviews/:id". */
-const ROUTE_FACTORIES = [createAuthRoutes];
+const ROUTE_FACTORIES = [createAgentRoutes, createAuthRoutes];
 
 const findRoute = (handlers, method, path) => {
   // A literal route, such as /visits/manifest, wins over /visits/:id.

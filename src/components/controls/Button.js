@@ -15,6 +15,7 @@ const VARIANTS = {
     className: "border border-stroke-input bg-surface",
     tone: "default",
   },
+  tinted: { className: "bg-accent-subtle", tone: "accent" },
   danger: { className: "bg-danger", tone: "inverse" },
   text: { tone: "accent" },
   dangerText: { tone: "danger" },
