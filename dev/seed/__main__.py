@@ -8,12 +8,15 @@ from django.db import transaction
 
 from accounts.models import User
 from dev.seed.accounts import create_demo_users, create_moderator
+from dev.seed.addresses import seed_addresses
+from dev.seed.properties import seed_properties
 
 # What a test cannot arrange through the API.
 BASE_STEPS: list[Callable[[], None]] = [
     # Staff
     create_moderator,
     # Addresses
+    seed_addresses,
 ]
 
 DEMO_STEPS: list[Callable[[], None]] = [
@@ -21,6 +24,7 @@ DEMO_STEPS: list[Callable[[], None]] = [
     # Accounts
     create_demo_users,
     # Properties
+    seed_properties,
     # Visits
     # Listings
     # Reviews

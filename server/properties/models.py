@@ -3,6 +3,9 @@ import uuid
 from django.db import models
 
 from accounts.models import User
+from geocoding.spatial import build_location_index
+
+IS_REVIEWED = models.Q(review_count__gt=0)
 
 
 class Property(models.Model):
@@ -24,6 +27,25 @@ class Property(models.Model):
 
     class Meta:
         verbose_name_plural = "properties"
+        indexes = [
+            build_location_index("property_location"),
+            build_location_index("reviewed_property_location", condition=IS_REVIEWED),
+        ]
 
     def __str__(self) -> str:
         return f"{self.address} #{self.unit}" if self.unit else self.address
+
+
+class MapCell(models.Model):
+    """Counts the reviewed properties in one Web Mercator tile. The sums give their centroid."""
+
+    pk = models.CompositePrimaryKey("zoom_level", "x", "y")
+    zoom_level = models.PositiveSmallIntegerField()
+    x = models.PositiveIntegerField()
+    y = models.PositiveIntegerField()
+    property_count = models.PositiveIntegerField(default=0)
+    lat_sum = models.FloatField(default=0)
+    lng_sum = models.FloatField(default=0)
+
+    def __str__(self) -> str:
+        return f"{self.zoom_level}/{self.x}/{self.y}"
