@@ -39,6 +39,34 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /account/reviews:
+    get:
+      operationId: accountReviewsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: property_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -201,6 +229,141 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /blocks:
+    get:
+      operationId: blocksList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuthorBlockList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /blocks/{blockId}:
+    delete:
+      operationId: blocksDestroy
+      parameters:
+      - in: path
+        name: blockId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /claims:
+    post:
+      operationId: claimsCreate
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /claims/{claimId}:
+    delete:
+      operationId: claimsDestroy
+      parameters:
+      - in: path
+        name: claimId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /concerns/{concernId}/answer:
+    post:
+      operationId: concernsAnswerCreate
+      parameters:
+      - in: path
+        name: concernId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - concerns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConcernAnswerRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /concerns/unanswered:
+    get:
+      operationId: concernsUnansweredList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - concerns
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUnansweredConcernList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /contact:
     get:
       operationId: contactRetrieve
@@ -360,6 +523,29 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /listings:
+    get:
+      operationId: listingsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - listings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /properties:
     get:
       operationId: propertiesMap
@@ -430,6 +616,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PropertyDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /properties/{propertyId}/listing:
+    get:
+      operationId: propertiesListingRetrieve
+      parameters:
+      - in: path
+        name: propertyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PropertyListing'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /properties/{propertyId}/reviews:
+    get:
+      operationId: propertiesReviewsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: propertyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
@@ -513,6 +751,160 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedPropertyList'
           description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /reviews:
+    post:
+      operationId: reviewsCreate
+      tags:
+      - reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReviewRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /reviews/{reviewId}:
+    get:
+      operationId: reviewsRetrieve
+      parameters:
+      - in: path
+        name: reviewId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    put:
+      operationId: reviewsUpdate
+      parameters:
+      - in: path
+        name: reviewId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewContentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    delete:
+      operationId: reviewsDestroy
+      parameters:
+      - in: path
+        name: reviewId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /reviews/{reviewId}/block:
+    post:
+      operationId: reviewsBlockCreate
+      parameters:
+      - in: path
+        name: reviewId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /reviews/{reviewId}/read:
+    post:
+      operationId: reviewsReadCreate
+      parameters:
+      - in: path
+        name: reviewId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /reviews/{reviewId}/report:
+    post:
+      operationId: reviewsReportCreate
+      parameters:
+      - in: path
+        name: reviewId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/Refusal'
   /shares:
@@ -644,6 +1036,24 @@ components:
       - isAnonymous
       - role
       - wantsNotificationMail
+    AgentByline:
+      type: object
+      description: An agent, as named on a review or a listing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        brokerage:
+          type: string
+        verified:
+          type: boolean
+      required:
+      - brokerage
+      - displayName
+      - id
+      - verified
     AgentProfile:
       type: object
       properties:
@@ -810,6 +1220,21 @@ components:
       - brokerage
       - licenceNumber
       - region
+    AuthorBlock:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - createdAt
+      - id
     CategoryAverages:
       type: object
       properties:
@@ -834,6 +1259,36 @@ components:
       - light
       - location
       - value
+    Claim:
+      type: object
+      description: A claim, as only its agent sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - released
+          type: string
+          x-spec-enum-id: 62c4604ab6c73157
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - status
+    ClaimInputRequest:
+      type: object
+      properties:
+        propertyId:
+          type: string
+          format: uuid
+      required:
+      - propertyId
     CodeInputRequest:
       type: object
       properties:
@@ -851,6 +1306,52 @@ components:
       required:
       - email
       - purpose
+    Concern:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        answer:
+          type: string
+          nullable: true
+        answeredBy:
+          type: string
+          nullable: true
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+        canAnswer:
+          type: boolean
+          readOnly: true
+      required:
+      - answer
+      - answeredAt
+      - answeredBy
+      - canAnswer
+      - id
+      - text
+    ConcernAnswerRequest:
+      type: object
+      properties:
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - answer
+    ConcernInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - text
     Contact:
       type: object
       properties:
@@ -955,6 +1456,34 @@ components:
           type: string
       required:
       - status
+    Listing:
+      type: object
+      description: A claim with its property, as only its agent sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - released
+          type: string
+          x-spec-enum-id: 62c4604ab6c73157
+        createdAt:
+          type: string
+          format: date-time
+        property:
+          $ref: '#/components/schemas/Property'
+        unansweredCount:
+          type: integer
+      required:
+      - createdAt
+      - id
+      - property
+      - status
+      - unansweredCount
     LoginInputRequest:
       type: object
       properties:
@@ -1050,6 +1579,66 @@ components:
       - code
       - email
       - password
+    NewReviewRequest:
+      type: object
+      properties:
+        scores:
+          $ref: '#/components/schemas/ReviewScoresRequest'
+        positives:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 300
+          maxItems: 20
+        concerns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConcernInputRequest'
+          maxItems: 20
+        body:
+          type: string
+          minLength: 20
+          maxLength: 5000
+        id:
+          type: string
+          format: uuid
+        propertyId:
+          type: string
+          format: uuid
+      required:
+      - body
+      - concerns
+      - id
+      - positives
+      - propertyId
+      - scores
+    PaginatedAuthorBlockList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuthorBlock'
+        next:
+          type: string
+          nullable: true
+    PaginatedListingList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Listing'
+        next:
+          type: string
+          nullable: true
     PaginatedPropertyList:
       type: object
       required:
@@ -1063,6 +1652,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedReviewList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        next:
+          type: string
+          nullable: true
     PaginatedShareLinkList:
       type: object
       required:
@@ -1073,6 +1675,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ShareLink'
+        next:
+          type: string
+          nullable: true
+    PaginatedUnansweredConcernList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnansweredConcern'
         next:
           type: string
           nullable: true
@@ -1218,6 +1833,20 @@ components:
       - address
       - lat
       - lng
+    PropertyListing:
+      type: object
+      properties:
+        listingAgent:
+          allOf:
+          - $ref: '#/components/schemas/AgentByline'
+          nullable: true
+        ownClaim:
+          allOf:
+          - $ref: '#/components/schemas/Claim'
+          nullable: true
+      required:
+      - listingAgent
+      - ownClaim
     PublicRank:
       type: object
       properties:
@@ -1273,6 +1902,201 @@ components:
       - email
       - password
       - role
+    Review:
+      type: object
+      description: A review, as any reader sees it. `readCount` is null except for
+        its author.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          $ref: '#/components/schemas/Property'
+        author:
+          $ref: '#/components/schemas/ReviewAuthor'
+        authorRole:
+          enum:
+          - buyer
+          - agent
+          - guest
+          type: string
+          x-spec-enum-id: b7cb74b262bde57c
+        scores:
+          $ref: '#/components/schemas/ReviewScores'
+        computedScore:
+          type: number
+          format: double
+        positives:
+          type: array
+          items:
+            type: string
+        concerns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Concern'
+        body:
+          type: string
+        readCount:
+          type: integer
+          nullable: true
+          readOnly: true
+        isOwn:
+          type: boolean
+          readOnly: true
+        status:
+          enum:
+          - published
+          - hidden
+          type: string
+          x-spec-enum-id: 0e14d4e40325b919
+        isRemoved:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - author
+      - authorRole
+      - body
+      - computedScore
+      - concerns
+      - createdAt
+      - editedAt
+      - id
+      - isOwn
+      - isRemoved
+      - positives
+      - property
+      - readCount
+      - scores
+      - status
+    ReviewAuthor:
+      type: object
+      description: The author of a review. Only an agent's user id is public.
+      properties:
+        displayName:
+          type: string
+        isGuest:
+          type: boolean
+          readOnly: true
+        isDeleted:
+          type: boolean
+          readOnly: true
+        isListingAgent:
+          type: boolean
+        agent:
+          allOf:
+          - $ref: '#/components/schemas/AgentByline'
+          nullable: true
+      required:
+      - agent
+      - displayName
+      - isDeleted
+      - isGuest
+      - isListingAgent
+    ReviewContentRequest:
+      type: object
+      properties:
+        scores:
+          $ref: '#/components/schemas/ReviewScoresRequest'
+        positives:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 300
+          maxItems: 20
+        concerns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConcernInputRequest'
+          maxItems: 20
+        body:
+          type: string
+          minLength: 20
+          maxLength: 5000
+      required:
+      - body
+      - concerns
+      - positives
+      - scores
+    ReviewReportRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - discrimination
+          - abuse
+          - private_information
+          - misinformation
+          - spam
+          - other
+          type: string
+          x-spec-enum-id: 2ccfc92ae18582f3
+      required:
+      - reason
+    ReviewScores:
+      type: object
+      properties:
+        layout:
+          type: integer
+          maximum: 5
+          minimum: 1
+        condition:
+          type: integer
+          maximum: 5
+          minimum: 1
+        light:
+          type: integer
+          maximum: 5
+          minimum: 1
+        location:
+          type: integer
+          maximum: 5
+          minimum: 1
+        value:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - condition
+      - layout
+      - light
+      - location
+      - value
+    ReviewScoresRequest:
+      type: object
+      properties:
+        layout:
+          type: integer
+          maximum: 5
+          minimum: 1
+        condition:
+          type: integer
+          maximum: 5
+          minimum: 1
+        light:
+          type: integer
+          maximum: 5
+          minimum: 1
+        location:
+          type: integer
+          maximum: 5
+          minimum: 1
+        value:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - condition
+      - layout
+      - light
+      - location
+      - value
     ShareLink:
       type: object
       description: A link as its creator sees it.
@@ -1349,6 +2173,31 @@ components:
           type: boolean
       required:
       - targetType
+    UnansweredConcern:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        reviewId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        property:
+          $ref: '#/components/schemas/Property'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - createdAt
+      - id
+      - property
+      - reviewId
+      - text
     ErrorBody:
       type: object
       properties:

@@ -32,6 +32,7 @@ export const startTestBackend = async ({ hasDemoData = false } = {}) => {
     PUBLIC_URL: apiUrl,
     // Every test calls from the same IP address.
     THROTTLE_RATE_OVERRIDE: "10000/s",
+    GUEST_REVIEWS_PER_IP_PER_DAY: "10000",
     GUEST_SESSIONS_PER_IP_PER_DAY: "100000",
   };
 

@@ -1,8 +1,8 @@
 from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
-from django.utils.crypto import salted_hmac
 
+from accounts.hashing import compute_keyed_hash
 from reviews.models import Review, ReviewRead
 
 
@@ -18,9 +18,7 @@ def record_read(*, review: Review, reader_id: str) -> None:
 
     day = timezone.now().date()
     # The key differs for each review and day, so stored reads cannot be linked to one reader.
-    reader_key = salted_hmac(
-        "reviews.reader_key", f"{review.id}:{day}:{reader_id}", algorithm="sha256"
-    ).hexdigest()
+    reader_key = compute_keyed_hash("reader_key", f"{review.id}:{day}:{reader_id}")
     _, is_created = ReviewRead.objects.get_or_create(review=review, day=day, reader_key=reader_key)
     if is_created:
         published_review.update(read_count=F("read_count") + 1)

@@ -6,16 +6,7 @@ from core.scores import MAX_SCORE, MIN_SCORE
 from listings.selectors import is_verified_agent
 from listings.serializers import AgentBylineSerializer, ClaimSerializer
 from properties.serializers import PropertySerializer
-from reviews.models import (
-    MAX_ANSWER_LENGTH,
-    MAX_BODY_LENGTH,
-    MAX_ITEM_COUNT,
-    MAX_ITEM_LENGTH,
-    MIN_BODY_LENGTH,
-    Concern,
-    Review,
-    ReviewStatus,
-)
+from reviews.models import Concern, Review, ReviewStatus
 
 
 class ViewerSerializer(serializers.Serializer):
@@ -104,29 +95,3 @@ class UnansweredConcernSerializer(serializers.Serializer):
     author_name = serializers.CharField(source="review.get_author_name")
     property = PropertySerializer(source="review.property")
     created_at = serializers.DateTimeField()
-
-
-class ConcernInputSerializer(serializers.Serializer):
-    text = serializers.CharField(max_length=MAX_ITEM_LENGTH)
-
-
-class ReviewContentSerializer(serializers.Serializer):
-    scores = ReviewScoresSerializer()
-    positives = serializers.ListField(
-        child=serializers.CharField(max_length=MAX_ITEM_LENGTH), max_length=MAX_ITEM_COUNT
-    )
-    concerns = serializers.ListField(child=ConcernInputSerializer(), max_length=MAX_ITEM_COUNT)
-    body = serializers.CharField(min_length=MIN_BODY_LENGTH, max_length=MAX_BODY_LENGTH)
-
-
-class NewReviewSerializer(ReviewContentSerializer):
-    id = serializers.UUIDField()
-    property_id = serializers.UUIDField()
-
-
-class OwnReviewQuerySerializer(serializers.Serializer):
-    property_id = serializers.UUIDField(required=False)
-
-
-class ConcernAnswerSerializer(serializers.Serializer):
-    answer = serializers.CharField(max_length=MAX_ANSWER_LENGTH)

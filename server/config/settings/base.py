@@ -94,6 +94,7 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 GUEST_SESSIONS_PER_IP_PER_DAY = env.int("GUEST_SESSIONS_PER_IP_PER_DAY", default=30)
+GUEST_REVIEWS_PER_IP_PER_DAY = env.int("GUEST_REVIEWS_PER_IP_PER_DAY", default=10)
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     # The DeviceSession row, not the token's expiry, decides when a session ends.
@@ -118,6 +119,8 @@ REST_FRAMEWORK: dict[str, Any] = {
 THROTTLE_RATES = {
     "code": {"user": "5/min", "ip": "60/hour"},
     "login": {"user": "10/min", "ip": "60/min"},
+    "report": {"user": "30/hour"},
+    "review": {"user": "60/hour"},
     "shares": {"user": "60/min"},
     "search": {"user": "240/min", "ip": "1200/min"},
 }
