@@ -1,8 +1,16 @@
 import { createAgentsApi } from "./resources/agents";
 import { createAuthApi } from "./resources/auth";
+import { createShareLinksApi } from "./resources/shareLinks";
+import { createListingsApi } from "./resources/listings";
+import { createModerationApi } from "./resources/moderation";
+import { createReviewsApi } from "./resources/reviews";
 
 /** Every call to the server, bound to one `sendRequest`. */
 export const createApi = (sendRequest) => ({
   ...createAgentsApi(sendRequest),
   ...createAuthApi(sendRequest),
+  ...createShareLinksApi(sendRequest),
+  ...createListingsApi(sendRequest),
+  ...createModerationApi(sendRequest),
+  ...createReviewsApi(sendRequest),
 });

@@ -27,8 +27,23 @@ export const ERROR_MESSAGES = {
   // Visits
 
   // Reviews
+  review_exists:
+    "You've already reviewed this home. Save again to replace that review with this one.",
+  guest_review_limit:
+    "Guests can post 3 reviews a day. Create an account to post more. Your draft is saved.",
+  guest_review_ip_limit:
+    "This network has reached today's limit for guest reviews. Create an account to post. Your draft is saved.",
+  own_listing: "You can't review your own listing.",
+  answered_concern_changed:
+    "The listing agent just answered a concern that you changed, so it has to stay. Save again to keep it.",
+  review_reported: "You've already reported this review.",
+  own_review: "This is your own review.",
+  author_deleted: "This author no longer has an account.",
 
   // Agents and listings
+  agent_unverified: "You can do this once we've verified your licence.",
+  listing_agent_required: "Only this home's listing agent can do this.",
+  concern_answered: "An earlier listing agent has already answered this.",
 
   // Second opinions
 

@@ -3,10 +3,19 @@ import { match } from "path-to-regexp";
 
 import { createAgentRoutes } from "./agentRoutes";
 import { createAuthRoutes } from "./authRoutes";
+import { createListingRoutes } from "./listingRoutes";
 import { Refusal } from "./responses";
+import { createReviewRoutes } from "./reviewRoutes";
+import { createShareLinkRoutes } from "./shareLinkRoutes";
 
 /** Each takes the fake's `data` and returns handlers keyed like "GET /reviews/:id". */
-const ROUTE_FACTORIES = [createAgentRoutes, createAuthRoutes];
+const ROUTE_FACTORIES = [
+  createAgentRoutes,
+  createAuthRoutes,
+  createListingRoutes,
+  createReviewRoutes,
+  createShareLinkRoutes,
+];
 
 const findRoute = (handlers, method, path) => {
   // A literal route, such as /visits/manifest, wins over /visits/:id.
