@@ -1,5 +1,7 @@
 import { createAgentsApi } from "./resources/agents";
 import { createAuthApi } from "./resources/auth";
+import { createGeocodingApi } from "./resources/geocoding";
+import { createPropertiesApi } from "./resources/properties";
 import { createShareLinksApi } from "./resources/shareLinks";
 import { createListingsApi } from "./resources/listings";
 import { createModerationApi } from "./resources/moderation";
@@ -9,6 +11,8 @@ import { createReviewsApi } from "./resources/reviews";
 export const createApi = (sendRequest) => ({
   ...createAgentsApi(sendRequest),
   ...createAuthApi(sendRequest),
+  ...createGeocodingApi(sendRequest),
+  ...createPropertiesApi(sendRequest),
   ...createShareLinksApi(sendRequest),
   ...createListingsApi(sendRequest),
   ...createModerationApi(sendRequest),

@@ -23,6 +23,9 @@ export const ERROR_MESSAGES = {
   // Accounts
 
   // Properties
+  street_required: "Add the street's name, as in 710 Ashbury St.",
+  location_denied: "Location is off for Porchnote.",
+  location_unavailable: "Your location can't be found right now.",
 
   // Visits
 

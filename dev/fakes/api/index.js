@@ -4,12 +4,14 @@ import { match } from "path-to-regexp";
 import { createAgentRoutes } from "./agentRoutes";
 import { createAuthRoutes } from "./authRoutes";
 import { createListingRoutes } from "./listingRoutes";
+import { createPropertyRoutes } from "./propertyRoutes";
 import { Refusal } from "./responses";
 import { createReviewRoutes } from "./reviewRoutes";
 import { createShareLinkRoutes } from "./shareLinkRoutes";
 
 /** Each takes the fake's `data` and returns handlers keyed like "GET /reviews/:id". */
 const ROUTE_FACTORIES = [
+  createPropertyRoutes,
   createAgentRoutes,
   createAuthRoutes,
   createListingRoutes,
