@@ -1,5 +1,28 @@
 from rest_framework import serializers
 
+from listings.serializers import AgentBylineSerializer
+from properties.serializers import PropertySerializer
+from reviews.models import ReviewStatus
+
+MAX_SEARCH_LENGTH = 200
+
+
+class AgentSerializer(AgentBylineSerializer):
+    """A row of `list_agents`, as any user sees it."""
+
+    licence_number = serializers.CharField()
+    region = serializers.CharField()
+    follower_count = serializers.IntegerField()
+    review_count = serializers.IntegerField()
+
+
+class AgentSearchSerializer(serializers.Serializer):
+    q = serializers.CharField(max_length=MAX_SEARCH_LENGTH, allow_blank=True, default="")
+
+
+class AgentSuggestionsSerializer(serializers.Serializer):
+    results = AgentSerializer(many=True)
+
 
 class FollowInputSerializer(serializers.Serializer):
     agent_id = serializers.UUIDField()
@@ -9,3 +32,24 @@ class FollowsSerializer(serializers.Serializer):
     """The agents that the caller follows."""
 
     agent_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+class DailyReadsSerializer(serializers.Serializer):
+    day = serializers.DateField()
+    read_count = serializers.IntegerField()
+
+
+class AgentStatsSerializer(serializers.Serializer):
+    total_read_count = serializers.IntegerField()
+    follower_count = serializers.IntegerField()
+    daily_reads = DailyReadsSerializer(many=True)
+
+
+class ReviewStatsSerializer(serializers.Serializer):
+    """A review's read count, as only its author sees it."""
+
+    id = serializers.UUIDField()
+    property = PropertySerializer()
+    read_count = serializers.IntegerField()
+    status = serializers.ChoiceField(ReviewStatus.choices)
+    created_at = serializers.DateTimeField()
