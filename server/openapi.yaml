@@ -67,6 +67,103 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /agents:
+    get:
+      operationId: agentsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - agents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAgentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /agents/{agentId}:
+    get:
+      operationId: agentsRetrieve
+      parameters:
+      - in: path
+        name: agentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Agent'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /agents/{agentId}/reviews:
+    get:
+      operationId: agentsReviewsList
+      parameters:
+      - in: path
+        name: agentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - agents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /agents/suggestions:
+    get:
+      operationId: agentsSuggestionsRetrieve
+      tags:
+      - agents
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentSuggestions'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -377,6 +474,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Contact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /feed:
+    get:
+      operationId: feedList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - feed
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewList'
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
@@ -753,6 +873,265 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /requests:
+    get:
+      operationId: requestsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSentRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    post:
+      operationId: requestsCreate
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/{requestId}:
+    get:
+      operationId: requestsRetrieve
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    delete:
+      operationId: requestsDestroy
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/{requestId}/answer:
+    post:
+      operationId: requestsAnswerCreate
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpinionInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/{requestId}/decline:
+    post:
+      operationId: requestsDeclineCreate
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/{requestId}/read:
+    post:
+      operationId: requestsReadCreate
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/agents:
+    get:
+      operationId: requestsAgentsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: property_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAgentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/counts:
+    get:
+      operationId: requestsCountsRetrieve
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestCounts'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/options:
+    get:
+      operationId: requestsOptionsRetrieve
+      parameters:
+      - in: query
+        name: property_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestOptions'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /requests/received:
+    get:
+      operationId: requestsReceivedList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - answered
+          type: string
+          x-spec-enum-id: f822e2215f67472d
+          default: open
+          minLength: 1
+      tags:
+      - requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReceivedRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /reviews:
     post:
       operationId: reviewsCreate
@@ -988,6 +1367,45 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Refusal'
+  /stats:
+    get:
+      operationId: statsRetrieve
+      tags:
+      - stats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentStats'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /stats/reviews:
+    get:
+      operationId: statsReviewsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - stats
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewStatsList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
 components:
   schemas:
     AccessToken:
@@ -1036,6 +1454,36 @@ components:
       - isAnonymous
       - role
       - wantsNotificationMail
+    Agent:
+      type: object
+      description: A row of `list_agents`, as any user sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        brokerage:
+          type: string
+        verified:
+          type: boolean
+        licenceNumber:
+          type: string
+        region:
+          type: string
+        followerCount:
+          type: integer
+        reviewCount:
+          type: integer
+      required:
+      - brokerage
+      - displayName
+      - followerCount
+      - id
+      - licenceNumber
+      - region
+      - reviewCount
+      - verified
     AgentByline:
       type: object
       description: An agent, as named on a review or a listing.
@@ -1220,6 +1668,30 @@ components:
       - brokerage
       - licenceNumber
       - region
+    AgentStats:
+      type: object
+      properties:
+        totalReadCount:
+          type: integer
+        followerCount:
+          type: integer
+        dailyReads:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyReads'
+      required:
+      - dailyReads
+      - followerCount
+      - totalReadCount
+    AgentSuggestions:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Agent'
+      required:
+      - results
     AuthorBlock:
       type: object
       properties:
@@ -1372,6 +1844,17 @@ components:
       - access
       - refresh
       - user
+    DailyReads:
+      type: object
+      properties:
+        day:
+          type: string
+          format: date
+        readCount:
+          type: integer
+      required:
+      - day
+      - readCount
     DuplicatePropertyList:
       type: object
       properties:
@@ -1613,6 +2096,28 @@ components:
       - positives
       - propertyId
       - scores
+    OpinionInputRequest:
+      type: object
+      properties:
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - answer
+    PaginatedAgentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Agent'
+        next:
+          type: string
+          nullable: true
     PaginatedAuthorBlockList:
       type: object
       required:
@@ -1652,6 +2157,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedReceivedRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedRequest'
+        next:
+          type: string
+          nullable: true
     PaginatedReviewList:
       type: object
       required:
@@ -1662,6 +2180,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Review'
+        next:
+          type: string
+          nullable: true
+    PaginatedReviewStatsList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewStats'
+        next:
+          type: string
+          nullable: true
+    PaginatedSentRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SentRequest'
         next:
           type: string
           nullable: true
@@ -1858,6 +2402,58 @@ components:
       required:
       - propertyCount
       - rank
+    QuestionInputRequest:
+      type: object
+      properties:
+        propertyId:
+          type: string
+          format: uuid
+        agentId:
+          type: string
+          format: uuid
+          nullable: true
+        question:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - propertyId
+      - question
+    ReceivedRequest:
+      type: object
+      description: A request, as an agent sees it. `createdOn` is a UTC date.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          $ref: '#/components/schemas/Property'
+        question:
+          type: string
+        answer:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - open
+          - answered
+          - declined
+          - expired
+          type: string
+          x-spec-enum-id: 66930b1da1b65e83
+        isDirect:
+          type: boolean
+        createdOn:
+          type: string
+          format: date
+      required:
+      - answer
+      - createdOn
+      - id
+      - isDirect
+      - property
+      - question
+      - status
     RefreshTokenRequest:
       type: object
       properties:
@@ -1902,6 +2498,29 @@ components:
       - email
       - password
       - role
+    RequestCounts:
+      type: object
+      properties:
+        unreadReplyCount:
+          type: integer
+        openReceivedCount:
+          type: integer
+      required:
+      - openReceivedCount
+      - unreadReplyCount
+    RequestOptions:
+      type: object
+      description: What would stop the caller from sending a request about a property.
+      properties:
+        openRequestId:
+          type: string
+          format: uuid
+          nullable: true
+        hasAvailableAgent:
+          type: boolean
+      required:
+      - hasAvailableAgent
+      - openRequestId
     Review:
       type: object
       description: A review, as any reader sees it. `readCount` is null except for
@@ -2097,6 +2716,80 @@ components:
       - light
       - location
       - value
+    ReviewStats:
+      type: object
+      description: A review's read count, as only its author sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          $ref: '#/components/schemas/Property'
+        readCount:
+          type: integer
+        status:
+          enum:
+          - published
+          - hidden
+          type: string
+          x-spec-enum-id: 0e14d4e40325b919
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - property
+      - readCount
+      - status
+    SentRequest:
+      type: object
+      description: A request, as only its buyer sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          $ref: '#/components/schemas/Property'
+        question:
+          type: string
+        answer:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - open
+          - answered
+          - declined
+          - expired
+          type: string
+          x-spec-enum-id: 66930b1da1b65e83
+        isDirect:
+          type: boolean
+        agent:
+          allOf:
+          - $ref: '#/components/schemas/AgentByline'
+          nullable: true
+        hasUnreadReply:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - agent
+      - answer
+      - answeredAt
+      - createdAt
+      - hasUnreadReply
+      - id
+      - isDirect
+      - property
+      - question
+      - status
     ShareLink:
       type: object
       description: A link as its creator sees it.

@@ -14,6 +14,7 @@ urlpatterns = [
     path("", include("reviews.urls")),
     path("", include("moderation.urls")),
     path("", include("agents.urls")),
+    path("", include("opinion_requests.urls")),
     path("", include("pages.urls")),
     path("", include("sharing.urls")),
 ]

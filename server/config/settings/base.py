@@ -45,6 +45,7 @@ INSTALLED_APPS = [
     "reviews",
     "moderation",
     "agents",
+    "opinion_requests",
     "seller_reports",
     "pages",
     "sharing",

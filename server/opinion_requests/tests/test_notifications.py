@@ -1,0 +1,105 @@
+from unittest.mock import AsyncMock
+
+import pytest
+from channels.layers import get_channel_layer
+
+from accounts.tests.clients import create_client
+from accounts.tests.factories import AgentFactory, BuyerFactory
+from listings.tests.factories import ListingClaimFactory
+from live_updates.events import get_group_name
+from opinion_requests.tasks import notify_recipients
+from opinion_requests.tests.calls import delete_request, post_answer, post_decline, post_request
+from opinion_requests.tests.factories import OpinionRequestFactory
+from properties.tests.factories import PropertyFactory
+
+# Mail and events are sent only after a real commit.
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+@pytest.fixture
+def group_send(monkeypatch):
+    mock = AsyncMock()
+    monkeypatch.setattr(get_channel_layer(), "group_send", mock)
+    return mock
+
+
+def assert_event_recipients(group_send, expected_users):
+    group_names = {call.args[0] for call in group_send.call_args_list}
+    assert group_names == {get_group_name(user.id) for user in expected_users}
+
+
+def test_request_mail_goes_to_recipients_who_want_mail(agent, mailoutbox):
+    AgentFactory(wants_notification_mail=False)
+
+    post_request(BuyerFactory(), ListingClaimFactory().property)
+
+    assert [mail.to for mail in mailoutbox] == [["dana@example.com"]]
+
+
+def test_request_mail_is_the_same_for_every_buyer(agent, mailoutbox):
+    target_property = PropertyFactory()
+
+    post_request(BuyerFactory(), target_property)
+    post_request(BuyerFactory(), target_property)
+
+    first_mail, second_mail = mailoutbox
+    assert (first_mail.subject, first_mail.body) == (second_mail.subject, second_mail.body)
+
+
+def test_markup_in_an_address_stays_text(agent, mailoutbox):
+    post_request(BuyerFactory(), PropertyFactory(address="1 <b>O'Farrell</b> St"))
+
+    assert "1 <b>O'Farrell</b> St" in mailoutbox[0].body
+
+
+def test_repeated_task_sends_one_mail(agent, mailoutbox):
+    request_id = post_request(BuyerFactory(), PropertyFactory()).json()["id"]
+
+    notify_recipients(request_id=request_id)
+
+    assert len(mailoutbox) == 1
+
+
+@pytest.mark.parametrize(
+    ("wants_mail", "expected_recipients"), [(True, [["alex@example.com"]]), (False, [])]
+)
+def test_answer_mail_follows_the_buyers_setting(agent, mailoutbox, wants_mail, expected_recipients):
+    buyer = BuyerFactory(email="alex@example.com", wants_notification_mail=wants_mail)
+
+    post_answer(agent, OpinionRequestFactory(buyer=buyer))
+
+    assert [mail.to for mail in mailoutbox] == expected_recipients
+
+
+def test_new_request_sends_no_event_to_a_claimant(agent, group_send):
+    buyer = BuyerFactory()
+
+    post_request(buyer, ListingClaimFactory().property)
+
+    assert_event_recipients(group_send, [buyer, agent])
+
+
+@pytest.mark.parametrize("post_reply", [post_answer, post_decline])
+def test_reply_sends_an_event_to_the_buyer_and_recipients(agent, group_send, post_reply):
+    other_agent, request = AgentFactory(), OpinionRequestFactory()
+
+    post_reply(agent, request)
+
+    assert_event_recipients(group_send, [request.buyer, agent, other_agent])
+
+
+def test_withdrawal_sends_an_event_to_the_chosen_agent(agent, group_send):
+    AgentFactory()
+    request = OpinionRequestFactory(agent=agent.agent_profile)
+
+    delete_request(request)
+
+    assert_event_recipients(group_send, [request.buyer, agent])
+
+
+def test_reading_a_reply_sends_no_event_to_the_agent(agent, group_send):
+    request = OpinionRequestFactory(agent=agent.agent_profile, has_unread_reply=True)
+
+    create_client(request.buyer).post(f"/requests/{request.id}/read")
+
+    assert_event_recipients(group_send, [request.buyer])

@@ -1,0 +1,15 @@
+from django.urls import path
+
+from opinion_requests.views import received, sent
+
+urlpatterns = [
+    path("requests", sent.SentRequestListView.as_view()),
+    path("requests/agents", sent.AvailableAgentListView.as_view()),
+    path("requests/counts", sent.RequestCountsView.as_view()),
+    path("requests/options", sent.RequestOptionsView.as_view()),
+    path("requests/<uuid:request_id>", sent.SentRequestView.as_view()),
+    path("requests/<uuid:request_id>/read", sent.ReplyReadView.as_view()),
+    path("requests/received", received.InboxView.as_view()),
+    path("requests/<uuid:request_id>/answer", received.AnswerView.as_view()),
+    path("requests/<uuid:request_id>/decline", received.DeclineView.as_view()),
+]
