@@ -3,8 +3,14 @@ import { randomUUID } from "expo-crypto";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import appState from "./appState";
+import Camera from "./Camera";
+import datePicker from "./datePicker";
+import directions from "./directions";
+import fileSharing from "./fileSharing";
 import haptics from "./haptics";
+import linkSharing from "./linkSharing";
 import { createNetwork } from "./network";
+import photoPicker from "./photoPicker";
 import tokenStorage from "./tokenStorage";
 
 /** The phone's implementation of everything that a browser or a test cannot run. */
@@ -14,9 +20,16 @@ export default {
   httpAdapter: "xhr",
   keyValueStorage: AsyncStorage,
   createId: randomUUID,
+  createWebSocket: (url) => new WebSocket(url),
   network: createNetwork(),
   appState,
   haptics,
+  linkSharing,
   tokenStorage,
+  photoPicker,
+  datePicker,
+  directions,
+  fileSharing,
+  Camera,
   SafeAreaProvider,
 };

@@ -3,16 +3,23 @@ import { randomUUID } from "node:crypto";
 import { createFakeAppState } from "./appState";
 import { createFakeKeyValueStorage } from "./keyValueStorage";
 import { createFakeNetwork } from "./network";
+import { createFakePhotoPicker } from "./photoPicker";
 import { createFakeTokenStorage } from "./tokenStorage";
+import { createFakeWebSocket } from "./webSocket";
 
 /** In-memory versions of the adapters that need no React, so they also run in plain Node. */
 export const createFakeAdapters = (overrides) => ({
   apiUrl: "https://api.porchnote.test",
   keyValueStorage: createFakeKeyValueStorage(),
   createId: randomUUID,
+  createWebSocket: jest.fn(createFakeWebSocket),
   network: createFakeNetwork(),
   appState: createFakeAppState(),
   haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
+  linkSharing: { copyLink: jest.fn(), sendLink: jest.fn() },
   tokenStorage: createFakeTokenStorage(),
+  photoPicker: createFakePhotoPicker(),
+  directions: { openDirections: jest.fn() },
+  fileSharing: { shareCsvFile: jest.fn() },
   ...overrides,
 });

@@ -2,7 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import appState from "../../../src/adapters/appState";
 
+import linkSharing from "./linkSharing";
+import Camera from "./Camera";
+import datePicker from "./datePicker";
+import directions from "./directions";
+import fileSharing from "./fileSharing";
 import network from "./network";
+import photoPicker from "./photoPicker";
 import SafeAreaProvider from "./SafeAreaProvider";
 import tokenStorage from "./tokenStorage";
 
@@ -14,9 +20,16 @@ export default {
   httpAdapter: "xhr",
   keyValueStorage: AsyncStorage,
   createId: () => crypto.randomUUID(),
+  createWebSocket: (url) => new WebSocket(url),
   network,
   appState,
   haptics: { playSelection: () => {}, playImpact: () => {} },
+  linkSharing,
   tokenStorage,
+  photoPicker,
+  datePicker,
+  directions,
+  fileSharing,
+  Camera,
   SafeAreaProvider,
 };

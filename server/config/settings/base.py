@@ -73,6 +73,8 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        # Searched before the apps, so that it can override the admin's own templates.
+        "DIRS": [BASE_DIR / "moderation" / "templates"],
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [
