@@ -10,11 +10,13 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("geocoding.urls")),
     path("", include("properties.urls")),
+    path("", include("visits.urls")),
     path("", include("listings.urls")),
     path("", include("reviews.urls")),
     path("", include("moderation.urls")),
     path("", include("agents.urls")),
     path("", include("opinion_requests.urls")),
+    path("", include("seller_reports.urls")),
     path("", include("pages.urls")),
     path("", include("sharing.urls")),
 ]

@@ -120,6 +120,9 @@ REST_FRAMEWORK: dict[str, Any] = {
 }
 # Maps a view's `throttle_scope` to its rate per user and per client IP address.
 THROTTLE_RATES = {
+    "photo_uploads": {"user": "120/min", "ip": "600/min"},
+    "photos": {"user": "100/s"},
+    "visit_deletions": {"user": "300/min"},
     "code": {"user": "5/min", "ip": "60/hour"},
     "login": {"user": "10/min", "ip": "60/min"},
     "report": {"user": "30/hour"},

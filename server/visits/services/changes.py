@@ -1,0 +1,31 @@
+"""The steps that every change to a user's visits and photos shares."""
+
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+
+from accounts.models import User
+from core.errors import GoneError
+from live_updates.events import EventType, publish_event
+from visits.models import TombstoneKind, Visit
+
+
+def lock_visits(user: User) -> None:
+    """Serialize the changes to `user`'s visits until the transaction ends."""
+    get_object_or_404(User.objects.select_for_update(no_key=True), pk=user.pk)
+
+
+def refuse_deleted_id(user: User, kind: TombstoneKind, object_id: UUID) -> None:
+    if user.tombstones.filter(kind=kind, object_id=object_id).exists():
+        raise GoneError(f"{kind}_deleted", f"The {kind} {object_id} was deleted.")
+
+
+def save_new_version(visit: Visit, mutation_id: UUID) -> None:
+    visit.mutation_ids.append(mutation_id)
+    visit.version = len(visit.mutation_ids)
+    visit.save()
+    notify_devices(visit.user_id)
+
+
+def notify_devices(user_id: UUID) -> None:
+    publish_event(event_type=EventType.VISITS, user_ids=[user_id])
