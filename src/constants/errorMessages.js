@@ -21,6 +21,19 @@ export const ERROR_MESSAGES = {
   min_length: "This is too short.",
 
   // Accounts
+  credentials_incorrect: "That email and password don't match.",
+  account_suspended: "This account has been suspended.",
+  name_reserved: "Choose a different name.",
+  code_incorrect: "That code isn't right. Check the latest email.",
+  code_expired: "That code no longer works. Tap Resend code.",
+  code_failure_limit: "Too many wrong codes today. Try again tomorrow.",
+  code_request_limit: "Too many codes were sent today. Try again tomorrow.",
+  guest_session_limit:
+    "Too many guests on this network today. Create an account instead.",
+  password_too_short: "Use at least 8 characters.",
+  password_too_common: "That password is too easy to guess.",
+  password_entirely_numeric: "Use more than just numbers.",
+  password_too_similar: "That's too close to your email address.",
 
   // Properties
   street_required: "Add the street's name, as in 710 Ashbury St.",
@@ -28,6 +41,13 @@ export const ERROR_MESSAGES = {
   location_unavailable: "Your location can't be found right now.",
 
   // Visits
+  photo_picker_failed: "Your photos couldn't be opened. Please try again.",
+  capture_failed: "That photo wasn't taken. Please try again.",
+  camera_unavailable:
+    "The camera didn't start. Tap Done, then Add photo to use your library.",
+  maps_unavailable: "This phone has no maps app to give directions.",
+  link_unavailable: "This link couldn't be opened.",
+  export_failed: "Your homes couldn't be exported. Please try again.",
 
   // Reviews
   review_exists:

@@ -7,3 +7,36 @@ export const formatLocality = ({ city, region, postcode }) => {
   const regionAndPostcode = [region, postcode].filter(Boolean).join(" ");
   return [city, regionAndPostcode].filter(Boolean).join(", ");
 };
+
+/** Returns "240 Central Ave #4, San Francisco, CA 94117". */
+export const formatFullAddress = (property) =>
+  [formatStreetLine(property), formatLocality(property)]
+    .filter(Boolean)
+    .join(", ");
+
+const splitWords = (text) =>
+  text
+    .toLowerCase()
+    .split(/[\s,.#]+/)
+    .filter(Boolean);
+
+const buildAddressKey = (address) =>
+  splitWords(formatStreetLine(address)).join(" ");
+
+/** Compares street lines and units, ignoring case and punctuation. */
+export const isSameAddress = (first, second) =>
+  buildAddressKey(first) === buildAddressKey(second);
+
+/** Whether every word of `searchText` starts a word of the property's address. */
+export const matchesAddress = (property, searchText) => {
+  const words = splitWords(
+    `${formatStreetLine(property)} ${formatLocality(property)}`,
+  );
+  return splitWords(searchText).every((prefix) =>
+    words.some((word) => word.startsWith(prefix)),
+  );
+};
+
+/** True for "12 Oak" and "52-22 Van Loon St", false for "3rd St" and "94117". */
+export const startsWithHouseNumber = (text) =>
+  /^\d+(-\d+)?[a-z]?\s+\S/i.test(text);

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { formatISO } from "date-fns/formatISO";
 import { isThisYear } from "date-fns/isThisYear";
 import { parseISO } from "date-fns/parseISO";
 
@@ -27,3 +28,7 @@ export const formatElapsedTime = (isoTimestamp) => {
   if (dayCount === 1) return "yesterday";
   return dayCount < 7 ? `${dayCount} days ago` : formatDate(isoTimestamp);
 };
+
+/** Returns the local calendar date of `date`, as in "2027-01-09". */
+export const formatIsoDate = (date) =>
+  formatISO(date, { representation: "date" });

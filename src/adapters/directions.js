@@ -1,0 +1,12 @@
+import { Linking, Platform } from "react-native";
+
+const URL_PREFIX = Platform.select({
+  ios: "maps:?daddr=",
+  android: "geo:0,0?q=",
+});
+
+export default {
+  /** Opens the phone's maps app at `address`. Rejects if none is installed. */
+  openDirections: (address) =>
+    Linking.openURL(URL_PREFIX + encodeURIComponent(address)),
+};
