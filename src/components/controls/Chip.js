@@ -7,8 +7,17 @@ import Typography from "../display/Typography";
 import Touchable from "./Touchable";
 
 /** A small action or, when `isSelected` is given, one option of a choice. */
-const Chip = ({ label, icon, iconColor, isSelected, ...touchableProps }) => {
-  const tone = isSelected ? "inverse" : "default";
+const Chip = ({
+  label,
+  icon,
+  iconColor,
+  isSelected,
+  isOnMedia = false,
+  ...touchableProps
+}) => {
+  // The selected chip contrasts with the screen, which is black behind a camera or photo.
+  const isDark = isOnMedia ? !isSelected : isSelected;
+  const tone = isDark ? "inverse" : "default";
   return (
     <Touchable
       role={isSelected === undefined ? "button" : "radio"}
@@ -20,7 +29,7 @@ const Chip = ({ label, icon, iconColor, isSelected, ...touchableProps }) => {
       <View
         className={clsx(
           "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
-          isSelected
+          isDark
             ? "border-surface-inverse bg-surface-inverse"
             : "border-stroke bg-surface",
         )}

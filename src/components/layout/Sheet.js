@@ -4,11 +4,12 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER_WIDTH } from "../../constants/theme";
 import InsideSheetContext from "../../contexts/InsideSheetContext";
+import { useBackButton } from "../../hooks/useBackButton";
 import Typography from "../display/Typography";
 
 const Backdrop = (props) => (
@@ -43,16 +44,7 @@ const Sheet = ({ title, subtitle, onClose, children }) => {
     sheetRef.current.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   const handleDismiss = () => {
     // The closing animation also ends here after an unmount, when the parent already knows.
