@@ -666,6 +666,80 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /photos:
+    post:
+      operationId: photosCreate
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /photos/{photoId}:
+    get:
+      operationId: photosRetrieve
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 2bc20af6bc64b19b
+          default: full
+          minLength: 1
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    delete:
+      operationId: photosDestroy
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /properties:
     get:
       operationId: propertiesMap
@@ -788,6 +862,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /properties/{propertyId}/seller-report:
+    get:
+      operationId: propertiesSellerReportRetrieve
+      parameters:
+      - in: path
+        name: propertyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - properties
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SellerReport'
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
@@ -1406,6 +1503,114 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+  /visits:
+    get:
+      operationId: visitsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ids
+        schema:
+          type: string
+        description: Comma-separated. Omit for all visits.
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    post:
+      operationId: visitsCreate
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitConflict'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /visits/{visitId}:
+    delete:
+      operationId: visitsDestroy
+      parameters:
+      - in: path
+        name: visitId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /visits/manifest:
+    get:
+      operationId: visitsManifestRetrieve
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitManifest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /visits/order:
+    put:
+      operationId: visitsOrderUpdate
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitOrderInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
 components:
   schemas:
     AccessToken:
@@ -1731,6 +1936,25 @@ components:
       - light
       - location
       - value
+    CategoryComparisons:
+      type: object
+      properties:
+        layout:
+          $ref: '#/components/schemas/ScoreComparison'
+        condition:
+          $ref: '#/components/schemas/ScoreComparison'
+        light:
+          $ref: '#/components/schemas/ScoreComparison'
+        location:
+          $ref: '#/components/schemas/ScoreComparison'
+        value:
+          $ref: '#/components/schemas/ScoreComparison'
+      required:
+      - condition
+      - layout
+      - light
+      - location
+      - value
     Claim:
       type: object
       description: A claim, as only its agent sees it.
@@ -1967,6 +2191,76 @@ components:
       - property
       - status
       - unansweredCount
+    ListingAttributes:
+      type: object
+      properties:
+        price:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          nullable: true
+        bedroomCount:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        bathroomCount:
+          type: number
+          format: double
+          maximum: 99
+          minimum: 0
+          nullable: true
+        squareFeet:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        monthlyHoaDues:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        url:
+          type: string
+      required:
+      - url
+    ListingAttributesInputRequest:
+      type: object
+      properties:
+        price:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          nullable: true
+        bedroomCount:
+          type: integer
+          maximum: 99
+          minimum: 0
+          nullable: true
+        bathroomCount:
+          type: number
+          format: double
+          maximum: 99
+          minimum: 0
+          nullable: true
+        squareFeet:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          nullable: true
+        monthlyHoaDues:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        url:
+          oneOf:
+          - type: string
+            default: ''
+            maxLength: 2000
+            pattern: ^(https?://\S+)?$
+          - type: string
+            maxLength: 0
     LoginInputRequest:
       type: object
       properties:
@@ -2235,6 +2529,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedVisitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        next:
+          type: string
+          nullable: true
     PatchedAccountChangesRequest:
       type: object
       properties:
@@ -2252,6 +2559,107 @@ components:
           type: boolean
         agentProfile:
           $ref: '#/components/schemas/AgentProfileChangesRequest'
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        width:
+          type: integer
+        height:
+          type: integer
+        takenAt:
+          type: string
+          format: date-time
+        room:
+          type: string
+        caption:
+          type: string
+      required:
+      - caption
+      - height
+      - id
+      - room
+      - takenAt
+      - width
+    PhotoInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        room:
+          enum:
+          - exterior
+          - living
+          - kitchen
+          - dining
+          - bedroom
+          - bathroom
+          - basement
+          - garage
+          - yard
+          - view
+          - ''
+          type: string
+          x-spec-enum-id: 0f61bb1c036c9abb
+          default: ''
+        caption:
+          type: string
+          default: ''
+          maxLength: 200
+        visitId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        takenAt:
+          type: string
+          format: date-time
+      required:
+      - file
+      - id
+      - visitId
+    PhotoLabelInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        room:
+          enum:
+          - exterior
+          - living
+          - kitchen
+          - dining
+          - bedroom
+          - bathroom
+          - basement
+          - garage
+          - yard
+          - view
+          - ''
+          type: string
+          x-spec-enum-id: 0f61bb1c036c9abb
+          default: ''
+        caption:
+          type: string
+          default: ''
+          maxLength: 200
+      required:
+      - id
+    PositiveSummary:
+      type: object
+      properties:
+        text:
+          type: string
+        reviewCount:
+          type: integer
+      required:
+      - reviewCount
+      - text
     Property:
       type: object
       description: The public fields of a property, as nested in visits, reviews and
@@ -2742,6 +3150,85 @@ components:
       - property
       - readCount
       - status
+    ScoreComparison:
+      type: object
+      properties:
+        score:
+          type: number
+          format: double
+          nullable: true
+        nearbyScore:
+          type: number
+          format: double
+          nullable: true
+        difference:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - difference
+      - nearbyScore
+      - score
+    ScoreHistoryPoint:
+      type: object
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+        timeFraction:
+          type: number
+          format: double
+          description: 0 at the first review, 1 at the latest.
+        reviewScore:
+          type: number
+          format: double
+        runningAverage:
+          type: number
+          format: double
+      required:
+      - createdAt
+      - reviewScore
+      - runningAverage
+      - timeFraction
+    SellerReport:
+      type: object
+      properties:
+        property:
+          $ref: '#/components/schemas/Property'
+        publicRank:
+          allOf:
+          - $ref: '#/components/schemas/PublicRank'
+          nullable: true
+        nearbyPropertyCount:
+          type: integer
+        overall:
+          $ref: '#/components/schemas/ScoreComparison'
+        categories:
+          $ref: '#/components/schemas/CategoryComparisons'
+        scoreHistory:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreHistoryPoint'
+        positives:
+          type: array
+          items:
+            $ref: '#/components/schemas/PositiveSummary'
+        concerns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Concern'
+        answeredConcernCount:
+          type: integer
+      required:
+      - answeredConcernCount
+      - categories
+      - concerns
+      - nearbyPropertyCount
+      - overall
+      - positives
+      - property
+      - publicRank
+      - scoreHistory
     SentRequest:
       type: object
       description: A request, as only its buyer sees it.
@@ -2891,6 +3378,260 @@ components:
       - property
       - reviewId
       - text
+    Visit:
+      type: object
+      description: A visit as its owner sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        mutationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        property:
+          $ref: '#/components/schemas/Property'
+        visitedOn:
+          type: string
+          format: date
+        note:
+          type: string
+        scores:
+          $ref: '#/components/schemas/VisitScores'
+        overallOverride:
+          type: integer
+          nullable: true
+        computedScore:
+          type: number
+          format: double
+          nullable: true
+        status:
+          enum:
+          - to_see
+          - visited
+          - shortlisted
+          - offer_made
+          - passed
+          type: string
+          x-spec-enum-id: 6735a7e3feaeffed
+        listingAttributes:
+          $ref: '#/components/schemas/ListingAttributes'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        coverPhotoId:
+          type: string
+          format: uuid
+          nullable: true
+        rank:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - computedScore
+      - coverPhotoId
+      - id
+      - listingAttributes
+      - mutationIds
+      - note
+      - overallOverride
+      - photos
+      - property
+      - rank
+      - scores
+      - status
+      - updatedAt
+      - version
+      - visitedOn
+    VisitConflict:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties: {}
+        visit:
+          $ref: '#/components/schemas/Visit'
+      required:
+      - code
+      - fieldErrors
+      - message
+      - visit
+    VisitInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        mutationId:
+          type: string
+          format: uuid
+        baseVersion:
+          type: integer
+          minimum: 0
+          description: 0 for a new visit.
+        baseMutationId:
+          type: string
+          format: uuid
+          description: The mutation that produced `baseVersion`.
+        propertyId:
+          type: string
+          format: uuid
+        visitedOn:
+          type: string
+          format: date
+        note:
+          type: string
+          maxLength: 5000
+        scores:
+          $ref: '#/components/schemas/VisitScoresRequest'
+        overallOverride:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        status:
+          enum:
+          - to_see
+          - visited
+          - shortlisted
+          - offer_made
+          - passed
+          type: string
+          x-spec-enum-id: 6735a7e3feaeffed
+        listingAttributes:
+          $ref: '#/components/schemas/ListingAttributesInputRequest'
+        coverPhotoId:
+          type: string
+          format: uuid
+          nullable: true
+        photoLabels:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoLabelInputRequest'
+        rank:
+          type: integer
+          minimum: 1
+      required:
+      - baseVersion
+      - id
+      - mutationId
+      - note
+      - propertyId
+      - scores
+      - visitedOn
+    VisitManifest:
+      type: object
+      properties:
+        visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitVersion'
+          description: In rank order.
+        deletedVisitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        deletedPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - deletedPhotoIds
+      - deletedVisitIds
+      - visits
+    VisitOrderInputRequest:
+      type: object
+      properties:
+        visitIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - visitIds
+    VisitScores:
+      type: object
+      properties:
+        layout:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        condition:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        light:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        location:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        value:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+    VisitScoresRequest:
+      type: object
+      properties:
+        layout:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        condition:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        light:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        location:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        value:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+    VisitVersion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        mutationId:
+          type: string
+          format: uuid
+          description: The mutation that produced `version`.
+      required:
+      - id
+      - mutationId
+      - version
     ErrorBody:
       type: object
       properties:

@@ -6,6 +6,7 @@ import { createFakeAdapters } from "../fakes/adapters";
 import { createFakeApi } from "../fakes/api";
 import fakeComponents from "../fakes/components";
 import { buildBuyer, buildCredentials } from "../fakes/factories/accounts";
+import { storeVisits } from "../fakes/storeVisits";
 
 const buildNavigationState = ({ tab, route, params }) => {
   const tabsRoute = { name: "Tabs", state: { routes: [{ name: tab }] } };
@@ -38,6 +39,7 @@ export const renderApp = async ({
     await createCredentialStorage(adapters).saveCredentials(
       buildCredentials(user),
     );
+  if (data?.visits) await storeVisits(adapters, user.id, data.visits);
   await beforeLaunch?.(adapters);
 
   const initialState = user

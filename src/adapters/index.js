@@ -10,6 +10,7 @@ import fileSharing from "./fileSharing";
 import haptics from "./haptics";
 import linkSharing from "./linkSharing";
 import { createNetwork } from "./network";
+import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
 import tokenStorage from "./tokenStorage";
 
@@ -26,6 +27,7 @@ export default {
   haptics,
   linkSharing,
   tokenStorage,
+  photoFiles,
   photoPicker,
   datePicker,
   directions,

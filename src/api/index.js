@@ -1,3 +1,4 @@
+import { createAccountApi } from "./resources/account";
 import { createAgentsApi } from "./resources/agents";
 import { createAuthApi } from "./resources/auth";
 import { createGeocodingApi } from "./resources/geocoding";
@@ -6,10 +7,12 @@ import { createShareLinksApi } from "./resources/shareLinks";
 import { createListingsApi } from "./resources/listings";
 import { createModerationApi } from "./resources/moderation";
 import { createReviewsApi } from "./resources/reviews";
+import { createVisitsApi } from "./resources/visits";
 
 /** Every call to the server, bound to one `sendRequest`. */
 export const createApi = (sendRequest) => ({
   ...createAgentsApi(sendRequest),
+  ...createAccountApi(sendRequest),
   ...createAuthApi(sendRequest),
   ...createGeocodingApi(sendRequest),
   ...createPropertiesApi(sendRequest),
@@ -17,4 +20,5 @@ export const createApi = (sendRequest) => ({
   ...createListingsApi(sendRequest),
   ...createModerationApi(sendRequest),
   ...createReviewsApi(sendRequest),
+  ...createVisitsApi(sendRequest),
 });

@@ -41,6 +41,14 @@ export const ERROR_MESSAGES = {
   location_unavailable: "Your location can't be found right now.",
 
   // Visits
+  storage_failed: "That couldn't be saved. Free up some space on this phone.",
+  visit_limit: "You have 1,000 visits. Delete one to make room for another.",
+  photo_import_failed:
+    "That photo couldn't be added. Check that this phone has free space.",
+  photo_missing:
+    "A photo is waiting for the phone that took it. Open Porchnote there, or remove the photo.",
+  storage_unavailable:
+    "Photos can't be uploaded right now. They're safe on this phone.",
   photo_picker_failed: "Your photos couldn't be opened. Please try again.",
   capture_failed: "That photo wasn't taken. Please try again.",
   camera_unavailable:

@@ -6,6 +6,7 @@ export const QUERY_SCOPES = {
   geocoding: "geocoding",
   listings: "listings",
   partnership: "partnership",
+  photos: "photos",
   properties: "properties",
   requests: "requests",
   reviews: "reviews",

@@ -3,11 +3,13 @@ import { persistReducer, persistStore } from "redux-persist";
 
 import preferencesReducer from "./preferencesSlice";
 import sessionReducer from "./sessionSlice";
+import visitsReducer from "./visitsSlice";
 
 export const createStore = (keyValueStorage) => {
   const store = configureStore({
     reducer: {
       session: sessionReducer,
+      visits: visitsReducer,
       // redux-persist hides failed writes, so it stores preferences and nothing else.
       preferences: persistReducer(
         {

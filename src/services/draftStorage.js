@@ -27,6 +27,11 @@ export const loadDraftStorage = async (userStorage) => {
       [...drafts.keys()]
         .filter((draftKey) => draftKey.startsWith(keyPrefix))
         .map((draftKey) => drafts.get(draftKey)),
+    /** Returns the stored text of every draft, even of one that cannot be parsed. */
+    readAllText: async () => {
+      const storageKeys = await userStorage.listKeys(KEY_PREFIX);
+      return (await Promise.all(storageKeys.map(userStorage.getItem))).join();
+    },
     getRevision: () => revision,
     subscribe: (listener) => {
       listeners.add(listener);

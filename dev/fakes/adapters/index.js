@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createFakeAppState } from "./appState";
 import { createFakeKeyValueStorage } from "./keyValueStorage";
 import { createFakeNetwork } from "./network";
+import { createFakePhotoFiles } from "./photoFiles";
 import { createFakePhotoPicker } from "./photoPicker";
 import { createFakeTokenStorage } from "./tokenStorage";
 import { createFakeWebSocket } from "./webSocket";
@@ -18,6 +19,7 @@ export const createFakeAdapters = (overrides) => ({
   haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
   linkSharing: { copyLink: jest.fn(), sendLink: jest.fn() },
   tokenStorage: createFakeTokenStorage(),
+  photoFiles: createFakePhotoFiles(),
   photoPicker: createFakePhotoPicker(),
   directions: { openDirections: jest.fn() },
   fileSharing: { shareCsvFile: jest.fn() },

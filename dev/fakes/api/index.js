@@ -8,6 +8,7 @@ import { createPropertyRoutes } from "./propertyRoutes";
 import { Refusal } from "./responses";
 import { createReviewRoutes } from "./reviewRoutes";
 import { createShareLinkRoutes } from "./shareLinkRoutes";
+import { createVisitRoutes } from "./visitRoutes";
 
 /** Each takes the fake's `data` and returns handlers keyed like "GET /reviews/:id". */
 const ROUTE_FACTORIES = [
@@ -17,6 +18,7 @@ const ROUTE_FACTORIES = [
   createListingRoutes,
   createReviewRoutes,
   createShareLinkRoutes,
+  createVisitRoutes,
 ];
 
 const findRoute = (handlers, method, path) => {
@@ -63,7 +65,10 @@ export const createFakeApi = (data = {}) => {
       const result = await handlers[route](request);
       return {
         status: result === undefined ? 204 : 200,
-        data: JSON.stringify(result),
+        data:
+          config.responseType === "arraybuffer"
+            ? result
+            : JSON.stringify(result),
         config,
       };
     } catch (error) {

@@ -8,6 +8,7 @@ import datePicker from "./datePicker";
 import directions from "./directions";
 import fileSharing from "./fileSharing";
 import network from "./network";
+import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
 import SafeAreaProvider from "./SafeAreaProvider";
 import tokenStorage from "./tokenStorage";
@@ -26,6 +27,7 @@ export default {
   haptics: { playSelection: () => {}, playImpact: () => {} },
   linkSharing,
   tokenStorage,
+  photoFiles,
   photoPicker,
   datePicker,
   directions,

@@ -1,0 +1,54 @@
+import { clsx } from "clsx";
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
+
+import { usePhotoUri } from "../../hooks/visits/usePhotoUri";
+import Icon from "../display/Icon";
+
+const FADE_DURATION_MS = 180;
+
+/**
+ * A visit's photo, sized by `className` or `style`. It is decorative without a `label`. `url` is
+ * the API path of a photo that the user does not own.
+ */
+const PhotoImage = ({
+  photo,
+  size = "full",
+  url,
+  contentFit = "cover",
+  label,
+  className,
+  style,
+}) => {
+  const { uri, isUnavailable } = usePhotoUri({ photoId: photo.id, size, url });
+
+  return (
+    <View
+      accessible={Boolean(label)}
+      role={label ? "img" : undefined}
+      aria-label={label}
+      className={clsx(
+        "items-center justify-center overflow-hidden",
+        contentFit === "cover" && "bg-surface-muted",
+        className,
+      )}
+      style={style}
+    >
+      {isUnavailable ? <Icon name="cloud-off" tone="secondary" /> : null}
+      {uri ? (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          contentFit={contentFit}
+          transition={FADE_DURATION_MS}
+          recyclingKey={photo.id}
+          // The library's disk cache is shared by every user of this phone.
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+export default PhotoImage;
