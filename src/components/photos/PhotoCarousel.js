@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
+
+import { ROOM_LABELS } from "../../constants/rooms";
+import { describePhoto } from "../../utils/photos";
+
+import PhotoImage from "./PhotoImage";
+import PhotoLabel from "./PhotoLabel";
+
+/** A full-width header that pages through `photos`, of which there is at least one. */
+const PhotoCarousel = ({ photos, height, onPhotoPress }) => {
+  const { width } = useWindowDimensions();
+  const [pageIndex, setPageIndex] = useState(0);
+  // `photos` can shrink while its last page is showing.
+  const photoIndex = Math.min(pageIndex, photos.length - 1);
+  const roomLabel = ROOM_LABELS[photos[photoIndex].room];
+
+  const handleScroll = ({ nativeEvent: { contentOffset } }) =>
+    setPageIndex(Math.max(0, Math.round(contentOffset.x / width)));
+
+  return (
+    <View style={{ height }}>
+      <FlatList
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={photos}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_data, index) => ({
+          length: width,
+          offset: width * index,
+          index,
+        })}
+        renderItem={({ item: photo, index }) => (
+          <Pressable
+            role={onPhotoPress ? "button" : "img"}
+            aria-label={describePhoto(photo, index)}
+            onPress={() => onPhotoPress?.(photo)}
+          >
+            <PhotoImage photo={photo} size="full" style={{ width, height }} />
+          </Pressable>
+        )}
+        onScroll={handleScroll}
+      />
+      <View className="pointer-events-none absolute inset-x-gutter bottom-9 flex-row">
+        {roomLabel ? <PhotoLabel text={roomLabel} /> : null}
+        <PhotoLabel
+          text={`${photoIndex + 1} of ${photos.length}`}
+          className="ml-auto"
+        />
+      </View>
+    </View>
+  );
+};
+
+export default PhotoCarousel;
