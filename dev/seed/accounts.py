@@ -13,7 +13,7 @@ DEMO_PASSWORD = "open-house-demo"  # noqa: S105
 ACCOUNT_AGE = timedelta(days=120)
 
 BUYER_NAMES = ["Alex Rivera", "Sam Okafor", "Jordan Lee", "Casey Morgan", "Riley Chen"]
-# (display_name, brokerage, licence_number, verified)
+# Each row holds display_name, brokerage, licence_number and verified.
 AGENTS = [
     ("Dana Reyes", "Bayline Realty", "DRE 09140227", True),
     ("Priya Nair", "Fogline Homes", "DRE 09281164", True),

@@ -11,6 +11,5 @@ urlpatterns = [
     path("auth/password-reset", auth.PasswordResetView.as_view()),
     path("auth/refresh", auth.RefreshView.as_view()),
     path("auth/logout", auth.LogoutView.as_view()),
-    path("account", account.AccountView.as_view()),
     path("contact", account.ContactView.as_view()),
 ]

@@ -19,4 +19,5 @@ urlpatterns = [
     path("", include("seller_reports.urls")),
     path("", include("pages.urls")),
     path("", include("sharing.urls")),
+    path("", include("account_deletion.urls")),
 ]

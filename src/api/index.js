@@ -2,6 +2,7 @@ import { createAccountApi } from "./resources/account";
 import { createAgentsApi } from "./resources/agents";
 import { createAuthApi } from "./resources/auth";
 import { createGeocodingApi } from "./resources/geocoding";
+import { createOpinionRequestsApi } from "./resources/opinionRequests";
 import { createPropertiesApi } from "./resources/properties";
 import { createShareLinksApi } from "./resources/shareLinks";
 import { createListingsApi } from "./resources/listings";
@@ -12,6 +13,7 @@ import { createVisitsApi } from "./resources/visits";
 /** Every call to the server, bound to one `sendRequest`. */
 export const createApi = (sendRequest) => ({
   ...createAgentsApi(sendRequest),
+  ...createOpinionRequestsApi(sendRequest),
   ...createAccountApi(sendRequest),
   ...createAuthApi(sendRequest),
   ...createGeocodingApi(sendRequest),

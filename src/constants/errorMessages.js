@@ -23,6 +23,8 @@ export const ERROR_MESSAGES = {
   // Accounts
   credentials_incorrect: "That email and password don't match.",
   account_suspended: "This account has been suspended.",
+  session_ended: "You've been signed out. Sign in to continue.",
+  staff_account: "Ask an administrator to remove your staff access first.",
   name_reserved: "Choose a different name.",
   code_incorrect: "That code isn't right. Check the latest email.",
   code_expired: "That code no longer works. Tap Resend code.",
@@ -72,11 +74,19 @@ export const ERROR_MESSAGES = {
   author_deleted: "This author no longer has an account.",
 
   // Agents and listings
+  cannot_follow_self: "You can't follow yourself.",
   agent_unverified: "You can do this once we've verified your licence.",
   listing_agent_required: "Only this home's listing agent can do this.",
   concern_answered: "An earlier listing agent has already answered this.",
 
   // Second opinions
+  request_already_open: "You already have an open request about this home.",
+  request_limit: "That's all your questions for today. Try again tomorrow.",
+  no_agent_available: "No agents are available for this home right now.",
+  agent_unavailable: "That agent isn't available now. Choose another.",
+  request_answered: "This request has already been answered.",
+  request_declined: "This request was declined and is now closed.",
+  request_expired: "This request has expired.",
 
   // Partners
 

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
 import { useForm } from "react-hook-form";
 
 import { getErrorMessage } from "../utils/errors";
@@ -24,14 +25,23 @@ const showSubmitError = (form, error) => {
  */
 export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const pendingSubmitRef = useRef(null);
 
-  const submit = form.handleSubmit(async (values) => {
+  const validateAndSubmit = form.handleSubmit(async (values) => {
     try {
       await onSubmit(values);
     } catch (error) {
       showSubmitError(form, error);
     }
   });
+
+  // The keyboard's return key stays enabled while the submit button is busy.
+  const submit = () => {
+    pendingSubmitRef.current ??= validateAndSubmit().finally(() => {
+      pendingSubmitRef.current = null;
+    });
+    return pendingSubmitRef.current;
+  };
 
   return { ...form, submit, isSubmitting: form.formState.isSubmitting };
 };

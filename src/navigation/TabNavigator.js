@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useAccountRefresh } from "../hooks/account/useAccountRefresh";
 import { useUser } from "../hooks/useUser";
 import AccountScreen from "../screens/account/AccountScreen";
 import FeedScreen from "../screens/agents/FeedScreen";
@@ -38,6 +39,7 @@ const BUYER_TAB_NAMES = ["Map", "VisitList", "RequestList", "Feed", "Account"];
 const AGENT_TAB_NAMES = ["Map", "ListingList", "Inbox", "Feed", "Account"];
 
 const TabNavigator = () => {
+  useAccountRefresh();
   const tabNames =
     useUser().role === "agent" ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;
   return (

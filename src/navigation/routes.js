@@ -1,9 +1,22 @@
+import DeleteAccountScreen from "../screens/account/DeleteAccountScreen";
+import EditProfileScreen from "../screens/account/EditProfileScreen";
+import ConfirmEmailScreen from "../screens/auth/ConfirmEmailScreen";
+import CreateAccountScreen from "../screens/auth/CreateAccountScreen";
+import ForgotPasswordScreen from "../screens/auth/ForgotPasswordScreen";
+import ResetPasswordScreen from "../screens/auth/ResetPasswordScreen";
+import SignInScreen from "../screens/auth/SignInScreen";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
 
 import TabNavigator from "./TabNavigator";
 
 /** Open to a guest too, who upgrades or signs in without leaving the session. */
-const AUTH_ROUTES = [];
+const AUTH_ROUTES = [
+  { name: "CreateAccount", component: CreateAccountScreen },
+  { name: "ConfirmEmail", component: ConfirmEmailScreen },
+  { name: "SignIn", component: SignInScreen },
+  { name: "ForgotPassword", component: ForgotPasswordScreen },
+  { name: "ResetPassword", component: ResetPasswordScreen },
+];
 
 export const SIGNED_OUT_ROUTES = [
   { name: "Welcome", component: WelcomeScreen },
@@ -16,6 +29,8 @@ export const SIGNED_IN_ROUTES = [
   ...AUTH_ROUTES,
 
   // Account
+  { name: "EditProfile", component: EditProfileScreen },
+  { name: "DeleteAccount", component: DeleteAccountScreen },
 
   // Properties
 

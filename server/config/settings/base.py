@@ -49,6 +49,7 @@ INSTALLED_APPS = [
     "seller_reports",
     "pages",
     "sharing",
+    "account_deletion",
 ]
 
 MIDDLEWARE = [

@@ -1,14 +1,23 @@
 import { AccessToken, Credentials } from "../generated/schemas";
 
-export const createAuthApi = (sendRequest) => ({
-  createGuest: () =>
-    sendRequest({ method: "POST", url: "/auth/guest", schema: Credentials }),
+export const createAuthApi = (sendRequest) => {
+  const sendPost = (url, data, schema) =>
+    sendRequest({ method: "POST", url, data, schema });
 
-  refreshAccessToken: (refresh) =>
-    sendRequest({
-      method: "POST",
-      url: "/auth/refresh",
-      data: { refresh },
-      schema: AccessToken,
-    }),
-});
+  return {
+    createGuest: () => sendPost("/auth/guest", undefined, Credentials),
+    requestCode: ({ email, purpose }) =>
+      sendPost("/auth/code", { email, purpose }),
+    registerUser: (registration) =>
+      sendPost("/auth/register", registration, Credentials),
+    upgradeGuest: (registration) =>
+      sendPost("/auth/upgrade", registration, Credentials),
+    signIn: ({ email, password }) =>
+      sendPost("/auth/login", { email, password }, Credentials),
+    resetPassword: ({ email, code, password }) =>
+      sendPost("/auth/password-reset", { email, code, password }, Credentials),
+    refreshAccessToken: (refresh) =>
+      sendPost("/auth/refresh", { refresh }, AccessToken),
+    revokeSession: (refresh) => sendPost("/auth/logout", { refresh }),
+  };
+};

@@ -1,26 +1,63 @@
+import { clsx } from "clsx";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import TermsLink from "../../components/auth/TermsLink";
+import WelcomeHeadline from "../../components/auth/WelcomeHeadline";
+import WelcomeIllustration from "../../components/auth/WelcomeIllustration";
 import Button from "../../components/controls/Button";
-import Screen from "../../components/layout/Screen";
-import TabHeader from "../../components/layout/TabHeader";
 import { useApiMutation } from "../../hooks/useApiMutation";
 import { useServices } from "../../hooks/useServices";
 
-const WelcomeScreen = () => {
+const MIN_REGULAR_HEIGHT = 780;
+
+const WelcomeScreen = ({ navigation }) => {
   const { api, session } = useServices();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const guestSignIn = useApiMutation({
     mutationFn: async () => session.start(await api.createGuest()),
   });
+
   return (
-    <Screen
-      header={<TabHeader title="Porchnote" />}
-      actions={
+    <ScrollView bounces={false} contentContainerClassName="grow">
+      <WelcomeIllustration />
+      <View
+        className={clsx(
+          "rounded-t-card bg-surface",
+          isCompact ? "px-gutter" : "px-6",
+        )}
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <WelcomeHeadline isCompact={isCompact} />
+        <View
+          className={clsx("gap-2.5", isCompact ? "flex-row flex-wrap" : "mb-1")}
+        >
+          <Button
+            label="Create account"
+            variant="gradient"
+            isCompact={isCompact}
+            className="grow"
+            onPress={() => navigation.navigate("CreateAccount")}
+          />
+          <Button
+            label="Sign in"
+            variant="secondary"
+            isCompact={isCompact}
+            className="grow"
+            onPress={() => navigation.navigate("SignIn")}
+          />
+        </View>
         <Button
           label="Continue as guest"
-          className="grow"
+          variant="text"
+          isCompact={isCompact}
           isLoading={guestSignIn.isPending}
           onPress={() => guestSignIn.mutate()}
         />
-      }
-    />
+        <TermsLink />
+      </View>
+    </ScrollView>
   );
 };
 

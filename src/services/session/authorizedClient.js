@@ -13,7 +13,7 @@ const computeRenewalTime = (accessToken) => {
 
 /**
  * Sends requests as one device session and renews its access token. After `close`, every request
- * fails, so work that outlives a sign-out can never use the next user's token.
+ * fails, even one in flight, so work that outlives a sign-out can never reach the next user.
  */
 export const createAuthorizedClient = ({
   sendRequest,
@@ -26,6 +26,14 @@ export const createAuthorizedClient = ({
   let renewalTime = access ? computeRenewalTime(access) : 0;
   let pendingRenewal = null;
   let isClosed = false;
+
+  const assertOpen = () => {
+    if (isClosed)
+      throw new ApiError({
+        code: "signed_out",
+        message: "The session is closed.",
+      });
+  };
 
   const renewAccessToken = async () => {
     try {
@@ -41,11 +49,7 @@ export const createAuthorizedClient = ({
       pendingRenewal ??= renewAccessToken();
       await pendingRenewal;
     }
-    if (isClosed)
-      throw new ApiError({
-        code: "signed_out",
-        message: "The session is closed.",
-      });
+    assertOpen();
     return accessToken;
   };
 
@@ -66,15 +70,23 @@ export const createAuthorizedClient = ({
     }
   };
 
+  const settleInSession = async (pendingResult) => {
+    try {
+      const result = await pendingResult;
+      assertOpen();
+      return result;
+    } catch (error) {
+      if (error.status === 401 && !isClosed) await onUnauthorized();
+      throw error;
+    }
+  };
+
   return {
-    getAccessToken,
-    sendRequest: async (config) => {
-      try {
-        return await sendWithRenewal(config);
-      } catch (error) {
-        if (error.status === 401 && !isClosed) await onUnauthorized();
-        throw error;
-      }
+    getAccessToken: () => settleInSession(getAccessToken()),
+    sendRequest: (config) => settleInSession(sendWithRenewal(config)),
+    // Not awaited, and allowed to fail: the phone deletes its only copy of `refresh` either way.
+    revoke: () => {
+      authApi.revokeSession(refresh).catch(() => {});
     },
     close: () => {
       isClosed = true;

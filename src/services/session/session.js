@@ -14,14 +14,20 @@ import { startUserServices } from "./userServices";
 export const createSession = ({ adapters, store }) => {
   const sendRequest = createHttpClient(adapters);
   const credentialStorage = createCredentialStorage(adapters);
-  const publicApi = createApi(sendRequest);
-  const signedOutServices = { adapters, api: publicApi, stop: () => {} };
+  const signedOutServices = {
+    adapters,
+    api: createApi(sendRequest),
+    stop: () => {},
+  };
   let services = signedOutServices;
-  let refreshToken = null;
+  let client = null;
+  let pendingUpgrade = null;
 
   const getUser = () => selectUser(store.getState());
 
   const stopServices = () => {
+    client?.close();
+    client = null;
     services.stop();
     services = signedOutServices;
   };
@@ -36,32 +42,31 @@ export const createSession = ({ adapters, store }) => {
     await credentialStorage.clearCredentials();
   };
 
-  // Not awaited, and allowed to fail: the phone deletes its only copy of the token either way.
-  const revokeSession = () => {
-    publicApi.revokeSession(refreshToken).catch(() => {});
-  };
-
-  const activateUser = async ({ access, refresh, user }) => {
-    const client = createAuthorizedClient({
-      sendRequest,
-      access,
-      refresh,
-      onUnauthorized: end,
-    });
+  const restartServices = async (user) => {
+    services.stop();
     services = await startUserServices({
       user,
       client,
       adapters,
       store,
     });
-    refreshToken = refresh;
     store.dispatch(userReceived(user));
+  };
+
+  const activateUser = ({ access, refresh, user }) => {
+    client?.close();
+    client = createAuthorizedClient({
+      sendRequest,
+      access,
+      refresh,
+      onUnauthorized: end,
+    });
+    return restartServices(user);
   };
 
   return {
     getServices: () => services,
     stopServices,
-    end,
 
     /** Resumes the stored session, without waiting for the network. */
     restore: async () => {
@@ -74,21 +79,40 @@ export const createSession = ({ adapters, store }) => {
     /** Replaces the current session, if any, with the one in `credentials`. */
     start: async (credentials) => {
       await credentialStorage.saveCredentials(credentials);
-      if (getUser()) revokeSession();
-      services.stop();
+      client?.revoke();
       await activateUser(credentials);
     },
 
     signOut: () => {
-      revokeSession();
+      client.revoke();
       return end();
+    },
+
+    /** Deletes the account on the server, then everything that this phone stores for it. */
+    deleteAccount: async () => {
+      const { api, visits } = services;
+      try {
+        await api.deleteAccount();
+      } catch (error) {
+        // A retry after a lost response gets a 401, which has already ended the session.
+        if (getUser()) throw error;
+      }
+      await visits.erase().finally(end);
     },
 
     /** Stores a newer copy of the signed-in user. Any other `user` is a late response. */
     updateUser: async (user) => {
       const isUnchanged = JSON.stringify(user) === JSON.stringify(getUser());
       if (user.id !== getUser()?.id || isUnchanged) return;
-      store.dispatch(userReceived(user));
+      if (user.isAnonymous === getUser().isAnonymous) {
+        store.dispatch(userReceived(user));
+      } else {
+        // A guest's services do not sync. The upgrade's response and a refetch share one restart.
+        pendingUpgrade ??= restartServices(user).finally(() => {
+          pendingUpgrade = null;
+        });
+        await pendingUpgrade;
+      }
       await credentialStorage.saveUser(user);
     },
   };

@@ -26,7 +26,6 @@ export const startUserServices = async ({ user, client, adapters, store }) => {
     getAccessToken: client.getAccessToken,
     stop: () => {
       visits.stop();
-      client.close();
     },
   };
 };

@@ -1,0 +1,47 @@
+import Notice from "../../components/display/Notice";
+import FormTextField from "../../components/forms/FormTextField";
+import Section from "../../components/layout/Section";
+import {
+  MAX_BROKERAGE_LENGTH,
+  MAX_LICENCE_NUMBER_LENGTH,
+} from "../../utils/accountSchemas";
+import { getNextFieldProps } from "../../utils/fieldFocus";
+
+import RegionField from "./RegionField";
+
+const AgentProfileFields = ({ form, isVerified = false }) => (
+  <>
+    <Section title="Agent details" className="mt-1">
+      <Notice
+        icon="shield"
+        tone="muted"
+        message={
+          isVerified
+            ? "Changing your licence number or state removes your verification until we check it again."
+            : "You can write reviews right away. Listings and second opinions open once we've checked your licence."
+        }
+      />
+    </Section>
+    <FormTextField
+      control={form.control}
+      name="agentProfile.licenceNumber"
+      label="Licence number"
+      characterLimit={MAX_LICENCE_NUMBER_LENGTH}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      {...getNextFieldProps(form, "agentProfile.brokerage")}
+    />
+    <FormTextField
+      control={form.control}
+      name="agentProfile.brokerage"
+      label="Brokerage"
+      characterLimit={MAX_BROKERAGE_LENGTH}
+      textContentType="organizationName"
+      autoCapitalize="words"
+      enterKeyHint="done"
+    />
+    <RegionField control={form.control} name="agentProfile.region" />
+  </>
+);
+
+export default AgentProfileFields;

@@ -1,0 +1,82 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+
+import DisplayNameField from "../../components/account/DisplayNameField";
+import Button from "../../components/controls/Button";
+import Screen from "../../components/layout/Screen";
+import ScrollContent from "../../components/layout/ScrollContent";
+import StackHeader from "../../components/layout/StackHeader";
+import { useUpdateAccount } from "../../hooks/account/useUpdateAccount";
+import { useUser } from "../../hooks/useUser";
+import { useValidatedForm } from "../../hooks/useValidatedForm";
+import ConfirmationModal from "../../modals/ConfirmationModal";
+import {
+  createProfileSchema,
+  EMPTY_AGENT_PROFILE,
+} from "../../utils/accountSchemas";
+import { showToast } from "../../utils/toast";
+
+import AgentProfileFields from "./AgentProfileFields";
+
+const EditProfileScreen = ({ navigation, route }) => {
+  const { isAddingAgentRole = false } = route.params ?? {};
+  const { displayName, agentProfile } = useUser();
+  const accountUpdate = useUpdateAccount();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const hasAgentProfile = isAddingAgentRole || agentProfile !== null;
+
+  const form = useValidatedForm({
+    schema: createProfileSchema(hasAgentProfile),
+    defaultValues: {
+      displayName,
+      agentProfile: agentProfile ?? EMPTY_AGENT_PROFILE,
+    },
+    onSubmit: async (changes) => {
+      await accountUpdate.mutateAsync(
+        isAddingAgentRole ? { ...changes, role: "agent" } : changes,
+      );
+      showToast("Profile saved.");
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  usePreventRemove(form.formState.isDirty && !form.isSubmitting, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={isAddingAgentRole ? "Add the agent role" : "Edit profile"}
+        />
+      }
+      actions={
+        <Button
+          label="Save"
+          className="grow"
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <ScrollContent className="gap-5 px-gutter pt-3">
+        <DisplayNameField control={form.control} enterKeyHint="done" />
+        {hasAgentProfile ? (
+          <AgentProfileFields form={form} isVerified={agentProfile?.verified} />
+        ) : null}
+      </ScrollContent>
+      {blockedAction ? (
+        <ConfirmationModal
+          title="Discard your changes?"
+          message="Your profile will stay as it was."
+          confirmLabel="Discard"
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      ) : null}
+    </Screen>
+  );
+};
+
+export default EditProfileScreen;
