@@ -9,7 +9,10 @@ from django.db import transaction
 from accounts.models import User
 from dev.seed.accounts import create_demo_users, create_moderator
 from dev.seed.addresses import seed_addresses
+from dev.seed.follows import seed_follows
+from dev.seed.opinion_requests import seed_opinion_requests
 from dev.seed.properties import seed_properties
+from dev.seed.visits import seed_visits
 
 # What a test cannot arrange through the API.
 BASE_STEPS: list[Callable[[], None]] = [
@@ -26,10 +29,13 @@ DEMO_STEPS: list[Callable[[], None]] = [
     # Properties
     seed_properties,
     # Visits
+    seed_visits,
     # Listings
     # Reviews
     # Follows
+    seed_follows,
     # Second opinions
+    seed_opinion_requests,
     # Partners and links
 ]
 

@@ -20,6 +20,10 @@ class AgentSearchSerializer(serializers.Serializer):
     q = serializers.CharField(max_length=MAX_SEARCH_LENGTH, allow_blank=True, default="")
 
 
+class DirectoryQuerySerializer(AgentSearchSerializer):
+    only_followed = serializers.BooleanField(default=False)
+
+
 class AgentSuggestionsSerializer(serializers.Serializer):
     results = AgentSerializer(many=True)
 

@@ -4,12 +4,27 @@ import Touchable from "../components/controls/Touchable";
 import Icon from "../components/display/Icon";
 import Typography from "../components/display/Typography";
 
-const TabButton = ({ title, icon, isSelected, onPress }) => {
+const MAX_BADGE_COUNT = 9;
+
+const TabBadge = ({ count }) => (
+  <View className="absolute left-1/2 top-0.5 ml-0.5 min-w-5 items-center rounded-full border-2 border-surface bg-accent px-1">
+    <Typography
+      variant="caption"
+      weight="bold"
+      tone="inverse"
+      allowFontScaling={false}
+    >
+      {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+    </Typography>
+  </View>
+);
+
+const TabButton = ({ title, icon, badgeCount, isSelected, onPress }) => {
   const tone = isSelected ? "default" : "secondary";
   return (
     <Touchable
       role="tab"
-      aria-label={title}
+      aria-label={badgeCount ? `${title}, ${badgeCount} new` : title}
       aria-selected={isSelected}
       className="min-h-button flex-1 items-center gap-1 pb-1 pt-2"
       onPress={onPress}
@@ -25,6 +40,7 @@ const TabButton = ({ title, icon, isSelected, onPress }) => {
       >
         {title}
       </Typography>
+      {badgeCount ? <TabBadge count={badgeCount} /> : null}
     </Touchable>
   );
 };
@@ -46,12 +62,13 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {
-        const { title, icon } = descriptors[route.key].options;
+        const { title, icon, tabBarBadge } = descriptors[route.key].options;
         return (
           <TabButton
             key={route.key}
             title={title}
             icon={icon}
+            badgeCount={tabBarBadge}
             isSelected={index === state.index}
             onPress={() => handlePress(route)}
           />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useAccountRefresh } from "../hooks/account/useAccountRefresh";
+import { useRequestCounts } from "../hooks/requests/useRequests";
 import { useUser } from "../hooks/useUser";
 import AccountScreen from "../screens/account/AccountScreen";
 import FeedScreen from "../screens/agents/FeedScreen";
@@ -42,10 +43,20 @@ const TabNavigator = () => {
   useAccountRefresh();
   const tabNames =
     useUser().role === "agent" ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;
+  const { unreadReplyCount, openReceivedCount } = useRequestCounts();
+  const badgeCounts = {
+    RequestList: unreadReplyCount,
+    // An agent has no Requests tab, so Inbox also holds the questions that they asked.
+    Inbox: openReceivedCount + unreadReplyCount,
+  };
+
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarBadge: badgeCounts[route.name],
+      })}
     >
       {tabNames.map((name) => (
         <Tabs.Screen key={name} name={name} {...TABS[name]} />

@@ -5,6 +5,10 @@ import {
   buildBuyer,
   buildGuest,
 } from "../../dev/fakes/factories/accounts";
+import {
+  buildAnsweredRequest,
+  buildReceivedRequest,
+} from "../../dev/fakes/factories/opinionRequests";
 import { renderApp } from "../../dev/jest/renderApp";
 
 const getTabLabels = () =>
@@ -30,4 +34,28 @@ it("opens the pressed tab", async () => {
   await userEvent.press(screen.getByRole("tab", { name: "Feed" }));
 
   expect(screen.getByRole("heading", { name: "Feed" })).toBeOnTheScreen();
+});
+
+it("counts unread replies on the Requests tab", async () => {
+  await renderApp({
+    data: { sentRequests: [buildAnsweredRequest({ hasUnreadReply: true })] },
+  });
+
+  expect(
+    await screen.findByRole("tab", { name: "Requests, 1 new" }),
+  ).toBeOnTheScreen();
+});
+
+it("counts open requests and unread replies on the Inbox tab", async () => {
+  await renderApp({
+    user: buildAgentAccount(),
+    data: {
+      receivedRequests: [buildReceivedRequest(), buildReceivedRequest()],
+      sentRequests: [buildAnsweredRequest({ hasUnreadReply: true })],
+    },
+  });
+
+  expect(
+    await screen.findByRole("tab", { name: "Inbox, 3 new" }),
+  ).toBeOnTheScreen();
 });

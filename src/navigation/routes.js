@@ -1,11 +1,20 @@
 import DeleteAccountScreen from "../screens/account/DeleteAccountScreen";
 import EditProfileScreen from "../screens/account/EditProfileScreen";
+import AgentDirectoryScreen from "../screens/agents/AgentDirectoryScreen";
+import AgentProfileScreen from "../screens/agents/AgentProfileScreen";
+import AgentStatsScreen from "../screens/agents/AgentStatsScreen";
 import ConfirmEmailScreen from "../screens/auth/ConfirmEmailScreen";
 import CreateAccountScreen from "../screens/auth/CreateAccountScreen";
 import ForgotPasswordScreen from "../screens/auth/ForgotPasswordScreen";
 import ResetPasswordScreen from "../screens/auth/ResetPasswordScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
+import AgentPickerScreen from "../screens/requests/AgentPickerScreen";
+import AskAgentScreen from "../screens/requests/AskAgentScreen";
+import RequestAnswerScreen from "../screens/requests/RequestAnswerScreen";
+import RequestThreadScreen from "../screens/requests/RequestThreadScreen";
+import PhotoViewerScreen from "../screens/visits/PhotoViewerScreen";
+import VisitDetailScreen from "../screens/visits/VisitDetailScreen";
 
 import TabNavigator from "./TabNavigator";
 
@@ -35,12 +44,21 @@ export const SIGNED_IN_ROUTES = [
   // Properties
 
   // Visits
+  { name: "VisitDetail", component: VisitDetailScreen },
+  { name: "PhotoViewer", component: PhotoViewerScreen, isModal: true },
 
   // Reviews
 
   // Agents and listings
+  { name: "AgentDirectory", component: AgentDirectoryScreen },
+  { name: "AgentProfile", component: AgentProfileScreen },
+  { name: "AgentStats", component: AgentStatsScreen },
 
   // Second opinions
+  { name: "AskAgent", component: AskAgentScreen, isModal: true },
+  { name: "AgentPicker", component: AgentPickerScreen },
+  { name: "RequestThread", component: RequestThreadScreen },
+  { name: "RequestAnswer", component: RequestAnswerScreen, isModal: true },
 
   // Comparing and sharing
 ];

@@ -4,6 +4,7 @@ import { match } from "path-to-regexp";
 import { createAgentRoutes } from "./agentRoutes";
 import { createAuthRoutes } from "./authRoutes";
 import { createListingRoutes } from "./listingRoutes";
+import { createOpinionRequestRoutes } from "./opinionRequestRoutes";
 import { createPropertyRoutes } from "./propertyRoutes";
 import { Refusal } from "./responses";
 import { createReviewRoutes } from "./reviewRoutes";
@@ -14,6 +15,7 @@ import { createVisitRoutes } from "./visitRoutes";
 const ROUTE_FACTORIES = [
   createPropertyRoutes,
   createAgentRoutes,
+  createOpinionRequestRoutes,
   createAuthRoutes,
   createListingRoutes,
   createReviewRoutes,

@@ -2,6 +2,7 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
+from agents.services import follow_agent
 from reviews.tests.factories import ConcernFactory, ReviewFactory
 
 pytestmark = pytest.mark.django_db
@@ -85,6 +86,16 @@ def test_search_matches_neither_wildcards_nor_email(client, search_text):
     AgentFactory(email="dana@example.com")
 
     assert list_names(client.get("/agents", {"q": search_text})) == []
+
+
+def test_only_followed_omits_other_agents():
+    buyer = BuyerFactory()
+    follow_agent(follower=buyer, agent_id=AgentFactory(display_name="Dana").id)
+    follow_agent(follower=BuyerFactory(), agent_id=AgentFactory().id)
+
+    response = create_client(buyer).get("/agents", {"onlyFollowed": "true"})
+
+    assert list_names(response) == ["Dana"]
 
 
 def test_search_text_over_200_characters_is_refused(client):

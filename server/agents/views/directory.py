@@ -9,20 +9,24 @@ from accounts.authentication import get_request_user
 from accounts.models import AgentProfile
 from agents.pagination import AgentPagination
 from agents.selectors import list_agent_reviews, list_agents, search_agents, suggest_agents
-from agents.serializers import AgentSearchSerializer, AgentSerializer, AgentSuggestionsSerializer
+from agents.serializers import AgentSerializer, AgentSuggestionsSerializer, DirectoryQuerySerializer
 from core.validation import validate_query
 from reviews.models import Review
 from reviews.serializers import ReviewSerializer
 
 
-@extend_schema(parameters=[AgentSearchSerializer])
+@extend_schema(parameters=[DirectoryQuerySerializer])
 class AgentListView(ListAPIView):
     serializer_class = AgentSerializer
     pagination_class = AgentPagination
     throttle_scope = "search"
 
     def get_queryset(self) -> QuerySet[AgentProfile]:
-        return search_agents(validate_query(self.request, AgentSearchSerializer)["q"])
+        query = validate_query(self.request, DirectoryQuerySerializer)
+        agents = search_agents(query["q"])
+        if query["only_followed"]:
+            return agents.filter(user__followers__follower=get_request_user(self.request))
+        return agents
 
 
 class AgentSuggestionsView(APIView):

@@ -1,0 +1,47 @@
+import { View } from "react-native";
+
+import { REGION_NAMES } from "../../constants/regions";
+import { formatNumber, joinDetails } from "../../utils/text";
+import Avatar from "../display/Avatar";
+import Badge from "../display/Badge";
+import Typography from "../display/Typography";
+
+const VERIFIED_BADGE = {
+  label: "Verified agent",
+  icon: "check-circle",
+  tone: "accent",
+};
+const UNVERIFIED_BADGE = { label: "Not verified yet", icon: "clock" };
+
+const Fact = ({ label, value }) => (
+  <View accessible className="max-w-full grow items-center">
+    <Typography weight="bold" className="max-w-full text-center">
+      {value}
+    </Typography>
+    <Typography variant="caption" tone="muted">
+      {label}
+    </Typography>
+  </View>
+);
+
+const AgentSummary = ({ agent }) => (
+  <View className="items-center gap-3">
+    <Avatar name={agent.displayName} isLarge />
+    <View className="self-stretch">
+      <Typography role="heading" variant="title" className="text-center">
+        {agent.displayName}
+      </Typography>
+      <Typography tone="secondary" className="text-center">
+        {joinDetails(agent.brokerage, REGION_NAMES[agent.region])}
+      </Typography>
+    </View>
+    <Badge {...(agent.verified ? VERIFIED_BADGE : UNVERIFIED_BADGE)} />
+    <View className="mt-2 flex-row flex-wrap gap-3 self-stretch rounded-photo bg-surface-subtle px-2 py-3.5">
+      <Fact label="Followers" value={formatNumber(agent.followerCount)} />
+      <Fact label="Reviews" value={formatNumber(agent.reviewCount)} />
+      <Fact label="Licence number" value={agent.licenceNumber} />
+    </View>
+  </View>
+);
+
+export default AgentSummary;

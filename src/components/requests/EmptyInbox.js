@@ -1,0 +1,44 @@
+import { useUser } from "../../hooks/useUser";
+import EmptyState from "../feedback/EmptyState";
+
+const describeEmptyInbox = (status, { verified, acceptsRequests }) => {
+  if (status === "answered") {
+    return {
+      icon: "check-circle",
+      title: "No answers yet",
+      message: "The questions you answer are kept here.",
+    };
+  }
+  if (!verified) {
+    return {
+      icon: "shield",
+      title: "We're checking your licence",
+      message:
+        "Buyers can ask you once you're verified. Until then, you can write reviews and gain followers.",
+    };
+  }
+  if (!acceptsRequests) {
+    return {
+      icon: "pause-circle",
+      title: "Requests are paused",
+      message: "Turn them back on when you have time to answer.",
+    };
+  }
+  return {
+    icon: "inbox",
+    title: "You're all caught up",
+    message: "When a buyer asks for a second opinion, it will appear here.",
+  };
+};
+
+const EmptyInbox = ({ status }) => {
+  const { agentProfile } = useUser();
+  return (
+    <EmptyState
+      secondaryIcon="message-circle"
+      {...describeEmptyInbox(status, agentProfile)}
+    />
+  );
+};
+
+export default EmptyInbox;

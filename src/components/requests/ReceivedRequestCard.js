@@ -1,0 +1,66 @@
+import { View } from "react-native";
+
+import { formatRequestDate, formatTimeLeft } from "../../utils/opinionRequests";
+import { joinDetails } from "../../utils/text";
+import Button from "../controls/Button";
+import Typography from "../display/Typography";
+import Card from "../layout/Card";
+
+import PrivacyNote from "./PrivacyNote";
+import RequestCardHeader from "./RequestCardHeader";
+
+const DIRECT_BADGE = { label: "Asked you", tone: "accent" };
+const ANY_AGENT_BADGE = { label: "Any agent" };
+const PREVIEW_LINE_COUNT = 6;
+
+const ReceivedRequestCard = ({ request, onAnswer, onDecline }) => {
+  const isOpen = request.status === "open";
+  const formatDetail = isOpen ? formatTimeLeft : formatRequestDate;
+
+  return (
+    <Card className="mb-4 gap-3">
+      <RequestCardHeader
+        property={request.property}
+        badge={request.isDirect ? DIRECT_BADGE : ANY_AGENT_BADGE}
+        detail={joinDetails(
+          request.property.city,
+          formatDetail(request.createdOn),
+        )}
+      >
+        <PrivacyNote>Anonymous buyer</PrivacyNote>
+      </RequestCardHeader>
+      <Typography
+        tone="body"
+        numberOfLines={isOpen ? PREVIEW_LINE_COUNT : undefined}
+      >
+        {request.question}
+      </Typography>
+      {isOpen ? (
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            label="Decline"
+            variant="secondary"
+            isCompact
+            className="grow basis-28"
+            onPress={onDecline}
+          />
+          <Button
+            label="Answer"
+            isCompact
+            className="grow basis-28"
+            onPress={onAnswer}
+          />
+        </View>
+      ) : (
+        <View className="gap-1 rounded-photo rounded-tl-bar bg-accent-subtle px-4 py-3">
+          <Typography variant="caption" weight="semibold" tone="accent">
+            Your answer
+          </Typography>
+          <Typography variant="small">{request.answer}</Typography>
+        </View>
+      )}
+    </Card>
+  );
+};
+
+export default ReceivedRequestCard;

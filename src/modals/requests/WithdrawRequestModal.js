@@ -1,0 +1,23 @@
+import { useWithdrawRequest } from "../../hooks/requests/useRequestMutations";
+import ConfirmationModal from "../ConfirmationModal";
+
+const WithdrawRequestModal = ({ requestId, onWithdrawn, onClose }) => {
+  const withdraw = useWithdrawRequest();
+  return (
+    <ConfirmationModal
+      title="Withdraw this request?"
+      message="Your question will be deleted, and agents will no longer see it."
+      confirmLabel="Withdraw"
+      isLoading={withdraw.isPending}
+      onConfirm={() =>
+        withdraw.mutate(requestId, {
+          onSuccess: onWithdrawn,
+          onSettled: onClose,
+        })
+      }
+      onClose={onClose}
+    />
+  );
+};
+
+export default WithdrawRequestModal;
