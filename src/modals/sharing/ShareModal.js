@@ -1,0 +1,34 @@
+import SharePreview from "../../components/sharing/SharePreview";
+import ShareTargetIcon from "../../components/sharing/ShareTargetIcon";
+import { SHARE_TARGETS } from "../../constants/sharing";
+
+import ShareSheet from "./ShareSheet";
+import ShortlistShareModal from "./ShortlistShareModal";
+import VisitShareModal from "./VisitShareModal";
+
+/**
+ * The share sheet for `target`, a `{ kind, id }` whose `kind` is a key of SHARE_TARGETS. A
+ * shortlist has no `id`, and may name its initial `visitIds`.
+ */
+const ShareModal = ({ target: { kind, id, visitIds }, onClose }) => {
+  if (kind === "visit")
+    return <VisitShareModal visitId={id} onClose={onClose} />;
+  if (kind === "shortlist")
+    return <ShortlistShareModal initialVisitIds={visitIds} onClose={onClose} />;
+
+  const { label, contents } = SHARE_TARGETS[kind];
+  return (
+    <ShareSheet
+      linkRequest={{ targetType: kind, targetId: id }}
+      onClose={onClose}
+    >
+      <SharePreview
+        leading={<ShareTargetIcon targetType={kind} />}
+        title={label}
+        subtitle={contents}
+      />
+    </ShareSheet>
+  );
+};
+
+export default ShareModal;
