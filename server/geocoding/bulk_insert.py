@@ -8,7 +8,7 @@ from psycopg.sql import SQL, Identifier
 
 @transaction.atomic
 def insert_missing_rows(
-    model: type[Model], columns: Sequence[str], rows: Iterable[Sequence[Any]]
+    model: type[Model], columns: Sequence[str], rows: Iterable[tuple[Any, ...]]
 ) -> int:
     """Insert the `rows` that violate no unique constraint of `model`, and return their count.
 
@@ -23,7 +23,8 @@ def insert_missing_rows(
     with connection.cursor() as cursor:
         cursor.execute(create_sql.format(**names).as_string())
         with cursor.copy("COPY staging FROM STDIN") as copy:
-            for row in rows:
+            # Sorted rows take their locks in one order, so concurrent calls cannot deadlock.
+            for row in sorted(rows):
                 copy.write_row(row)
         cursor.execute(insert_sql.format(**names).as_string())
         inserted_count = cursor.rowcount

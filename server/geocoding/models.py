@@ -75,6 +75,7 @@ class Street(StreetEntry):
     """The part of a street in one ZIP code, with one row for each of its search keys."""
 
     class Meta(StreetEntry.Meta):
+        indexes = [*RemovableEntry.Meta.indexes, build_location_index("street_location")]
         constraints = [
             models.UniqueConstraint(
                 fields=STREET_IDENTITY_FIELDS,
@@ -114,10 +115,12 @@ class VocabularyWord(RemovableEntry):
     """A word of a street name, or a city's key, to which a typo can be corrected."""
 
     word = models.TextField(db_collation=BYTE_ORDER)
+    deletion_variants = ArrayField(models.TextField(), default=list)
 
     class Meta(RemovableEntry.Meta):
         indexes = [
             *RemovableEntry.Meta.indexes,
+            GinIndex(fields=["deletion_variants"], name="vocabularyword_variants"),
             GinIndex(fields=["word"], opclasses=["gin_trgm_ops"], name="vocabularyword_trigrams"),
         ]
         constraints = [

@@ -2,22 +2,28 @@
 
 from dataclasses import dataclass
 
+from django.db.models import Q
 from rest_framework.exceptions import ValidationError
 
-from geocoding.models import Address, City, Postcode
+from geocoding.models import Address
 from geocoding.results import ADDRESS_COLUMNS, GeoResult
-from geocoding.reverse import find_nearest_locality
 from geocoding.spatial import Point, compute_distance_meters, filter_within_radius
 from geocoding.text.house_numbers import HouseNumber
-from geocoding.text.parsing import ParsedAddress, parse_address
+from geocoding.text.parsing import parse_address
 from geocoding.text.spelling import standardize_street_name
 from geocoding.text.units import standardize_unit
-from geocoding.text.words import GENERIC_WORDS, build_name_key, split_canonical_words
+from geocoding.text.words import (
+    GENERIC_WORDS,
+    build_name_key,
+    build_street_key,
+    split_canonical_words,
+)
+from geocoding.typed_locality import split_locality
 
 MAX_ADDRESS_LENGTH = 200
 MAX_UNIT_LENGTH = 20
+KEY_PREFIX_LENGTH = 3
 INDEXED_ADDRESS_RADIUS_METERS = 500
-TYPED_LOCALITY_RADIUS_METERS = 60_000
 # About 11 m, so that a property does not reveal where its creator stood.
 COORDINATE_DECIMAL_PLACES = 4
 
@@ -38,19 +44,15 @@ def resolve_address(*, address: str, unit: str = "", lat: float, lng: float) -> 
     """Standardize `address`, with the index's values if it holds that address near the point."""
     point = Point(round(lat, COORDINATE_DECIMAL_PLACES), round(lng, COORDINATE_DECIMAL_PLACES))
     parsed = parse_address(address)
-    locality = _find_locality(parsed, point)
-    street_text, typed_city = _split_city(parsed, locality)
+    street_text, locality = split_locality(parsed, point)
     street_name = standardize_street_name(street_text)
-    indexed_address = parsed.number and _find_indexed_address(parsed.number, street_name, point)
-    result = indexed_address or locality._replace(
-        number=parsed.number.text if parsed.number else "",
-        street_name=street_name,
-        city=typed_city.city,
-        region=typed_city.region,
-    )
-    unit = standardize_unit(unit) or parsed.unit
     if not build_name_key(street_name):
         raise ValidationError({"address": "The address has no street name."}, "street_required")
+
+    indexed_address = parsed.number and _find_indexed_address(parsed.number, street_name, point)
+    number_text = parsed.number.text if parsed.number else ""
+    result = indexed_address or locality._replace(number=number_text, street_name=street_name)
+    unit = standardize_unit(unit) or parsed.unit
     _validate_length("address", result.address, MAX_ADDRESS_LENGTH)
     _validate_length("unit", unit, MAX_UNIT_LENGTH)
     return ResolvedAddress(
@@ -65,41 +67,14 @@ def resolve_address(*, address: str, unit: str = "", lat: float, lng: float) -> 
     )
 
 
-def _find_locality(parsed: ParsedAddress, point: Point) -> GeoResult:
-    """Return the locality of the typed ZIP code if it is near `point`, else the nearest one."""
-    postcode = Postcode.objects.filter(code=parsed.postcode).first() if parsed.postcode else None
-    if postcode and compute_distance_meters(postcode, point) <= TYPED_LOCALITY_RADIUS_METERS:
-        return GeoResult(postcode.city, postcode.region, *point, postcode=postcode.code)
-    return find_nearest_locality(point) or GeoResult("", "", *point)
-
-
-def _split_city(parsed: ParsedAddress, locality: GeoResult) -> tuple[str, City | GeoResult]:
-    """Return the street's text, and the nearby city that follows it or else `locality`."""
-    street_text, comma, _ = parsed.names.partition(",")
-    words = parsed.names.replace(",", " ").split()
-    # A street has at least a name and a type, unless a comma ends it: "George Washington".
-    first_index = len(street_text.split()) if comma else 2
-    indexes_by_key = {
-        build_name_key(" ".join(words[index:])): index for index in range(first_index, len(words))
-    }
-    cities: list[City | GeoResult] = [locality, *City.objects.filter(name_key__in=indexes_by_key)]
-    for key, index in indexes_by_key.items():
-        for city in cities:
-            is_nearby = compute_distance_meters(city, locality) <= TYPED_LOCALITY_RADIUS_METERS
-            if is_nearby and build_name_key(city.city) == key:
-                if comma:
-                    return street_text, city
-                if parsed.region or _ends_street(words[index - 1]):
-                    return " ".join(words[:index]), city
-    return street_text, locality
-
-
-def _ends_street(word: str) -> bool:
-    return word.isdigit() or GENERIC_WORDS.issuperset(split_canonical_words(word))
-
-
 def _find_indexed_address(number: HouseNumber, street_name: str, point: Point) -> GeoResult | None:
-    addresses = Address.objects.filter(number_key=number.key, property_id=None)
+    # Spellings of one street, such as "O Farrell" and "O'Farrell St", share one of these prefixes.
+    addresses = Address.objects.filter(
+        Q(name_key__startswith=build_street_key(street_name)[:KEY_PREFIX_LENGTH])
+        | Q(name_key__startswith=build_name_key(street_name)[:KEY_PREFIX_LENGTH]),
+        number_key=number.key,
+        property_id=None,
+    )
     nearby_addresses = filter_within_radius(addresses, point, INDEXED_ADDRESS_RADIUS_METERS)
     candidates = [GeoResult(*row) for row in nearby_addresses.values_list(*ADDRESS_COLUMNS)]
     candidates.sort(key=lambda candidate: compute_distance_meters(candidate, point))

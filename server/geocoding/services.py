@@ -11,6 +11,7 @@ from geocoding.models import Address, Street, VocabularyWord
 from geocoding.text.house_numbers import split_house_number
 from geocoding.text.spelling import standardize_street_name
 from geocoding.text.words import build_street_key, build_street_keys, split_canonical_words
+from geocoding.vocabulary import add_vocabulary
 
 
 class AddressRow(NamedTuple):
@@ -37,9 +38,8 @@ def add_imported_addresses(*, rows: Sequence[AddressRow]) -> int:
         for street, row in streets.items()
         for name_key in build_street_keys(row.street_name)
     ]
-    words = {word for row in streets.values() for word in _list_vocabulary(row.street_name)}
     insert_missing_rows(Street, STREET_COLUMNS, street_rows)
-    insert_missing_rows(VocabularyWord, ["word"], [(word,) for word in words])
+    add_vocabulary(words={word for name, *_ in streets for word in split_canonical_words(name)})
     return insert_missing_rows(Address, AddressRow._fields, rows)
 
 
@@ -70,9 +70,7 @@ def add_property_to_index(
     Street.objects.bulk_create(
         Street(name_key=name_key, **street_fields) for name_key in build_street_keys(street_name)
     )
-    VocabularyWord.objects.bulk_create(
-        VocabularyWord(word=word, property_id=property_id) for word in _list_vocabulary(street_name)
-    )
+    add_vocabulary(words=set(split_canonical_words(street_name)), property_id=property_id)
     if number:
         Address.objects.create(
             number=number.text,
@@ -86,7 +84,3 @@ def add_property_to_index(
 def remove_property_from_index(*, property_id: UUID) -> None:
     for model in (Address, Street, VocabularyWord):
         model.objects.filter(property_id=property_id).delete()
-
-
-def _list_vocabulary(street_name: str) -> set[str]:
-    return {word for word in split_canonical_words(street_name) if word.isalpha()}

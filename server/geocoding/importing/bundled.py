@@ -12,8 +12,11 @@ from geocoding.bulk_insert import insert_missing_rows, vacuum_tables
 from geocoding.models import City, Postcode, VocabularyWord
 from geocoding.text.states import STATE_NAMES
 from geocoding.text.words import build_name_key
+from geocoding.vocabulary import add_vocabulary
 
 MIN_GEONAMES_POPULATION = 5000
+# The Postal Service also lists an abbreviation for each longer name.
+MAX_POSTAL_NAME_LENGTH = 13
 POSTAL_CITY_NAMES = {"New York City": "New York", "The Bronx": "Bronx"}
 POSTCODE_COLUMNS = ("code", "city", "region", "lat", "lng", "has_street_delivery")
 
@@ -41,7 +44,7 @@ def load_bundled_index() -> None:
         City.objects.all().delete()
         insert_missing_rows(Postcode, POSTCODE_COLUMNS, map(_build_postcode_row, records))
         insert_missing_rows(City, CityRow._fields, cities)
-        insert_missing_rows(VocabularyWord, ["word"], {(city.name_key,) for city in cities})
+        add_vocabulary(words={city.name_key for city in cities})
     vacuum_tables(Postcode, City, VocabularyWord)
 
 
@@ -56,7 +59,7 @@ def _build_postal_cities(records: list[dict[str, Any]]) -> list[CityRow]:
     names: dict[tuple[str, str], str] = {}
     records_by_city = defaultdict(list)
     for record in records:
-        for name in (record["city"], *record["acceptable_cities"]):
+        for name in _list_city_names(record):
             identity = (build_name_key(name), record["state"])
             names.setdefault(identity, name)
             records_by_city[identity].append(record)
@@ -70,6 +73,20 @@ def _build_postal_cities(records: list[dict[str, Any]]) -> list[CityRow]:
             postcodes=sorted({record["zip_code"] for record in city_records}),
         )
         for identity, city_records in records_by_city.items()
+    ]
+
+
+def _list_city_names(record: dict[str, Any]) -> list[str]:
+    """Return the names of a ZIP code's cities, without short forms such as "New York Mls"."""
+    if record["zip_code_type"] == "UNIQUE":
+        return []
+    names = [record["city"], *record["acceptable_cities"]]
+    long_names = [name for name in names if len(name) > MAX_POSTAL_NAME_LENGTH]
+    abbreviated_initials = {name[0] for name in long_names}
+    return [
+        name
+        for name in names
+        if name in {record["city"], *long_names} or name[0] not in abbreviated_initials
     ]
 
 

@@ -69,6 +69,8 @@ def _find_pairing(
 
 def _pair_compound(tokens: Sequence[Token], words: Sequence[str], index: int) -> Pairing | None:
     token, word = tokens[0], words[index]
+    if word.isdigit():
+        return None
     two_words = "".join(words[index : index + 2])
     if token.text == two_words or token.is_start_of(two_words):
         return Pairing(index, word_count=2, is_partial=token.text != two_words)

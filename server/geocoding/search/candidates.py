@@ -3,17 +3,15 @@
 from collections.abc import Collection
 
 from django.db import connection
-from django.db.models import F, Q
 
 from geocoding.models import Address, Street
-from geocoding.results import ADDRESS_COLUMNS, GeoResult
-from geocoding.search.query import SearchQuery, build_token_prefixes
+from geocoding.results import GeoResult
+from geocoding.search.prefixes import build_token_prefixes
+from geocoding.search.query import SearchQuery
 from geocoding.spatial import Point
-from geocoding.text.spelling import STANDARD_SPELLINGS
 from geocoding.text.words import join_words
 
 MAX_CANDIDATE_COUNT = 24
-NEARBY_DEGREES = 0.2
 COUNTRY_CENTER = Point(39.8, -98.6)
 
 # The ORM would combine the prefixes with OR, which PostgreSQL answers from the table. A lateral
@@ -52,28 +50,6 @@ def find_street_candidates(query: SearchQuery, prefixes: Collection[str]) -> lis
     return _fetch_candidates(STREETS_SQL, query, prefixes)
 
 
-def find_nearby_address_candidates(query: SearchQuery) -> list[GeoResult]:
-    """Return addresses near the map for a query that has not reached a key, such as "12 sou"."""
-    if query.center is None or query.parsed.number is None:
-        return []
-    lat, lng = query.center
-    name_condition = Q()
-    for token in query.tokens[:1]:
-        name_condition = Q(street_name__istartswith=token.text)
-        for word, spelling in STANDARD_SPELLINGS.items():
-            if word == token.word or token.is_start_of(word):
-                name_condition |= Q(street_name__startswith=f"{spelling} ")
-    addresses = Address.objects.filter(
-        name_condition,
-        number_key=query.parsed.number.key,
-        lat__range=(lat - NEARBY_DEGREES, lat + NEARBY_DEGREES),
-        lng__range=(lng - NEARBY_DEGREES, lng + NEARBY_DEGREES),
-    ).order_by((F("lat") - lat) ** 2 + (F("lng") - lng) ** 2)
-    return [
-        GeoResult(*row) for row in addresses.values_list(*ADDRESS_COLUMNS)[:MAX_CANDIDATE_COUNT]
-    ]
-
-
 def _fetch_candidates(sql: str, query: SearchQuery, prefixes: Collection[str]) -> list[GeoResult]:
     if not prefixes:
         return []
@@ -83,8 +59,8 @@ def _fetch_candidates(sql: str, query: SearchQuery, prefixes: Collection[str]) -
         "number_key": query.parsed.number and query.parsed.number.key,
         "two_word_prefixes": _build_two_word_prefixes(query),
         "later_words": _join_later_words(query),
-        "postcode": query.parsed.postcode or None,
-        "region": query.parsed.region or None,
+        "postcode": query.parsed.postcode,
+        "region": query.parsed.region,
         "lat": center.lat,
         "lng": center.lng,
         "limit": MAX_CANDIDATE_COUNT,

@@ -1,16 +1,21 @@
 """Answers a search: exact matches if any exist, else corrected ones, else approximate ones."""
 
 from geocoding.results import GeoResult, ResultType
-from geocoding.search.corrections import build_corrected_street_prefixes
 from geocoding.search.localities import (
     build_city_result,
     find_postcodes,
     find_trailing_cities,
     match_cities,
     match_corrected_cities,
+    match_state_cities,
 )
 from geocoding.search.matching import Match
-from geocoding.search.query import SearchQuery, build_street_prefixes
+from geocoding.search.prefixes import (
+    build_street_prefixes,
+    find_corrected_prefixes,
+    find_nearby_prefixes,
+)
+from geocoding.search.query import SearchQuery
 from geocoding.search.streets import is_in_typed_locality, match_streets
 from geocoding.spatial import Point
 from geocoding.text.words import build_name_key
@@ -49,14 +54,17 @@ def _find_results(query: SearchQuery) -> list[GeoResult]:
 def _find_matches(query: SearchQuery) -> list[Match]:
     can_be_city = query.parsed.number is None and bool(query.tokens)
     prefixes = build_street_prefixes(query.name_tokens)
+    if query.parsed.number:
+        prefixes |= find_nearby_prefixes(query)
     matches = match_streets(query, prefixes)
     if can_be_city:
-        matches += match_cities(query)
-    if any(match.is_exact for match in matches):
+        matches += match_cities(query) + match_state_cities(query)
+    # A corrected search cannot improve on an address with one typo.
+    if any(match.error_counts <= (0, 1 if match.result.number else 0) for match in matches):
         return matches
 
-    if corrected_prefixes := build_corrected_street_prefixes(query) - prefixes:
-        matches += match_streets(query, corrected_prefixes)
+    if corrected_prefixes := find_corrected_prefixes(query) - prefixes:
+        matches += match_streets(query, corrected_prefixes, max_typo_count=1)
     if can_be_city:
         matches += match_corrected_cities(query)
     return matches
@@ -75,15 +83,19 @@ def _rank_matches(matches: list[Match]) -> list[GeoResult]:
     fewest_errors = min(match.error_counts for match in matches)
     matches = [match for match in matches if match.error_counts == fewest_errors]
     matches.sort(key=lambda match: match.cost)
-    best_match = matches[0]
-    if best_match.result.result_type == ResultType.STREET:
+    return _remove_duplicates(
+        [match.result for match in matches if _is_alternative(match, matches[0])]
+    )
+
+
+def _is_alternative(match: Match, best_match: Match) -> bool:
+    result_types = (best_match.result.result_type, match.result.result_type)
+    if result_types == (ResultType.ADDRESS, ResultType.STREET):
+        return False
+    if result_types == (ResultType.STREET, ResultType.ADDRESS):
         # Maple St without a number 10 must not offer 10 Maple Hill St.
-        matches = [
-            match
-            for match in matches
-            if not match.result.number or match.omitted_count <= best_match.omitted_count
-        ]
-    return _remove_duplicates([match.result for match in matches])
+        return match.omitted_count <= best_match.omitted_count
+    return match.omitted_count <= best_match.omitted_count + 1
 
 
 def _remove_duplicates(results: list[GeoResult]) -> list[GeoResult]:

@@ -6,17 +6,22 @@ from django.db.models import Q
 
 from geocoding.models import City, Postcode
 from geocoding.results import GeoResult
-from geocoding.search.corrections import find_corrections
 from geocoding.search.matching import Match, match_candidate
-from geocoding.search.query import SearchQuery, build_token_prefixes
+from geocoding.search.prefixes import build_token_prefixes
+from geocoding.search.query import SearchQuery
 from geocoding.text.abbreviations import STREET_TYPES
+from geocoding.text.states import STATE_CODES
 from geocoding.text.words import join_words
+from geocoding.vocabulary import find_corrections
 
 MAX_CITY_COUNT = 40
 # A city with this population ranks like a street at the same distance.
 STREET_EQUIVALENT_POPULATION = 100
 # Ranks the small towns for which the bundled data has no population.
 DEFAULT_POPULATION = 1_000
+UNFINISHED_CITY_COST = 0.8
+STATE_CITY_COST = 0.3
+STATE_CITY_COUNT = 3
 
 
 def match_cities(query: SearchQuery) -> list[Match]:
@@ -27,6 +32,15 @@ def match_cities(query: SearchQuery) -> list[Match]:
     for prefix in build_token_prefixes(query.tokens[-1]):
         condition |= Q(name_key__startswith=join_words(first_words) + prefix)
     return _match_filtered_cities(query, condition)
+
+
+def match_state_cities(query: SearchQuery) -> list[Match]:
+    """Return the largest cities of the state whose name is the whole query."""
+    region = STATE_CODES.get(" ".join(token.text for token in query.tokens))
+    if region is None or query.tokens[0].text == region.lower():
+        return []
+    cities = City.objects.filter(region=region).order_by("-population")[:STATE_CITY_COUNT]
+    return [Match(build_city_result(city), STATE_CITY_COST) for city in cities]
 
 
 def match_corrected_cities(query: SearchQuery) -> list[Match]:
@@ -70,5 +84,6 @@ def _match_filtered_cities(query: SearchQuery, condition: Q) -> list[Match]:
             match.cost -= math.log10(
                 (population or DEFAULT_POPULATION) / STREET_EQUIVALENT_POPULATION
             )
+            match.cost += UNFINISHED_CITY_COST * match.is_unfinished
             matches.append(match)
     return matches

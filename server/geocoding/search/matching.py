@@ -25,22 +25,19 @@ NAMED_LOCALITY_DISTANCE_WEIGHT = 0.01
 @dataclass
 class Match:
     result: GeoResult
-    # Typed words that the candidate lacks.
-    unmatched_count: int
-    typo_count: int
-    # Words of the candidate that the user skipped, such as "N" in "385 main st".
-    omitted_count: int
-    has_locality: bool
-    distance_meters: float
     cost: float
+    # Typed words that the candidate lacks.
+    unmatched_count: int = 0
+    typo_count: int = 0
+    # Words of the candidate that the user skipped, such as "N" in "385 main st".
+    omitted_count: int = 0
+    is_unfinished: bool = False
+    has_locality: bool = False
+    distance_meters: float = 0
 
     @property
     def error_counts(self) -> tuple[int, int]:
         return self.unmatched_count, self.typo_count
-
-    @property
-    def is_exact(self) -> bool:
-        return self.error_counts == (0, 0)
 
 
 def match_candidates(query: SearchQuery, candidates: list[GeoResult]) -> list[Match]:
@@ -77,6 +74,7 @@ def match_candidate(query: SearchQuery, candidate: GeoResult) -> Match | None:
         unmatched_count=alignment.unmatched_count,
         typo_count=alignment.typo_count + alignment.is_reordered,
         omitted_count=omitted_count,
+        is_unfinished=alignment.is_partial or bool(missing_indexes),
         has_locality=has_locality,
         distance_meters=distance_meters,
         cost=OMITTED_WORD_COST * omitted_count

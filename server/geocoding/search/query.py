@@ -1,7 +1,6 @@
-"""The words of a search, and the index keys under which their matches can be stored."""
+"""The words of a search, and the indexed words that each can stand for."""
 
 import re
-from collections.abc import Sequence
 from functools import cached_property
 
 from rapidfuzz import process
@@ -12,16 +11,15 @@ from geocoding.text.abbreviations import CANONICAL_WORDS
 from geocoding.text.parsing import parse_address
 from geocoding.text.words import (
     GENERIC_WORDS,
-    build_generic_key,
     count_leading_generic_words,
     get_canonical_word,
-    join_words,
     split_words,
 )
+from geocoding.vocabulary import MIN_LENGTH_FOR_TWO_TYPOS
 
 MAX_NAME_WORD_COUNT = 16
 MIN_LENGTH_FOR_ONE_TYPO = 3
-MIN_LENGTH_FOR_TWO_TYPOS = 8
+MIN_LENGTH_FOR_PARTIAL_TYPO = 5
 SYNONYMS = {"highway": "route", "route": "highway"}
 CORRECTABLE_SPELLINGS = [
     word for word in {*CANONICAL_WORDS, *GENERIC_WORDS} if len(word) >= MIN_LENGTH_FOR_ONE_TYPO
@@ -67,6 +65,10 @@ class Token:
             return re.sub(r"[a-z]{2,3}$", "", self.text) == word
         if len(word) < MIN_LENGTH_FOR_ONE_TYPO:
             return False
+        if self.is_partial and len(self.text) >= MIN_LENGTH_FOR_PARTIAL_TYPO:
+            word_starts = (word[: len(self.text)], word[: len(self.text) + 1])
+            if any(OSA.distance(self.text, word_start) == 1 for word_start in word_starts):
+                return True
         max_edit_count = 2 if len(self.text) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
         return OSA.distance(self.text, word) <= max_edit_count
 
@@ -83,30 +85,3 @@ class SearchQuery:
         self.name_tokens = self.tokens[: len(name_texts)]
         # The index of the token with which a street's key starts.
         self.key_index = count_leading_generic_words([token.word for token in self.name_tokens])
-
-    @property
-    def may_end_before_key(self) -> bool:
-        """Whether the text can be only the generic start of a name, as in "12 sou"."""
-        if self.key_index == len(self.tokens):
-            return True
-        return any(map(self.tokens[self.key_index].is_start_of, GENERIC_WORDS))
-
-
-def build_street_prefixes(tokens: Sequence[Token]) -> set[str]:
-    """Return the prefixes of the street keys that can match `tokens`."""
-    words = [token.word for token in tokens]
-    key_index = count_leading_generic_words(words)
-    # In "north st burlington" and "avenue d brooklyn", the generic words are the whole name.
-    prefixes = {build_generic_key(words[:key_index])}
-    if key_index > 1:
-        prefixes.add(join_words(words[:2]))
-    if tokens:
-        prefixes |= build_token_prefixes(tokens[min(key_index, len(tokens) - 1)])
-    return prefixes - {""}
-
-
-def build_token_prefixes(token: Token) -> set[str]:
-    prefixes = {join_words([word]) for word in (token.word, *token.completions)}
-    if not token.is_partial:
-        return prefixes
-    return {token.text} | {prefix for prefix in prefixes if not prefix.startswith(token.text)}

@@ -3,7 +3,6 @@
 from geocoding.models import City
 from geocoding.search.candidates import (
     find_address_candidates,
-    find_nearby_address_candidates,
     find_street_candidates,
 )
 from geocoding.search.matching import Match, match_candidates
@@ -13,26 +12,19 @@ from geocoding.text.words import build_street_key
 
 NEARBY_METERS = 50_000
 CITY_RADIUS_METERS = 5_000
-# A shorter prefix matches a large part of all streets. A complete number ends with a period.
 MIN_STREET_PREFIX_LENGTH = 3
 MISSING_NUMBER_COST = 0.3
 
 
-def match_streets(query: SearchQuery, prefixes: set[str]) -> list[Match]:
+def match_streets(query: SearchQuery, prefixes: set[str], max_typo_count: int = 0) -> list[Match]:
     """Return the addresses, and the streets without the typed number, that `prefixes` lead to."""
-    candidates = find_address_candidates(query, prefixes)
-    if query.may_end_before_key:
-        candidates += find_nearby_address_candidates(query)
-    addresses = match_candidates(query, candidates)
-    if any(map(_is_conclusive, addresses)):
+    addresses = match_candidates(query, find_address_candidates(query, prefixes))
+    if any(match.typo_count <= max_typo_count and _is_conclusive(match) for match in addresses):
         return addresses
 
+    is_key_unfinished = len(query.tokens) <= query.key_index + 1
     selective_prefixes = [
-        prefix
-        for prefix in prefixes
-        if len(prefix) >= MIN_STREET_PREFIX_LENGTH
-        or prefix.endswith(".")
-        or len(query.tokens) > query.key_index + 1
+        prefix for prefix in prefixes if not is_key_unfinished or _is_selective(prefix)
     ]
     streets = match_candidates(query, find_street_candidates(query, selective_prefixes))
     if query.parsed.number is None:
@@ -70,10 +62,15 @@ def is_in_typed_locality(match: Match, query: SearchQuery, cities: list[City]) -
     )
 
 
+def _is_selective(prefix: str) -> bool:
+    """Whether `prefix` matches a small part of all streets. A whole number ends with a period."""
+    return len(prefix) >= MIN_STREET_PREFIX_LENGTH or prefix.endswith(".")
+
+
 def _is_conclusive(match: Match) -> bool:
     """Whether no street without the typed number can be a better answer than this address."""
     is_in_expected_area = match.has_locality or match.distance_meters <= NEARBY_METERS
-    return match.is_exact and match.omitted_count == 0 and is_in_expected_area
+    return match.unmatched_count == match.omitted_count == 0 and is_in_expected_area
 
 
 def _get_street_identity(match: Match) -> tuple[str, str, str]:

@@ -20,6 +20,7 @@ TRAILING_MODIFIERS = {*DIRECTIONALS, "extension"}
 
 INITIALS_PERIOD_PATTERN = re.compile(r"(?<=\b[a-z])\.(?=[a-z]\b)")
 NAME_WORD_PATTERN = re.compile(r"[^\W_]+(?:['/-][^\W_]+)*|&")
+ROUTE_NUMBER_PATTERN = re.compile(r"[a-z]{2}-\d+[a-z]?|\d+[a-z]")
 CAPITAL_LETTER_PATTERN = re.compile(r"(?:^|(?<=-)|(?<=^mc)|(?<=^[od]'))\w")
 
 
@@ -39,7 +40,8 @@ def standardize_street_name(street_name: str) -> str:
     has_type = canonical_words[type_index] in STREET_TYPES
     base_words = canonical_words[: type_index if has_type else type_index + 1]
     if len(base_words) > 1:
-        if base_words[0] in DIRECTIONALS:
+        # In "South Park", the directional is the name.
+        if base_words[0] in DIRECTIONALS and (len(words) > 2 or base_words[1] not in OTHER_WORDS):
             spelled_words[0] = STANDARD_SPELLINGS[base_words[0]]
         elif base_words[0] == "street":
             spelled_words[0] = "St"
@@ -52,12 +54,12 @@ def standardize_street_name(street_name: str) -> str:
             spelled_words[index] = words[index].upper()
     if has_type and base_words and base_words[-1].isdecimal() and not is_route:
         spelled_words[type_index - 1] = str(ordinal(base_words[-1]))
-    return " ".join(spelled_words)
+    return _join_name(spelled_words)
 
 
 @lru_cache(NAME_CACHE_SIZE)
 def standardize_city(city: str) -> str:
-    return " ".join(_capitalize_word(word) for word in _split_name(city))
+    return _join_name([_capitalize_word(word) for word in _split_name(city)])
 
 
 def _split_name(name: str) -> list[str]:
@@ -65,9 +67,16 @@ def _split_name(name: str) -> list[str]:
     return NAME_WORD_PATTERN.findall(replace_compound_ordinals(text))
 
 
+def _join_name(words: list[str]) -> str:
+    name = " ".join(words)
+    return name[:1].upper() + name[1:]
+
+
 def _capitalize_word(word: str) -> str:
-    if word in {"and", "of"}:
+    if word in {"and", "of", "the"}:
         return word
+    if ROUTE_NUMBER_PATTERN.fullmatch(word):
+        return word.upper()
     return CAPITAL_LETTER_PATTERN.sub(lambda match: match[0].upper(), word)
 
 

@@ -7,9 +7,14 @@ UNIT_DESIGNATORS = "apartment|apt|unit|suite|ste|room|rm|space|spc|trlr|lot"
 UNIT_PATTERN = re.compile(
     rf"""
     (?:(?:\#|\b(?:{UNIT_DESIGNATORS}|building|bldg)(?![a-z]))[.:\ -]*)+
-    (?P<identifier>[a-z]{{0,3}}-?\d[a-z\d]*(?:-\d+|-[a-z]\b)?|[a-z]{{1,2}}|rear|front|upper|lower)\b
+    (?P<identifier>
+        [a-z]{{0,3}}-?\d[a-z\d]*(?:-\d+|-[a-z]\b|\ [a-z](?=,|$))?
+        | [a-z]{{1,2}} | rear | front | upper | lower
+    )\b
+    | (?:(?<=\w\ (?:st|dr|ln|ct|pl)\ )|(?<=\w\ ave\ ))\d{{1,3}}[a-z](?=,|$)  # "elm st 2b"
     | \b(?:floor|fl)\.?\ ?\d{{1,2}}\b
     | \b\d{{1,3}}(?:st|nd|rd|th)\ (?:floor|fl)\b
+    | \b(?:apartment|apt|suite)\.?$             # The identifier is not typed yet.
     """,
     re.VERBOSE,
 )

@@ -30,6 +30,10 @@ GENERIC_WORDS = frozenset(
 
 NUMBER_PATTERN = re.compile(r"0*([0-9]+)(?:st|nd|rd?|th?)?")
 COMPOUND_ORDINAL_PATTERN = re.compile(rf"\b({'|'.join(TENS)})[ -]?({'|'.join(ORDINALS)})\b")
+# "State Route 9", "Vermont Route 9" and "SR 9" are all "Route 9".
+STATE_ROUTE_PATTERN = re.compile(
+    rf"\b(?:(?:state|{'|'.join(STATE_NAMES.values())}) (?:route|rte?|highway|hwy)|sr)(?=\W+[0-9])"
+)
 # Apostrophes, combining accents, and the period inside "u.s" or "n.w".
 IGNORED_CHARACTER_PATTERN = re.compile(r"['`\u2018\u2019\u0300-\u036f]|(?<=\b[a-z])\.(?=[a-z]\b)")
 # The second alternative separates the directional of a grid street, as in "100s".
@@ -46,7 +50,8 @@ def replace_compound_ordinals(text: str) -> str:
 def split_words(text: str) -> list[str]:
     """Return the lowercase ASCII words of `text`."""
     folded_text = IGNORED_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFKD", text).lower())
-    words = WORD_PATTERN.findall(replace_compound_ordinals(folded_text))
+    folded_text = STATE_ROUTE_PATTERN.sub("route", replace_compound_ordinals(folded_text))
+    words = WORD_PATTERN.findall(folded_text)
     return [part for word in words for part in ACRONYMS.get(word, word).split()]
 
 
