@@ -5,6 +5,7 @@ import { Provider as StoreProvider } from "react-redux";
 
 import ToastHost from "./src/components/feedback/ToastHost";
 import ServicesProvider from "./src/contexts/ServicesProvider";
+import { createLinkingOptions } from "./src/navigation/linking";
 import RootNavigator from "./src/navigation/RootNavigator";
 import { createStore } from "./src/redux/store";
 import { createSession } from "./src/services/session/session";
@@ -14,6 +15,9 @@ const createApp = (adapters) => {
   const { SafeAreaProvider } = adapters;
   const store = createStore(adapters.keyValueStorage);
   const session = createSession({ adapters, store });
+  const linking = adapters.supportsDeepLinks
+    ? createLinkingOptions(store)
+    : undefined;
 
   const App = ({ initialNavigationState }) => (
     <GestureHandlerRootView>
@@ -22,7 +26,10 @@ const createApp = (adapters) => {
           <StoreProvider store={store}>
             <StatusBar style="dark" />
             <ServicesProvider session={session}>
-              <RootNavigator initialState={initialNavigationState} />
+              <RootNavigator
+                initialState={initialNavigationState}
+                linking={linking}
+              />
             </ServicesProvider>
             <ToastHost />
           </StoreProvider>

@@ -16,7 +16,8 @@ const buildNavigationState = ({ tab, route, params }) => {
 /**
  * Renders the whole app over fakes, signed in as `user` (null shows Welcome), with `route` open
  * above `tab`. `data` fills the fake api, and `handlers` replaces its routes. `beforeLaunch`
- * receives the adapters. `relaunch` renders the app again over the same storage.
+ * receives the adapters. `relaunch` renders the app again over the same storage. With a null
+ * `tab`, the app chooses its first screen as it does on a phone.
  */
 export const renderApp = async ({
   user = buildBuyer(),
@@ -42,9 +43,8 @@ export const renderApp = async ({
   if (data?.visits) await storeVisits(adapters, user.id, data.visits);
   await beforeLaunch?.(adapters);
 
-  const initialState = user
-    ? buildNavigationState({ tab, route, params })
-    : undefined;
+  const initialState =
+    user && tab ? buildNavigationState({ tab, route, params }) : undefined;
   const launch = () => {
     const App = createApp(adapters);
     return renderAsync(<App initialNavigationState={initialState} />);

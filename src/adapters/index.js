@@ -19,6 +19,7 @@ export default {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   // Only React Native's XMLHttpRequest can upload a file by its URI.
   httpAdapter: "xhr",
+  supportsDeepLinks: true,
   keyValueStorage: AsyncStorage,
   createId: randomUUID,
   createWebSocket: (url) => new WebSocket(url),

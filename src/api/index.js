@@ -4,6 +4,7 @@ import { createAuthApi } from "./resources/auth";
 import { createGeocodingApi } from "./resources/geocoding";
 import { createOpinionRequestsApi } from "./resources/opinionRequests";
 import { createPropertiesApi } from "./resources/properties";
+import { createSellerReportsApi } from "./resources/sellerReports";
 import { createShareLinksApi } from "./resources/shareLinks";
 import { createListingsApi } from "./resources/listings";
 import { createModerationApi } from "./resources/moderation";
@@ -18,6 +19,7 @@ export const createApi = (sendRequest) => ({
   ...createAuthApi(sendRequest),
   ...createGeocodingApi(sendRequest),
   ...createPropertiesApi(sendRequest),
+  ...createSellerReportsApi(sendRequest),
   ...createShareLinksApi(sendRequest),
   ...createListingsApi(sendRequest),
   ...createModerationApi(sendRequest),

@@ -24,7 +24,7 @@ const getAnimation = ({ isModal, isMotionReduced }) => {
   return isModal ? "slide_from_bottom" : "slide_from_right";
 };
 
-const RootNavigator = ({ initialState }) => {
+const RootNavigator = ({ initialState, linking }) => {
   const routes = useUser() ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES;
   const isMotionReduced = useReducedMotion();
 
@@ -32,6 +32,7 @@ const RootNavigator = ({ initialState }) => {
     <NavigationContainer
       theme={NAVIGATION_THEME}
       initialState={initialState}
+      linking={linking}
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>

@@ -15,6 +15,7 @@ import RequestAnswerScreen from "../screens/requests/RequestAnswerScreen";
 import RequestThreadScreen from "../screens/requests/RequestThreadScreen";
 import PhotoViewerScreen from "../screens/visits/PhotoViewerScreen";
 import VisitDetailScreen from "../screens/visits/VisitDetailScreen";
+import ShareLinkListScreen from "../screens/sharing/ShareLinkListScreen";
 
 import TabNavigator from "./TabNavigator";
 
@@ -61,4 +62,5 @@ export const SIGNED_IN_ROUTES = [
   { name: "RequestAnswer", component: RequestAnswerScreen, isModal: true },
 
   // Comparing and sharing
+  { name: "ShareLinkList", component: ShareLinkListScreen },
 ];

@@ -11,6 +11,7 @@ import { createFakeWebSocket } from "./webSocket";
 /** In-memory versions of the adapters that need no React, so they also run in plain Node. */
 export const createFakeAdapters = (overrides) => ({
   apiUrl: "https://api.porchnote.test",
+  supportsDeepLinks: true,
   keyValueStorage: createFakeKeyValueStorage(),
   createId: randomUUID,
   createWebSocket: jest.fn(createFakeWebSocket),

@@ -8,6 +8,7 @@ import { createOpinionRequestRoutes } from "./opinionRequestRoutes";
 import { createPropertyRoutes } from "./propertyRoutes";
 import { Refusal } from "./responses";
 import { createReviewRoutes } from "./reviewRoutes";
+import { createSellerReportRoutes } from "./sellerReportRoutes";
 import { createShareLinkRoutes } from "./shareLinkRoutes";
 import { createVisitRoutes } from "./visitRoutes";
 
@@ -19,6 +20,7 @@ const ROUTE_FACTORIES = [
   createAuthRoutes,
   createListingRoutes,
   createReviewRoutes,
+  createSellerReportRoutes,
   createShareLinkRoutes,
   createVisitRoutes,
 ];

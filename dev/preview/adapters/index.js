@@ -19,6 +19,8 @@ export default {
   apiUrl:
     localStorage.getItem("preview/apiUrl") ?? process.env.EXPO_PUBLIC_API_URL,
   httpAdapter: "xhr",
+  // In a browser, React Navigation would write every route and its params to the address bar.
+  supportsDeepLinks: false,
   keyValueStorage: AsyncStorage,
   createId: () => crypto.randomUUID(),
   createWebSocket: (url) => new WebSocket(url),
