@@ -9,9 +9,9 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import User
-from listings.models import ClaimStatus
 from properties.models import Property
 from reviews.models import Review
+from seller_reports.selectors import get_approved_claim
 from sharing.models import PRIVATE_TARGET_TYPES, VISIT_TARGET_TYPES, ShareLink, TargetType
 from sharing.selectors import get_own_links
 from visits.models import Visit
@@ -87,8 +87,7 @@ def _get_target_relation(user: User, target_type: str, target_id: UUID | None) -
     """Return the ShareLink foreign key for the target. Raise Http404 if `user` cannot share it."""
     match target_type:
         case TargetType.SELLER_REPORT:
-            approved_claims = user.claims.filter(status=ClaimStatus.APPROVED)
-            return {"claim": get_object_or_404(approved_claims, property=target_id)}
+            return {"claim": get_approved_claim(user=user, property_id=target_id)}
         case TargetType.REVIEW:
             return {"review": get_object_or_404(Review.objects.filter_published(), pk=target_id)}
         case TargetType.AGENT:
