@@ -14,12 +14,12 @@ const buildNavigationState = ({ tab, route, params }) => {
 };
 
 /**
- * Renders the whole app over fakes, signed in as `user` (null shows Welcome), with `route` open
+ * Builds the whole app over fakes, signed in as `user` (null shows Welcome), with `route` open
  * above `tab`. `data` fills the fake api, and `handlers` replaces its routes. `beforeLaunch`
- * receives the adapters. `relaunch` renders the app again over the same storage. With a null
+ * receives the adapters. With a null
  * `tab`, the app chooses its first screen as it does on a phone.
  */
-export const renderApp = async ({
+export const prepareApp = async ({
   user = buildBuyer(),
   tab = "Account",
   route,
@@ -43,17 +43,26 @@ export const renderApp = async ({
   if (data?.visits) await storeVisits(adapters, user.id, data.visits);
   await beforeLaunch?.(adapters);
 
-  const initialState =
-    user && tab ? buildNavigationState({ tab, route, params }) : undefined;
-  const launch = () => {
+  const createAppElement = (destination = { tab, route, params }) => {
     const App = createApp(adapters);
-    return renderAsync(<App initialNavigationState={initialState} />);
+    const initialState =
+      user && destination.tab ? buildNavigationState(destination) : undefined;
+    return <App initialNavigationState={initialState} />;
   };
+  return { adapters, fakeApi, createAppElement };
+};
 
-  let view = await launch();
-  const relaunch = async () => {
+/**
+ * Renders the app of `prepareApp(options)`. `relaunch` renders it again over the same storage,
+ * optionally at another `{ tab, route, params }`.
+ */
+export const renderApp = async (options) => {
+  const { adapters, fakeApi, createAppElement } = await prepareApp(options);
+
+  let view = await renderAsync(createAppElement());
+  const relaunch = async (destination) => {
     await view.unmountAsync();
-    view = await launch();
+    view = await renderAsync(createAppElement(destination));
   };
   return { adapters, fakeApi, relaunch };
 };

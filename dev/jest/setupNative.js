@@ -1,5 +1,6 @@
 // Replaces native modules with their libraries' own mocks, under both platform presets.
 import failOnConsole from "jest-fail-on-console";
+import { NativeModules } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
@@ -11,6 +12,14 @@ jest.mock("@shopify/flash-list", () => ({
   FlashList: require("react-native").FlatList,
 }));
 jest.mock("expo-font", () => ({ isLoaded: () => true }));
+
+// The date picker's test helpers answer its Android dialogs, but their modules must exist.
+Object.assign(NativeModules, {
+  RNCDatePicker: { dismiss: jest.fn() },
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 // Animations, debounces and toasts then advance only while a test waits, and cost no real time.
 jest.useFakeTimers();

@@ -6,7 +6,7 @@ const URL_PREFIX = Platform.select({
 });
 
 export default {
-  /** Opens the phone's maps app at `address`. Rejects if none is installed. */
-  openDirections: (address) =>
-    Linking.openURL(URL_PREFIX + encodeURIComponent(address)),
+  /** Opens the phone's maps app at `destination`, an address or "lat,lng". Rejects if none is installed. */
+  openDirections: (destination) =>
+    Linking.openURL(URL_PREFIX + encodeURIComponent(destination)),
 };

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useAccountRefresh } from "../hooks/account/useAccountRefresh";
 import { useRequestCounts } from "../hooks/requests/useRequests";
 import { useUser } from "../hooks/useUser";
+import { useInterruptedDraft } from "../hooks/visits/useInterruptedDraft";
 import AccountScreen from "../screens/account/AccountScreen";
 import FeedScreen from "../screens/agents/FeedScreen";
 import ListingListScreen from "../screens/listings/ListingListScreen";
@@ -40,6 +41,7 @@ const BUYER_TAB_NAMES = ["Map", "VisitList", "RequestList", "Feed", "Account"];
 const AGENT_TAB_NAMES = ["Map", "ListingList", "Inbox", "Feed", "Account"];
 
 const TabNavigator = () => {
+  useInterruptedDraft();
   useAccountRefresh();
   const tabNames =
     useUser().role === "agent" ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;

@@ -13,6 +13,7 @@ import AgentPickerScreen from "../screens/requests/AgentPickerScreen";
 import AskAgentScreen from "../screens/requests/AskAgentScreen";
 import RequestAnswerScreen from "../screens/requests/RequestAnswerScreen";
 import RequestThreadScreen from "../screens/requests/RequestThreadScreen";
+import VisitEditorScreen from "../screens/visitEditor/VisitEditorScreen";
 import PhotoViewerScreen from "../screens/visits/PhotoViewerScreen";
 import VisitDetailScreen from "../screens/visits/VisitDetailScreen";
 import ShareLinkListScreen from "../screens/sharing/ShareLinkListScreen";
@@ -45,6 +46,7 @@ export const SIGNED_IN_ROUTES = [
   // Properties
 
   // Visits
+  { name: "VisitEditor", component: VisitEditorScreen, isModal: true },
   { name: "VisitDetail", component: VisitDetailScreen },
   { name: "PhotoViewer", component: PhotoViewerScreen, isModal: true },
 

@@ -1,8 +1,8 @@
 import { showToast } from "../../../src/utils/toast";
 
 export default {
-  openDirections: async (address) =>
-    showToast(`A phone opens its maps app at ${address}.`, {
+  openDirections: async (destination) =>
+    showToast(`A phone opens its maps app at ${destination}.`, {
       icon: "navigation",
     }),
 };

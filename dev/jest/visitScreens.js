@@ -1,0 +1,42 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { buildProperty } from "../fakes/factories/properties";
+
+import { renderApp } from "./renderApp";
+
+export const pressButton = (name) =>
+  userEvent.press(screen.getByRole("button", { name }));
+
+export const pressRadio = (name) =>
+  userEvent.press(screen.getByRole("radio", { name }));
+
+export const fillField = (label, text) =>
+  userEvent.paste(screen.getByLabelText(label), text);
+
+/** Opens the editor of a new visit to 731 Ashbury St, above My homes. */
+export const renderNewVisit = (options) => {
+  const property = buildProperty();
+  return renderApp({
+    tab: "VisitList",
+    route: "VisitEditor",
+    params: { property },
+    data: { properties: [property] },
+    ...options,
+  });
+};
+
+/** Opens `route` for the saved `visit`, above My homes. */
+export const renderVisitRoute = (route, visit, options) =>
+  renderApp({
+    tab: "VisitList",
+    route,
+    params: { visitId: visit.id },
+    data: { visits: [visit], properties: [visit.property] },
+    ...options,
+  });
+
+/** Makes every later write to the phone's storage fail. */
+export const failStorageWrites = ({ keyValueStorage }) =>
+  jest
+    .spyOn(keyValueStorage, "setItem")
+    .mockRejectedValue(new Error("The disk is full."));

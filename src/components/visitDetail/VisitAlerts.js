@@ -1,0 +1,39 @@
+import { useHasVisitDraft } from "../../hooks/visits/useVisitDrafts";
+import { useVisitActions } from "../../hooks/visits/useVisits";
+import { getErrorMessage } from "../../utils/errors";
+import { describeSyncState } from "../../utils/visitLabels";
+import Notice from "../display/Notice";
+import OfflineBanner from "../feedback/OfflineBanner";
+import VisitSyncNotice from "../visits/VisitSyncNotice";
+
+/** Everything about `visit` that needs the buyer's attention. Usually renders nothing. */
+const VisitAlerts = ({ visit, onDraftPress }) => {
+  const { retrySync } = useVisitActions();
+  const hasDraft = useHasVisitDraft(visit.id);
+  return (
+    <>
+      <OfflineBanner />
+      <VisitSyncNotice visit={visit} />
+      {visit.syncState === "failed" ? (
+        <Notice
+          icon="refresh-cw"
+          tone="danger"
+          title={describeSyncState(visit).label}
+          message={getErrorMessage({ code: visit.syncErrorCode })}
+          onPress={() => retrySync()}
+        />
+      ) : null}
+      {hasDraft ? (
+        <Notice
+          icon="edit-3"
+          tone="muted"
+          title="Unsaved changes"
+          message="Pick up where you left off."
+          onPress={onDraftPress}
+        />
+      ) : null}
+    </>
+  );
+};
+
+export default VisitAlerts;

@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWindowDimensions, View } from "react-native";
+
+import { orderCoverFirst } from "../../utils/photos";
+import Button from "../controls/Button";
+import Icon from "../display/Icon";
+import PhotoCarousel from "../photos/PhotoCarousel";
+
+const WINDOW_HEIGHT_FRACTION = 0.4;
+
+const VisitPhotoHeader = ({ visit, onAddPress }) => {
+  const navigation = useNavigation();
+  const window = useWindowDimensions();
+
+  if (visit.photos.length === 0) {
+    return (
+      <View className="h-52 items-center justify-end bg-accent-subtle pb-8">
+        <Icon name="camera" size={40} tone="accent" />
+        <Button label="Add photos" variant="text" onPress={onAddPress} />
+      </View>
+    );
+  }
+  return (
+    <PhotoCarousel
+      photos={orderCoverFirst(visit)}
+      height={Math.round(window.height * WINDOW_HEIGHT_FRACTION)}
+      onPhotoPress={({ id }) =>
+        navigation.navigate("PhotoViewer", { visitId: visit.id, photoId: id })
+      }
+    />
+  );
+};
+
+export default VisitPhotoHeader;

@@ -1,0 +1,102 @@
+import { startTransition, useOptimistic, useRef, useState } from "react";
+import DraggableFlatList from "react-native-draggable-flatlist";
+import { RefreshControl } from "react-native-gesture-handler";
+
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useAdapters } from "../../hooks/useServices";
+
+// Larger than the distance at which scrolling starts, so the drag gesture never blocks a scroll.
+const ACTIVATION_DISTANCE = 16;
+const DROP_SPRING = { damping: 30, mass: 0.5, stiffness: 450 };
+
+/**
+ * A list of `ids` that the user can drag into a new order. `renderRow(id, rowProps)` receives
+ * `isLifted`, `onDragStart` and `onHandlePress`. Releasing a row without moving it is a press.
+ */
+const ReorderableList = ({
+  ids,
+  renderRow,
+  onReorder,
+  onHandlePress,
+  onRefresh,
+  ...listProps
+}) => {
+  const { haptics } = useAdapters();
+  const refreshProps = usePullToRefresh(onRefresh);
+  // A dropped row stays where it is while `onReorder` runs, and returns if that fails.
+  const [orderedIds, setOrderedIds] = useOptimistic(ids);
+  const [resetCounts, setResetCounts] = useState({});
+  const [isDragging, setIsDragging] = useState(false);
+  const hasMovedRef = useRef(false);
+
+  // The library clears its drag state only when the keys change. After a drop at the original
+  // index it would keep auto-scrolling, so that row gets a new key.
+  const resetRow = (id) => {
+    setIsDragging(false);
+    setResetCounts((counts) => ({ ...counts, [id]: (counts[id] ?? 0) + 1 }));
+  };
+
+  const handleDragBegin = () => {
+    hasMovedRef.current = false;
+    setIsDragging(true);
+    haptics.playImpact();
+  };
+
+  const handlePlaceholderMove = () => {
+    hasMovedRef.current = true;
+    haptics.playSelection();
+  };
+
+  const handleDragEnd = ({ data, from, to }) => {
+    if (!isDragging) return;
+    if (from === to) {
+      resetRow(data[to].id);
+      if (!hasMovedRef.current) onHandlePress(data[to].id);
+      return;
+    }
+    setIsDragging(false);
+    const newIds = data.map(({ id }) => id);
+    startTransition(async () => {
+      setOrderedIds(newIds);
+      await onReorder(newIds);
+    });
+  };
+
+  const renderItem = ({ item: { id }, isActive, drag }) =>
+    renderRow(id, {
+      isLifted: isActive,
+      onDragStart: drag,
+      onHandlePress: () => {
+        resetRow(id);
+        onHandlePress(id);
+      },
+    });
+
+  return (
+    <DraggableFlatList
+      data={orderedIds.map((id) => ({
+        id,
+        key: `${id}/${resetCounts[id] ?? 0}`,
+      }))}
+      keyExtractor={({ key }) => key}
+      renderItem={renderItem}
+      containerStyle={{ flex: 1 }}
+      style={{ height: "100%" }}
+      contentContainerStyle={{ flexGrow: 1, paddingVertical: 8 }}
+      initialNumToRender={8}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      activationDistance={ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING}
+      refreshControl={
+        <RefreshControl enabled={!isDragging} {...refreshProps} />
+      }
+      onDragBegin={handleDragBegin}
+      onPlaceholderIndexChange={handlePlaceholderMove}
+      onDragEnd={handleDragEnd}
+      {...listProps}
+    />
+  );
+};
+
+export default ReorderableList;

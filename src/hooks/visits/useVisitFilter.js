@@ -1,0 +1,29 @@
+import { useCallback, useState } from "react";
+import { shallowEqual, useSelector } from "react-redux";
+
+import { selectVisits } from "../../redux/visitsSlice";
+import { filterVisits } from "../../utils/visitFilters";
+
+const EMPTY_FILTER = { status: null, searchText: "" };
+
+/** The search of My homes. `visitIds` keeps its identity until a different list matches. */
+export const useVisitFilter = () => {
+  const [filter, setFilter] = useState(null);
+
+  const selectMatchingIds = useCallback(
+    (state) =>
+      filterVisits(selectVisits(state), filter ?? EMPTY_FILTER).map(
+        ({ id }) => id,
+      ),
+    [filter],
+  );
+
+  return {
+    /** Null while the search is closed. */
+    filter,
+    visitIds: useSelector(selectMatchingIds, shallowEqual),
+    updateFilter: (changes) => setFilter({ ...filter, ...changes }),
+    openFilter: () => setFilter(EMPTY_FILTER),
+    closeFilter: () => setFilter(null),
+  };
+};

@@ -1,0 +1,161 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { refuseWith } from "../../../dev/fakes/api/responses";
+import { buildGuest } from "../../../dev/fakes/factories/accounts";
+import { buildProperty } from "../../../dev/fakes/factories/properties";
+import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
+import { renderApp } from "../../../dev/jest/renderApp";
+import {
+  failStorageWrites,
+  fillField,
+  pressButton,
+  pressRadio,
+} from "../../../dev/jest/visitScreens";
+
+const buildVisitAt = (address, overrides) =>
+  buildVisit({ property: buildProperty({ address }), ...overrides });
+
+const renderList = (options) => {
+  const visits = [
+    buildVisitAt("55 Downey St", { note: "Damp basement" }),
+    buildVisitAt("87 Delmar St", { scores: { light: 3 } }),
+    buildVisitAt("1428 Waller St", {
+      scores: { light: 5 },
+      status: "shortlisted",
+    }),
+  ];
+  return renderApp({ tab: "VisitList", data: { visits }, ...options });
+};
+
+const listAddresses = () =>
+  screen.queryAllByText(/^\d+ \w+ St$/).map((text) => text.props.children);
+
+it("points a buyer without visits to the map", async () => {
+  await renderList({ data: { visits: [] } });
+
+  expect(
+    screen.getByText("Record your first visit from the map."),
+  ).toBeOnTheScreen();
+});
+
+it("offers a guest an account", async () => {
+  await renderApp({ tab: "VisitList", user: buildGuest() });
+
+  expect(
+    screen.getByRole("button", { name: "Create account" }),
+  ).toBeOnTheScreen();
+});
+
+describe("ranking", () => {
+  it("sorts by score, with unscored visits last", async () => {
+    await renderList();
+
+    await pressButton("Sort by score");
+
+    expect(listAddresses()).toEqual([
+      "1428 Waller St",
+      "87 Delmar St",
+      "55 Downey St",
+    ]);
+  });
+
+  it("undoes a sort", async () => {
+    await renderList();
+    await pressButton("Sort by score");
+
+    await pressButton("Undo");
+
+    expect(listAddresses()).toEqual([
+      "55 Downey St",
+      "87 Delmar St",
+      "1428 Waller St",
+    ]);
+  });
+
+  it.each([
+    ["Move up", ["87 Delmar St", "55 Downey St", "1428 Waller St"]],
+    ["Move down", ["55 Downey St", "1428 Waller St", "87 Delmar St"]],
+  ])(
+    "performs the accessibility action %p",
+    async (actionName, expectedAddresses) => {
+      await renderList();
+
+      fireEvent(screen.getByText("87 Delmar St"), "accessibilityAction", {
+        nativeEvent: { actionName },
+      });
+      await screen.findByText(/^Moved to/);
+
+      expect(listAddresses()).toEqual(expectedAddresses);
+    },
+  );
+
+  it("keeps the old order and says so if the new one cannot be stored", async () => {
+    const { adapters } = await renderList();
+    failStorageWrites(adapters);
+
+    await pressButton("Sort by score");
+
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+    expect(listAddresses()).toEqual([
+      "55 Downey St",
+      "87 Delmar St",
+      "1428 Waller St",
+    ]);
+  });
+});
+
+describe("search", () => {
+  it("finds a visit by its note", async () => {
+    await renderList();
+    await pressButton("Search and filter");
+
+    await fillField("Search addresses and notes", "damp");
+
+    expect(listAddresses()).toEqual(["55 Downey St"]);
+  });
+
+  it("offers the whole list again when no visit has the status", async () => {
+    await renderList();
+    await pressButton("Search and filter");
+    await pressRadio("Passed");
+
+    await pressButton("Show all homes");
+
+    expect(listAddresses()).toHaveLength(3);
+  });
+});
+
+it("deletes a row after confirmation", async () => {
+  await renderList();
+
+  await pressButton("Move or delete 87 Delmar St");
+  await pressButton("Delete");
+  await pressButton("Delete visit");
+
+  expect(listAddresses()).toEqual(["55 Downey St", "1428 Waller St"]);
+});
+
+it("uploads a failed photo again from its retry badge", async () => {
+  const visit = buildVisit({ syncState: "local", photos: [buildPhoto()] });
+  const { fakeApi } = await renderList({
+    data: { visits: [visit], properties: [visit.property] },
+    handlers: { "POST /photos": refuseWith(400, "photo_invalid") },
+  });
+  await screen.findByText("Retry 1 photo");
+
+  await pressButton("Retry 1 photo");
+
+  expect(fakeApi.getRequests("POST /photos")).toHaveLength(2);
+});
+
+it("exports the visits as a CSV file while offline", async () => {
+  const { adapters } = await renderList({ isOnline: false });
+
+  await pressButton("Share or export");
+  await pressButton(/Export as CSV/);
+
+  expect(adapters.fileSharing.shareCsvFile).toHaveBeenCalledWith(
+    expect.stringMatching(/^my-homes-.+\.csv$/),
+    expect.stringContaining("3,1428 Waller St,"),
+  );
+});
