@@ -1,8 +1,14 @@
 import { expect } from "@playwright/test";
 
+export const getMap = (page) =>
+  page.getByRole("region", { name: "Map", exact: true });
+
+export const searchMap = (page, text) =>
+  page.getByRole("searchbox", { name: "Address, city or ZIP" }).fill(text);
+
 /** Holds the mouse down at `offset` pixels from the map's centre until "Add home here" opens. */
 export const longPressMap = async (page, offset = { x: 0, y: 0 }) => {
-  const map = page.getByRole("region", { name: "Map", exact: true });
+  const map = getMap(page);
   await expect(map).toHaveAttribute("aria-busy", "false");
   const { width, height } = await map.boundingBox();
   await map.hover({
@@ -25,16 +31,11 @@ export const addPropertyByLongPress = async (page, address) => {
 
 /** The map must show the pin: open the device with `{ position: property }`. */
 export const pressPin = (page, property) =>
-  page
-    .getByRole("region", { name: "Map", exact: true })
-    .getByRole("button", { name: property.address })
-    .click();
+  getMap(page).getByRole("button", { name: property.address }).click();
 
 /** Opens the Property screen of an indexed, reviewed or visited `address`. */
 export const openPropertyBySearch = async (page, address) => {
-  await page
-    .getByRole("searchbox", { name: "Address, city or ZIP" })
-    .fill(address);
+  await searchMap(page, address);
   await page
     .getByRole("group", { name: "Search results" })
     .getByText(address, { exact: true })

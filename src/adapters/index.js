@@ -9,6 +9,8 @@ import directions from "./directions";
 import fileSharing from "./fileSharing";
 import haptics from "./haptics";
 import linkSharing from "./linkSharing";
+import location from "./location";
+import { createMapView } from "./map/createMapView";
 import { createNetwork } from "./network";
 import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
@@ -27,6 +29,7 @@ export default {
   appState,
   haptics,
   linkSharing,
+  location,
   tokenStorage,
   photoFiles,
   photoPicker,
@@ -34,5 +37,6 @@ export default {
   directions,
   fileSharing,
   Camera,
+  MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   SafeAreaProvider,
 };

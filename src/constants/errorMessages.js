@@ -39,8 +39,6 @@ export const ERROR_MESSAGES = {
 
   // Properties
   street_required: "Add the street's name, as in 710 Ashbury St.",
-  location_denied: "Location is off for Porchnote.",
-  location_unavailable: "Your location can't be found right now.",
 
   // Visits
   storage_failed: "That couldn't be saved. Free up some space on this phone.",

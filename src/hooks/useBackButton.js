@@ -1,16 +1,20 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { BackHandler } from "react-native";
 
-/** While mounted, Android's back button calls `onPress` and does not leave the screen. */
-export const useBackButton = (onPress) => {
+/** While the caller is mounted on the focused screen, Android's back button calls `onBack`. */
+export const useBackButton = (onBack) => {
+  const isFocused = useIsFocused();
+
   useEffect(() => {
+    if (!isFocused) return undefined;
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
-        onPress();
+        onBack();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onPress]);
+  }, [isFocused, onBack]);
 };

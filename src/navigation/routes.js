@@ -9,6 +9,7 @@ import ForgotPasswordScreen from "../screens/auth/ForgotPasswordScreen";
 import ResetPasswordScreen from "../screens/auth/ResetPasswordScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
+import PropertyScreen from "../screens/properties/PropertyScreen";
 import AgentPickerScreen from "../screens/requests/AgentPickerScreen";
 import AskAgentScreen from "../screens/requests/AskAgentScreen";
 import RequestAnswerScreen from "../screens/requests/RequestAnswerScreen";
@@ -44,6 +45,7 @@ export const SIGNED_IN_ROUTES = [
   { name: "DeleteAccount", component: DeleteAccountScreen },
 
   // Properties
+  { name: "Property", component: PropertyScreen },
 
   // Visits
   { name: "VisitEditor", component: VisitEditorScreen, isModal: true },

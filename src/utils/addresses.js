@@ -37,6 +37,6 @@ export const matchesAddress = (property, searchText) => {
   );
 };
 
-/** True for "12 Oak" and "52-22 Van Loon St", false for "3rd St" and "94117". */
-export const startsWithHouseNumber = (text) =>
-  /^\d+(-\d+)?[a-z]?\s+\S/i.test(text);
+/** Returns "12" for "12 Oak" and "52-22" for "52-22 Van Loon St", but nothing for "3rd St". */
+export const extractHouseNumber = (text) =>
+  text.match(/^\d+(-\d+)?[a-z]?(?=\s+\S)/i)?.[0];

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createFakeAppState } from "./appState";
 import { createFakeKeyValueStorage } from "./keyValueStorage";
+import { createFakeLocation } from "./location";
 import { createFakeNetwork } from "./network";
 import { createFakePhotoFiles } from "./photoFiles";
 import { createFakePhotoPicker } from "./photoPicker";
@@ -19,6 +20,7 @@ export const createFakeAdapters = (overrides) => ({
   appState: createFakeAppState(),
   haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
   linkSharing: { copyLink: jest.fn(), sendLink: jest.fn() },
+  location: createFakeLocation(),
   tokenStorage: createFakeTokenStorage(),
   photoFiles: createFakePhotoFiles(),
   photoPicker: createFakePhotoPicker(),

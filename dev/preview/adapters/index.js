@@ -7,6 +7,8 @@ import Camera from "./Camera";
 import datePicker from "./datePicker";
 import directions from "./directions";
 import fileSharing from "./fileSharing";
+import location from "./location";
+import MapView from "./map/MapView";
 import network from "./network";
 import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
@@ -28,6 +30,7 @@ export default {
   appState,
   haptics: { playSelection: () => {}, playImpact: () => {} },
   linkSharing,
+  location,
   tokenStorage,
   photoFiles,
   photoPicker,
@@ -35,5 +38,6 @@ export default {
   directions,
   fileSharing,
   Camera,
+  MapView,
   SafeAreaProvider,
 };

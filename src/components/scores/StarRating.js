@@ -4,13 +4,13 @@ import { SCORE_VALUES } from "../../constants/scores";
 import { COLORS } from "../../constants/theme";
 import Icon from "../display/Icon";
 
-const StarRating = ({ score }) => (
+const StarRating = ({ score, size = 14 }) => (
   <View className="flex-row gap-0.5">
     {SCORE_VALUES.map((value) => (
       <Icon
         key={value}
         name="star-filled"
-        size={14}
+        size={size}
         color={
           value <= Math.round(score)
             ? COLORS.rating.DEFAULT

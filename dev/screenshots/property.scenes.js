@@ -1,0 +1,80 @@
+import { expect } from "@playwright/test";
+
+import {
+  createAgent,
+  createBuyer,
+  signInDemoUser,
+} from "../../e2e/support/accounts";
+import {
+  pressButton,
+  test,
+  updateDeviceSettings,
+} from "../../e2e/support/device";
+import { openPropertyBySearch, pressPin } from "../../e2e/support/map";
+import { createProperty } from "../../e2e/support/properties";
+import { publishReview } from "../../e2e/support/reviews";
+
+import { captureScreen } from "./capture";
+
+const isPropertyDetail = ({ pathname }) =>
+  /^\/properties\/[\da-f-]{36}$/.test(pathname);
+
+test("a reviewed home", async ({ openDevice }) => {
+  const page = await openDevice(await createBuyer());
+  await openPropertyBySearch(page, "731 Ashbury St");
+  await expect(page.getByText("Dana Reyes")).toBeVisible();
+  await captureScreen(page, "property-reviewed");
+
+  await page
+    .getByRole("heading", { name: "Reviews" })
+    .evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, "property-reviews");
+});
+
+test("a visited home", async ({ openDevice }) => {
+  const page = await openDevice(await signInDemoUser("alex"));
+  await pressPin(page, { address: "1428 Waller St, your visit" });
+  await expect(page.getByText("reviewed nearby")).toBeVisible();
+  await captureScreen(page, "property-visited");
+
+  await pressButton(page, "Record my visit");
+  await captureScreen(page, "property-existing-visit");
+
+  await updateDeviceSettings(page, { isOffline: true });
+  await page.reload();
+  await pressPin(page, { address: "1428 Waller St" });
+  await captureScreen(page, "property-offline");
+});
+
+test("an agent at a home without reviews", async ({ openDevice }) => {
+  const page = await openDevice(await createAgent());
+  await openPropertyBySearch(page, "710 Ashbury St");
+  await expect(page.getByText("Claim as listing agent")).toBeVisible();
+  await captureScreen(page, "property-empty");
+});
+
+test("loading, failed and at its longest", async ({ openDevice }) => {
+  const buyer = await createBuyer();
+  const property = await createProperty(buyer, {
+    address:
+      "12345 Northwest Doctor Martin Luther King Junior Memorial Boulevard",
+    unit: "PENTHOUSE-1204B",
+  });
+  await publishReview(buyer, property);
+  const page = await openDevice(buyer, { position: property });
+
+  await page.route(isPropertyDetail, () => {});
+  await pressPin(page, property);
+  await captureScreen(page, "property-loading");
+
+  await page.route(isPropertyDetail, (route) => route.fulfill({ status: 502 }));
+  await page.reload();
+  await pressPin(page, property);
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await captureScreen(page, "property-error");
+
+  await page.unrouteAll();
+  await pressButton(page, "Retry");
+  await expect(page.getByText("reviewed nearby")).toBeVisible();
+  await captureScreen(page, "property-longest");
+});

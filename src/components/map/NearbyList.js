@@ -1,0 +1,71 @@
+import { useState } from "react";
+
+import { useNearbyEntries } from "../../hooks/map/useNearbyEntries";
+import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
+import { computeDistanceMeters, formatDistance } from "../../utils/geometry";
+import { joinDetails } from "../../utils/text";
+import EmptyState from "../feedback/EmptyState";
+import RowListSkeleton from "../feedback/RowListSkeleton";
+import PagedList from "../layout/PagedList";
+import EntryRow from "../properties/EntryRow";
+
+import NearbyListHeader from "./NearbyListHeader";
+
+// A user who walks with the list open must not see it reload at every step.
+const MIN_ORIGIN_SHIFT_METERS = 100;
+
+const NearbyList = ({ origin, filter, hasMapFailed, onAddPress }) => {
+  const [order, setOrder] = useState("distance");
+  const [listOrigin, setListOrigin] = useState(origin);
+  if (computeDistanceMeters(listOrigin, origin) > MIN_ORIGIN_SHIFT_METERS)
+    setListOrigin(origin);
+
+  const query = useNearbyEntries({ origin: listOrigin, order, filter });
+  const openEntry = useOpenEntry();
+  const isIncomplete =
+    query.isError && query.error.code !== "offline" && Boolean(query.data);
+
+  const renderEntry = (entry) => (
+    <EntryRow
+      entry={entry}
+      detail={joinDetails(
+        formatDistance(computeDistanceMeters(listOrigin, entry.property)),
+        entry.property.city,
+      )}
+      onPress={openEntry}
+    />
+  );
+
+  return (
+    <PagedList
+      // Each order and filter starts at its first row.
+      key={`${order}/${filter}`}
+      query={query}
+      keyExtractor={(entry) => entry.key}
+      renderItem={renderEntry}
+      header={
+        <NearbyListHeader
+          order={order}
+          hasMapFailed={hasMapFailed}
+          onOrderChange={setOrder}
+          onRetry={isIncomplete ? () => query.refetch() : undefined}
+        />
+      }
+      skeleton={<RowListSkeleton />}
+      emptyState={
+        <EmptyState
+          icon="map-pin"
+          title={filter === "visited" ? "No visits yet" : "No homes here yet"}
+          message="Homes appear here once they have a review or a visit of yours."
+          action={{
+            label: "Add a home",
+            variant: "secondary",
+            onPress: onAddPress,
+          }}
+        />
+      }
+    />
+  );
+};
+
+export default NearbyList;

@@ -1,0 +1,57 @@
+import { View } from "react-native";
+
+import Chip from "../controls/Chip";
+import Notice from "../display/Notice";
+import Typography from "../display/Typography";
+
+const ORDER_OPTIONS = {
+  distance: {
+    title: "Nearest first",
+    nextOrder: "score",
+    icon: "bar-chart",
+    label: "Sort by score",
+  },
+  score: {
+    title: "Best within a mile",
+    nextOrder: "distance",
+    icon: "navigation",
+    label: "Sort by distance",
+  },
+};
+
+const NearbyListHeader = ({ order, hasMapFailed, onOrderChange, onRetry }) => {
+  const { title, nextOrder, icon, label } = ORDER_OPTIONS[order];
+  return (
+    <View className="gap-2">
+      {hasMapFailed ? (
+        <Notice
+          icon="map"
+          tone="muted"
+          title="The map didn't load"
+          message="Search and this list still work."
+        />
+      ) : null}
+      {onRetry ? (
+        <Notice
+          icon="refresh-cw"
+          tone="muted"
+          title="Reviewed homes didn't load"
+          message="Tap to try again."
+          onPress={onRetry}
+        />
+      ) : null}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Typography role="heading" variant="heading">
+          {title}
+        </Typography>
+        <Chip
+          icon={icon}
+          label={label}
+          onPress={() => onOrderChange(nextOrder)}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default NearbyListHeader;

@@ -1,0 +1,40 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { ZOOM_LEVELS } from "../../constants/map";
+import { CARD_RADIUS } from "../../constants/theme";
+import { useAdapters } from "../../hooks/useServices";
+import { buildPinMarker } from "../../utils/mapMarkers";
+import Icon from "../display/Icon";
+import StatusBarScrim from "../map/StatusBarScrim";
+
+const ATTRIBUTION_INSET = CARD_RADIUS + 4;
+
+const PropertyMapHeader = ({ entry }) => {
+  const { MapView } = useAdapters();
+  const [hasMapFailed, setHasMapFailed] = useState(false);
+  const { lat, lng } = entry.property;
+  const camera = useMemo(
+    () => ({ lat, lng, zoom: ZOOM_LEVELS.block }),
+    [lat, lng],
+  );
+
+  return (
+    <View className="h-56 items-center justify-center bg-surface-muted">
+      {hasMapFailed ? (
+        <Icon name="home" size={48} tone="accent" />
+      ) : (
+        <MapView
+          camera={camera}
+          markers={[buildPinMarker(entry)]}
+          isInteractive={false}
+          bottomInset={ATTRIBUTION_INSET}
+          onFailure={() => setHasMapFailed(true)}
+        />
+      )}
+      <StatusBarScrim />
+    </View>
+  );
+};
+
+export default PropertyMapHeader;

@@ -1,0 +1,110 @@
+import { useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
+import * as z from "zod";
+
+import { ERROR_MESSAGES } from "../../constants/errorMessages";
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_UNIT_LENGTH,
+} from "../../constants/properties";
+import { formatLocality } from "../../utils/addresses";
+import { computeDistanceMeters } from "../../utils/geometry";
+import { createTextSchema } from "../../utils/validation";
+import { useServices } from "../useServices";
+import { useUser } from "../useUser";
+import { useValidatedForm } from "../useValidatedForm";
+
+import { useDuplicateEntries } from "./useDuplicateEntries";
+import { useAddressSearch, useReverseGeocoding } from "./useGeocoding";
+
+const ADDRESS_SCHEMA = z.object({
+  address: createTextSchema({
+    minLength: 1,
+    maxLength: MAX_ADDRESS_LENGTH,
+    tooShortMessage: "Enter the home's address.",
+  }).refine((text) => /[a-z]/i.test(text), ERROR_MESSAGES.street_required),
+  unit: createTextSchema({ maxLength: MAX_UNIT_LENGTH }),
+});
+
+// Sync fills these in when it creates the property of a visit.
+const UNSYNCED_PROPERTY_FIELDS = {
+  id: null,
+  city: "",
+  region: "",
+  postcode: "",
+  placeRef: null,
+  reviewCount: 0,
+  avgScore: null,
+};
+
+const isAddressResult = ({ resultType }) => resultType === "address";
+
+/**
+ * The form for an address at `initialLocation`, a point with an optional `address` and `unit`.
+ * `onSelect` receives the property, with a null `id` if the server could not be reached.
+ */
+export const useAddressForm = ({ initialLocation, onSelect }) => {
+  const { api } = useServices();
+  const { isAnonymous } = useUser();
+  const [location, setLocation] = useState(initialLocation);
+
+  const saveProperty = async (values) => {
+    const input = { ...values, lat: location.lat, lng: location.lng };
+    try {
+      return await api.createProperty(input);
+    } catch (error) {
+      // An unsynced property exists only in a visit, which a guest cannot record.
+      if (error.status || isAnonymous) throw error;
+      return { ...UNSYNCED_PROPERTY_FIELDS, ...input };
+    }
+  };
+
+  const { control, setValue, getFieldState, submit, isSubmitting } =
+    useValidatedForm({
+      schema: ADDRESS_SCHEMA,
+      defaultValues: {
+        address: initialLocation.address ?? "",
+        unit: initialLocation.unit ?? "",
+      },
+      onSubmit: async (values) => onSelect(await saveProperty(values)),
+    });
+  const values = useWatch({ control });
+
+  const { data: nearbyResults = [], isPending: isLookingUp } =
+    useReverseGeocoding(location);
+  const proposedAddress = location.address || nearbyResults[0]?.address;
+  const typedAddress = values.address === proposedAddress ? "" : values.address;
+  const search = useAddressSearch(typedAddress, location);
+
+  useEffect(() => {
+    if (proposedAddress && !getFieldState("address").isDirty)
+      setValue("address", proposedAddress);
+  }, [proposedAddress, getFieldState, setValue]);
+
+  // The index can place the address up to 50 m from the point that the user chose.
+  const indexedPoints = nearbyResults.filter(
+    (result) =>
+      result.address === values.address &&
+      computeDistanceMeters(result, location) > 0,
+  );
+  const duplicates = useDuplicateEntries([location, ...indexedPoints]);
+
+  return {
+    control,
+    values,
+    location,
+    locality: formatLocality(nearbyResults[0] ?? location),
+    duplicates,
+    suggestions: (typedAddress ? search.results : nearbyResults)
+      .filter(isAddressResult)
+      .filter((result) => typedAddress || result.address !== values.address),
+    isLookingUp,
+    isSubmitting,
+    submit,
+    applySuggestion: (result) => {
+      setLocation(result);
+      setValue("address", result.address, { shouldValidate: true });
+      if (result.unit) setValue("unit", result.unit);
+    },
+  };
+};

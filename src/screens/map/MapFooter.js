@@ -1,0 +1,83 @@
+import { View } from "react-native";
+
+import MapSummaryCard from "../../components/map/MapSummaryCard";
+import PlacementCard from "../../components/map/PlacementCard";
+import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
+import { useVisitStart } from "../../hooks/properties/useVisitStart";
+import AddPropertyModal from "../../modals/properties/AddPropertyModal";
+import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
+
+import LocationButtons from "./LocationButtons";
+
+/** The buttons and the card that float above the tabs, with the sheets that they open. */
+const MapFooter = ({
+  camera,
+  content,
+  filter,
+  propertyCreation,
+  isListShown,
+  onSearchPress,
+  onCardHeightChange,
+}) => {
+  const openEntry = useOpenEntry();
+  const { startVisit, visitedEntry, clearVisitedEntry } = useVisitStart();
+  const { step, address, location, startPlacing, openForm, cancel } =
+    propertyCreation;
+  const fallbackActions = { onSearchPress, onAddPress: () => startPlacing() };
+
+  const handlePropertySelect = (property) => {
+    cancel();
+    // A property that was added offline is kept only as part of a visit.
+    if (property.id) openEntry({ property });
+    else startVisit(property);
+  };
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+      {step === "idle" ? (
+        <LocationButtons
+          camera={camera}
+          hasLocateButton={!isListShown}
+          onVisitStart={startVisit}
+          {...fallbackActions}
+        />
+      ) : null}
+      <View
+        pointerEvents="box-none"
+        className="px-4 pb-3"
+        onLayout={({ nativeEvent }) =>
+          onCardHeightChange(nativeEvent.layout.height)
+        }
+      >
+        {step === "placing" ? (
+          <PlacementCard
+            address={address}
+            hasMap={!isListShown}
+            onConfirm={() => openForm({ ...camera.viewport, address })}
+            onCancel={cancel}
+          />
+        ) : null}
+        {step === "idle" && !isListShown ? (
+          <MapSummaryCard
+            content={content}
+            camera={camera}
+            filter={filter}
+            {...fallbackActions}
+          />
+        ) : null}
+      </View>
+      {step === "form" ? (
+        <AddPropertyModal
+          location={location}
+          onSelect={handlePropertySelect}
+          onClose={cancel}
+        />
+      ) : null}
+      {visitedEntry ? (
+        <ExistingVisitModal entry={visitedEntry} onClose={clearVisitedEntry} />
+      ) : null}
+    </View>
+  );
+};
+
+export default MapFooter;

@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+
+import Button from "../../components/controls/Button";
+import IconButton from "../../components/controls/IconButton";
+import OfflineBanner from "../../components/feedback/OfflineBanner";
+import HeroScreen from "../../components/layout/HeroScreen";
+import OwnVisitSection from "../../components/properties/OwnVisitSection";
+import PropertyHeading from "../../components/properties/PropertyHeading";
+import PropertyHero from "../../components/properties/PropertyHero";
+import PropertyReviewSection from "../../components/properties/PropertyReviewSection";
+import AskAgentNotice from "../../components/requests/AskAgentNotice";
+import PublicScoreSummary from "../../components/scores/PublicScoreSummary";
+import { usePropertyRefresh } from "../../hooks/properties/useProperty";
+import { useVisitStart } from "../../hooks/properties/useVisitStart";
+import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
+import ShareModal from "../../modals/sharing/ShareModal";
+import { formatStreetLine } from "../../utils/addresses";
+import { isReviewed, isVisited } from "../../utils/propertyEntries";
+import ClaimSection from "../listings/ClaimSection";
+
+const PropertyDetails = ({ entry }) => {
+  const { property, visits } = entry;
+  const navigation = useNavigation();
+  const refreshProperty = usePropertyRefresh(property.id);
+  const { startVisit, visitedEntry, clearVisitedEntry } = useVisitStart();
+  const [isSharing, setIsSharing] = useState(false);
+
+  return (
+    <HeroScreen
+      title={formatStreetLine(property)}
+      hero={<PropertyHero entry={entry} />}
+      isHeroPhoto={visits.some(({ photos }) => photos.length > 0)}
+      trailing={
+        <IconButton
+          isFloating
+          icon="share"
+          label="Share"
+          onPress={() => setIsSharing(true)}
+        />
+      }
+      actions={
+        <>
+          <Button
+            label="Write review"
+            variant="secondary"
+            className="grow"
+            onPress={() => navigation.navigate("ReviewEditor", { property })}
+          />
+          <Button
+            label="Record my visit"
+            className="grow"
+            onPress={() => startVisit(property)}
+          />
+        </>
+      }
+      onRefresh={refreshProperty}
+    >
+      <PropertyHeading property={property} />
+      <OfflineBanner />
+      {isReviewed(entry) ? (
+        <PublicScoreSummary
+          avgScore={property.avgScore}
+          reviewCount={property.reviewCount}
+          categoryAverages={property.categoryAverages}
+        />
+      ) : null}
+      {isVisited(entry) ? <OwnVisitSection visits={visits} /> : null}
+      <View className="gap-3">
+        <AskAgentNotice property={property} />
+        <ClaimSection property={property} />
+      </View>
+      <PropertyReviewSection propertyId={property.id} />
+      {visitedEntry ? (
+        <ExistingVisitModal entry={visitedEntry} onClose={clearVisitedEntry} />
+      ) : null}
+      {isSharing ? (
+        <ShareModal
+          target={{ kind: "property", id: property.id }}
+          onClose={() => setIsSharing(false)}
+        />
+      ) : null}
+    </HeroScreen>
+  );
+};
+
+export default PropertyDetails;
