@@ -21,7 +21,6 @@ export const createSession = ({ adapters, store }) => {
   };
   let services = signedOutServices;
   let client = null;
-  let pendingUpgrade = null;
 
   const getUser = () => selectUser(store.getState());
 
@@ -42,26 +41,18 @@ export const createSession = ({ adapters, store }) => {
     await credentialStorage.clearCredentials();
   };
 
-  const restartServices = async (user) => {
-    services.stop();
-    services = await startUserServices({
-      user,
-      client,
-      adapters,
-      store,
-    });
-    store.dispatch(userReceived(user));
-  };
-
-  const activateUser = ({ access, refresh, user }) => {
+  const activateUser = async ({ access, refresh, user }) => {
+    // Mounted screens keep the stopped services until the new ones are ready.
     client?.close();
+    services.stop();
     client = createAuthorizedClient({
       sendRequest,
       access,
       refresh,
       onUnauthorized: end,
     });
-    return restartServices(user);
+    services = await startUserServices({ user, client, adapters, store });
+    store.dispatch(userReceived(user));
   };
 
   return {
@@ -104,15 +95,7 @@ export const createSession = ({ adapters, store }) => {
     updateUser: async (user) => {
       const isUnchanged = JSON.stringify(user) === JSON.stringify(getUser());
       if (user.id !== getUser()?.id || isUnchanged) return;
-      if (user.isAnonymous === getUser().isAnonymous) {
-        store.dispatch(userReceived(user));
-      } else {
-        // A guest's services do not sync. The upgrade's response and a refetch share one restart.
-        pendingUpgrade ??= restartServices(user).finally(() => {
-          pendingUpgrade = null;
-        });
-        await pendingUpgrade;
-      }
+      store.dispatch(userReceived(user));
       await credentialStorage.saveUser(user);
     },
   };
