@@ -7,6 +7,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
  */
 export const createSyncScheduler = ({
   adapters: { network, appState },
+  isEnabled,
   runPass,
 }) => {
   let activeRun = null;
@@ -15,7 +16,7 @@ export const createSyncScheduler = ({
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer;
 
-  const canSync = () => !isStopped && network.isOnline();
+  const canSync = () => !isStopped && isEnabled() && network.isOnline();
 
   const scheduleRetry = () => {
     retryTimer = setTimeout(requestSync, retryDelayMs);

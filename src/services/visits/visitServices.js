@@ -1,3 +1,4 @@
+import { selectUser } from "../../redux/sessionSlice";
 import { visitsChanged } from "../../redux/visitsSlice";
 import { runSyncPass } from "../sync/syncPass";
 import { createSyncProgress } from "../sync/syncProgress";
@@ -33,9 +34,14 @@ export const startVisitServices = async ({
     store.dispatch(visitsChanged(visits));
   };
 
+  // A guest has no visits, but can upgrade while these services keep running.
+  const hasFullAccount = () =>
+    !user.isAnonymous || selectUser(store.getState())?.isAnonymous === false;
+
   const progress = createSyncProgress({ network, onChange: publishVisits });
   const scheduler = createSyncScheduler({
     adapters,
+    isEnabled: hasFullAccount,
     runPass: (isPassRequested) =>
       runSyncPass({
         api,
@@ -57,8 +63,7 @@ export const startVisitServices = async ({
   visitStore.subscribe(publishVisits);
   publishVisits();
   startPhotoCleanup({ visitStore, photoStore, draftStorage });
-  if (user.isAnonymous) scheduler.stop();
-  else requestSync();
+  requestSync();
 
   return {
     photoStore,
