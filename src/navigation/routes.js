@@ -9,14 +9,20 @@ import ForgotPasswordScreen from "../screens/auth/ForgotPasswordScreen";
 import ResetPasswordScreen from "../screens/auth/ResetPasswordScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
+import ConcernAnswerScreen from "../screens/listings/ConcernAnswerScreen";
 import PropertyScreen from "../screens/properties/PropertyScreen";
 import AgentPickerScreen from "../screens/requests/AgentPickerScreen";
 import AskAgentScreen from "../screens/requests/AskAgentScreen";
 import RequestAnswerScreen from "../screens/requests/RequestAnswerScreen";
 import RequestThreadScreen from "../screens/requests/RequestThreadScreen";
+import BlockedAuthorListScreen from "../screens/reviews/BlockedAuthorListScreen";
+import OwnReviewListScreen from "../screens/reviews/OwnReviewListScreen";
+import ReviewDetailScreen from "../screens/reviews/ReviewDetailScreen";
+import ReviewEditorScreen from "../screens/reviews/ReviewEditorScreen";
 import VisitEditorScreen from "../screens/visitEditor/VisitEditorScreen";
 import PhotoViewerScreen from "../screens/visits/PhotoViewerScreen";
 import VisitDetailScreen from "../screens/visits/VisitDetailScreen";
+import SellerReportScreen from "../screens/sharing/SellerReportScreen";
 import ShareLinkListScreen from "../screens/sharing/ShareLinkListScreen";
 
 import TabNavigator from "./TabNavigator";
@@ -53,8 +59,13 @@ export const SIGNED_IN_ROUTES = [
   { name: "PhotoViewer", component: PhotoViewerScreen, isModal: true },
 
   // Reviews
+  { name: "ReviewEditor", component: ReviewEditorScreen, isModal: true },
+  { name: "ReviewDetail", component: ReviewDetailScreen },
+  { name: "OwnReviewList", component: OwnReviewListScreen },
+  { name: "BlockedAuthorList", component: BlockedAuthorListScreen },
 
   // Agents and listings
+  { name: "ConcernAnswer", component: ConcernAnswerScreen, isModal: true },
   { name: "AgentDirectory", component: AgentDirectoryScreen },
   { name: "AgentProfile", component: AgentProfileScreen },
   { name: "AgentStats", component: AgentStatsScreen },
@@ -66,5 +77,6 @@ export const SIGNED_IN_ROUTES = [
   { name: "RequestAnswer", component: RequestAnswerScreen, isModal: true },
 
   // Comparing and sharing
+  { name: "SellerReport", component: SellerReportScreen },
   { name: "ShareLinkList", component: ShareLinkListScreen },
 ];

@@ -54,12 +54,12 @@ const ClaimControls = ({ property, listingAgent, ownClaim }) => {
 const ClaimSection = ({ property }) => {
   const navigation = useNavigation();
   const user = useUser();
-  const { data: listing, isPending } = usePropertyListing(property.id);
+  const { data: listing, isFetched } = usePropertyListing(property.id);
   const { listingAgent, ownClaim } = listing ?? {};
   const isListedByAnother =
     Boolean(listingAgent) && listingAgent.id !== user.id;
 
-  if (isPending || !(isListedByAnother || user.agentProfile)) return null;
+  if (!isFetched || !(isListedByAnother || user.agentProfile)) return null;
   return (
     <View className="gap-3">
       {isListedByAnother ? (

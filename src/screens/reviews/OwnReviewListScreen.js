@@ -1,0 +1,33 @@
+import EmptyState from "../../components/feedback/EmptyState";
+import PagedList from "../../components/layout/PagedList";
+import Screen from "../../components/layout/Screen";
+import StackHeader from "../../components/layout/StackHeader";
+import ReviewCard from "../../components/reviews/ReviewCard";
+import { useOwnReviews } from "../../hooks/reviews/useReviews";
+
+const OwnReviewListScreen = ({ navigation }) => {
+  const reviewsQuery = useOwnReviews();
+  return (
+    <Screen header={<StackHeader title="My reviews" />}>
+      <PagedList
+        query={reviewsQuery}
+        renderItem={(review) => (
+          <ReviewCard review={review} hasAuthor={false} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="star"
+            title="You haven't written a review yet"
+            message="Been inside a home? Tell other buyers what the photos don't show."
+            action={{
+              label: "Find a home",
+              onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default OwnReviewListScreen;
