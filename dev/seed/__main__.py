@@ -10,8 +10,11 @@ from accounts.models import User
 from dev.seed.accounts import create_demo_users, create_moderator
 from dev.seed.addresses import seed_addresses
 from dev.seed.follows import seed_follows
+from dev.seed.listings import seed_listings
 from dev.seed.opinion_requests import seed_opinion_requests
 from dev.seed.properties import seed_properties
+from dev.seed.reviews import seed_reviews
+from dev.seed.share_links import seed_share_links
 from dev.seed.visits import seed_visits
 
 # What a test cannot arrange through the API.
@@ -31,12 +34,15 @@ DEMO_STEPS: list[Callable[[], None]] = [
     # Visits
     seed_visits,
     # Listings
+    seed_listings,
     # Reviews
+    seed_reviews,
     # Follows
     seed_follows,
     # Second opinions
     seed_opinion_requests,
     # Partners and links
+    seed_share_links,
 ]
 
 
