@@ -1,0 +1,16 @@
+import { formatLocality, formatStreetLine } from "./addresses";
+
+it.each([
+  ["4", "240 Central Ave #4"],
+  ["", "240 Central Ave"],
+])("formats a street line with unit %p", (unit, expected) => {
+  expect(formatStreetLine({ address: "240 Central Ave", unit })).toBe(expected);
+});
+
+it.each([
+  [{ city: "Reno", region: "NV", postcode: "89501" }, "Reno, NV 89501"],
+  [{ city: "Reno", region: "", postcode: "" }, "Reno"],
+  [{ city: "", region: "NV", postcode: "89501" }, "NV 89501"],
+])("formats the locality %j", (property, expected) => {
+  expect(formatLocality(property)).toBe(expected);
+});
