@@ -22,6 +22,10 @@ const createPlatformProject = (platform) => ({
   roots: ["<rootDir>/src"],
   testPathIgnorePatterns: [`<rootDir>/src/(${PLAIN_DIRECTORIES})/`],
   resolver: "react-native-worklets/jest/resolver",
+  // Metro builds this package from its source. Its prebuilt worklets predate Reanimated 4.
+  moduleNameMapper: {
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+  },
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [
     `/node_modules/(?!${ESM_PACKAGES.join("|")})`,

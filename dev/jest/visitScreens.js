@@ -35,8 +35,8 @@ export const renderVisitRoute = (route, visit, options) =>
     ...options,
   });
 
-/** Makes every later write to the phone's storage fail. */
+/** Makes every later write of a user's data fail, as on a full disk. */
 export const failStorageWrites = ({ keyValueStorage }) =>
-  jest
-    .spyOn(keyValueStorage, "setItem")
-    .mockRejectedValue(new Error("The disk is full."));
+  jest.spyOn(keyValueStorage, "setItem").mockImplementation(async (key) => {
+    if (key.startsWith("users/")) throw new Error(`No space for ${key}.`);
+  });

@@ -7,13 +7,11 @@ import Camera from "./Camera";
 const getViewProps = () => screen.UNSAFE_getByType(CameraView).props;
 
 it("resolves a capture to the URI of its file", async () => {
-  jest
-    .spyOn(CameraView.prototype, "takePictureAsync")
-    .mockResolvedValue({
-      uri: "file:///cache/1.jpg",
-      width: 4032,
-      height: 3024,
-    });
+  jest.spyOn(CameraView.prototype, "takePictureAsync").mockResolvedValue({
+    uri: "file:///cache/1.jpg",
+    width: 4032,
+    height: 3024,
+  });
   const ref = createRef();
   render(<Camera ref={ref} />);
 

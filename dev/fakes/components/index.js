@@ -1,3 +1,5 @@
+import datePicker from "../../../src/adapters/datePicker";
+
 import FakeCamera from "./FakeCamera";
 import FakeMapView from "./FakeMapView";
 import FixedInsetsProvider from "./FixedInsetsProvider";
@@ -6,5 +8,7 @@ import FixedInsetsProvider from "./FixedInsetsProvider";
 export default {
   SafeAreaProvider: FixedInsetsProvider,
   Camera: FakeCamera,
+  // The real adapter, which `selectDate` drives through each platform's native interface.
+  datePicker,
   MapView: FakeMapView,
 };

@@ -4,10 +4,13 @@ import { Linking, View } from "react-native";
 import { showErrorToast } from "../../utils/toast";
 import ListRow from "../controls/ListRow";
 
-const openListing = (url) =>
-  Linking.openURL(url).catch(() =>
-    showErrorToast({ code: "link_unavailable" }),
-  );
+const openListing = async (url) => {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showErrorToast({ code: "link_unavailable" });
+  }
+};
 
 const VisitLinks = ({
   visit: { property, listingAttributes },

@@ -87,7 +87,7 @@ describe("picker", () => {
     await pressButton("Add photo");
     await pressButton("Take a photo");
 
-    await relaunch({ tab: "Account" });
+    await relaunch({ tab: null });
 
     expect(await screen.findByText("1 of 30")).toBeOnTheScreen();
     expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Half a thou");
