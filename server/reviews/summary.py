@@ -1,10 +1,12 @@
-from django.db.models import Avg, Count, IntegerField
+from django.db.models import Avg, Count, DecimalField
 from django.db.models.functions import Cast
 
 from core.scores import SCORE_CATEGORIES, round_score
 from properties.models import Property
 from properties.review_summary import save_review_summary
 from reviews.models import Review
+
+SCORE_FIELD: DecimalField = DecimalField(max_digits=2, decimal_places=1)
 
 
 def refresh_review_summary(*, locked_property: Property) -> None:
@@ -13,7 +15,7 @@ def refresh_review_summary(*, locked_property: Property) -> None:
     totals = reviews.aggregate(
         review_count=Count("id"),
         avg_score=Avg("computed_score"),
-        **{name: Avg(Cast(f"scores__{name}", IntegerField())) for name in SCORE_CATEGORIES},
+        **{name: Avg(Cast(f"scores__{name}", SCORE_FIELD)) for name in SCORE_CATEGORIES},
     )
     if totals["review_count"] == 0:
         avg_score = category_averages = None

@@ -1,0 +1,37 @@
+from typing import Any
+
+from django.contrib import admin
+from django.contrib.admin.models import LogEntry
+from django.db.models import Model
+from django.http import HttpRequest, HttpResponse
+from django.utils.html import format_html
+
+
+class LogEntryAdmin(admin.ModelAdmin):
+    """The audit trail. Nobody can change it here, not even a superuser."""
+
+    list_display = ("action_time", "user", "format_action", "render_target")
+    list_display_links = None
+    list_filter = ("action_time", ("user", admin.RelatedOnlyFieldListFilter))
+    list_select_related = ("user", "content_type")
+    search_fields = ("object_repr", "change_message")
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
+        return False
+
+    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
+        return False
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        return super().changelist_view(request, {"title": "Audit trail"})
+
+    @admin.display(description="Action")
+    def format_action(self, entry: LogEntry) -> str:
+        return entry.get_change_message()
+
+    @admin.display(description="Target")
+    def render_target(self, entry: LogEntry) -> str:
+        return format_html('<a href="{}">{}</a>', entry.get_admin_url(), entry.object_repr)
