@@ -1,8 +1,10 @@
 import { StatusBar } from "expo-status-bar";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Provider as StoreProvider } from "react-redux";
 
+import CrashFallback from "./src/components/feedback/CrashFallback";
 import ToastHost from "./src/components/feedback/ToastHost";
 import ServicesProvider from "./src/contexts/ServicesProvider";
 import { createLinkingOptions } from "./src/navigation/linking";
@@ -26,10 +28,12 @@ const createApp = (adapters) => {
           <StoreProvider store={store}>
             <StatusBar style="dark" />
             <ServicesProvider session={session}>
-              <RootNavigator
-                initialState={initialNavigationState}
-                linking={linking}
-              />
+              <ErrorBoundary FallbackComponent={CrashFallback}>
+                <RootNavigator
+                  initialState={initialNavigationState}
+                  linking={linking}
+                />
+              </ErrorBoundary>
             </ServicesProvider>
             <ToastHost />
           </StoreProvider>

@@ -4,6 +4,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { COLORS } from "../constants/theme";
+import { useLiveUpdates } from "../hooks/useLiveUpdates";
 import { useUser } from "../hooks/useUser";
 
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "./routes";
@@ -27,6 +28,7 @@ const getAnimation = ({ isModal, isMotionReduced }) => {
 const RootNavigator = ({ initialState, linking }) => {
   const routes = useUser() ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES;
   const isMotionReduced = useReducedMotion();
+  useLiveUpdates();
 
   return (
     <NavigationContainer
