@@ -92,6 +92,16 @@ export const createFakeApi = (data = {}) => {
     httpAdapter,
     /** Replaces the handlers of the routes in `overrides`. */
     setHandlers: (overrides) => Object.assign(handlers, overrides),
+    /** Keeps requests to `route` pending. Each call of the returned function answers one. */
+    holdRequests: (route) => {
+      const handleRequest = handlers[route];
+      const resolvers = [];
+      handlers[route] = async (request) => {
+        await new Promise((resolve) => resolvers.push(resolve));
+        return handleRequest(request);
+      };
+      return () => resolvers.shift()();
+    },
     getRequests: (route) =>
       requests.filter((request) => request.route === route),
   };
