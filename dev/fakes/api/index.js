@@ -64,6 +64,7 @@ export const createFakeApi = (data = {}) => {
         query: config.params ?? {},
         body,
         headers: config.headers,
+        signal: config.signal,
       };
       requests.push(request);
       const result = await handlers[route](request);
