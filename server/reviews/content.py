@@ -38,7 +38,8 @@ def _replace_concerns(review: Review, texts: list[str]) -> None:
 
     A reworded concern gets a new id, so an answer written for the old text cannot attach to it.
     """
-    unmatched_concerns = list(review.concerns.order_by("answered_at"))
+    # Answered concerns come first, so that they match before an unanswered duplicate does.
+    unmatched_concerns = sorted(review.concerns.all(), key=lambda item: item.answer is None)
     concerns = []
     for index, text in enumerate(texts):
         concern = next((item for item in unmatched_concerns if item.text == text), None)
