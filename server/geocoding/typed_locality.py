@@ -3,7 +3,7 @@
 from geocoding.models import City, Postcode
 from geocoding.results import GeoResult
 from geocoding.reverse import find_nearest_locality
-from geocoding.spatial import Point, compute_distance_meters
+from geocoding.spatial import HasCoordinates, Point, compute_distance_meters
 from geocoding.text.abbreviations import STREET_TYPES
 from geocoding.text.parsing import ParsedAddress
 from geocoding.text.words import GENERIC_WORDS, build_name_key
@@ -26,27 +26,34 @@ def split_locality(parsed: ParsedAddress, point: Point) -> tuple[str, GeoResult]
         ]
     indexes_by_key = {build_name_key(" ".join(words[index:])): index for index in start_indexes}
 
-    cities_by_key = _find_nearby_cities(list(indexes_by_key), locality)
+    localities_by_key = _find_city_localities(list(indexes_by_key), parsed.region, locality)
     for key, index in indexes_by_key.items():
-        if key in cities_by_key:
-            return street_text if comma else " ".join(words[:index]), cities_by_key[key]
+        if key in localities_by_key:
+            return street_text if comma else " ".join(words[:index]), localities_by_key[key]
     return street_text if comma else _remove_unknown_locality(parsed), locality
 
 
 def _find_postcode_locality(code: str, point: Point) -> GeoResult:
     postcode = Postcode.objects.filter(code=code).first() if code else None
-    if postcode and compute_distance_meters(postcode, point) <= TYPED_LOCALITY_RADIUS_METERS:
+    if postcode and _is_nearby(postcode, point):
         return GeoResult(postcode.city, postcode.region, *point, postcode=postcode.code)
     return find_nearest_locality(point) or GeoResult("", "", *point)
 
 
-def _find_nearby_cities(keys: list[str], locality: GeoResult) -> dict[str, GeoResult]:
-    cities_by_key = {
-        city.name_key: locality._replace(city=city.city)
-        for city in City.objects.filter(name_key__in=keys, region=locality.region)
-        if compute_distance_meters(city, locality) <= TYPED_LOCALITY_RADIUS_METERS
-    }
-    return cities_by_key | {build_name_key(locality.city): locality}
+def _find_city_localities(
+    keys: list[str], region: str, locality: GeoResult
+) -> dict[str, GeoResult]:
+    """Map each key that names a city to `locality`, with that city's name if it is nearby."""
+    localities_by_key = {build_name_key(locality.city): locality}
+    for city in City.objects.filter(name_key__in=keys, region=region or locality.region):
+        is_nearby = city.region == locality.region and _is_nearby(city, locality)
+        city_locality = locality._replace(city=city.city) if is_nearby else locality
+        localities_by_key.setdefault(city.name_key, city_locality)
+    return localities_by_key
+
+
+def _is_nearby(start: HasCoordinates, end: HasCoordinates) -> bool:
+    return compute_distance_meters(start, end) <= TYPED_LOCALITY_RADIUS_METERS
 
 
 def _can_end_street(word: str) -> bool:

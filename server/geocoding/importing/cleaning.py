@@ -58,12 +58,16 @@ def clean_record(record: SourceRecord | None, postcode_lookup: PostcodeLookup) -
 
 def _clean_coordinates(record: SourceRecord) -> tuple[float, float]:
     try:
-        lat, lng = float(record.lat.replace(",", ".")), float(record.lng.replace(",", "."))
+        lat, lng = _parse_degrees(record.lat), _parse_degrees(record.lng)
     except ValueError:
         raise SkippedRecordError("latitude or longitude is not a number") from None
     if not (abs(lat) <= MAX_LATITUDE and abs(lng) <= 180):
         raise SkippedRecordError("latitude or longitude is out of range")
     return lat, lng
+
+
+def _parse_degrees(cell: str) -> float:
+    return float(cell.replace(",", ".").replace("\N{MINUS SIGN}", "-"))
 
 
 @lru_cache(NAME_CACHE_SIZE)

@@ -79,6 +79,10 @@ def _find_header(lines: list[str]) -> tuple[int, str]:
         for index, line in enumerate(lines)
         for delimiter in DELIMITERS
     }
+    if not any(column_counts.values()):
+        raise AddressFileError(
+            "Expected a header with LON, LAT, NUMBER and STREET, or one GeoJSON feature per line."
+        )
     return max(column_counts, key=column_counts.__getitem__)
 
 
@@ -127,7 +131,7 @@ def _validate_columns(indexes: dict[str, int]) -> None:
 
 def _parse_feature(line: str) -> SourceRecord | None:
     try:
-        feature = json.loads(line)
+        feature = json.loads(line.rstrip(",\n"))
         lng, lat, *_ = feature["geometry"]["coordinates"]
         values = {name.lower(): value for name, value in feature["properties"].items()}
     except (ValueError, KeyError, TypeError, AttributeError, RecursionError):

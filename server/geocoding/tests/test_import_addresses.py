@@ -29,6 +29,7 @@ EQUIVALENT_FILES = {
     "semicolons and decimal commas": (HEADER + ROW).replace(",", ";").replace(".", ","),
     "tabs and CRLF": (HEADER + ROW).replace(",", "\t").replace("\n", "\r\n"),
     "ZIP code without its zero": HEADER + ROW.replace("05401", "5401"),
+    "typographic minus sign": HEADER + ROW.replace("-", "\N{MINUS SIGN}"),
     "ZIP+4": HEADER + ROW.replace("05401", "05401-1234"),
     "numbers with decimals": HEADER + ROW.replace(",12,", ",12.0,").replace("05401", "5401.0"),
     "no locality": "LON,LAT,NUMBER,STREET\n-73.21,44.47,12,N MAIN ST\n",
@@ -95,6 +96,7 @@ def test_skipped_row_is_counted_by_reason(import_file, row, expected_reason):
     ("content", "expected_message"),
     [
         ("", "The file is empty"),
+        ("[]", "Expected a header with LON, LAT, NUMBER and STREET"),
         (HEADER, "No row holds a usable address"),
         (HEADER.replace("STREET", "ROAD") + ROW, "Missing column: STREET or StNam_Full"),
         ((HEADER + ROW).encode("utf-16"), "not UTF-8"),

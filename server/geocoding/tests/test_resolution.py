@@ -22,6 +22,7 @@ POINT = {"lat": 37.770449, "lng": -122.447051}
         ("12 george washington", "12 George Washington"),
         ("12b saint mary's court", "12B St Mary's Ct"),
         ("12½ o'farrell st", "12 1/2 O'Farrell St"),
+        ("12 can\N{COMBINING TILDE}ada road", "12 Cañada Rd"),
         ("12 mcallister st.", "12 McAllister St"),
         ("52-22 134 street", "52-22 134th St"),
         ("148 east 100 south", "148 E 100 S"),

@@ -1,6 +1,7 @@
 """The standard spelling in which street and city names are stored and shown."""
 
 import re
+import unicodedata
 from functools import lru_cache
 
 from django.contrib.humanize.templatetags.humanize import ordinal
@@ -63,7 +64,8 @@ def standardize_city(city: str) -> str:
 
 
 def _split_name(name: str) -> list[str]:
-    text = INITIALS_PERIOD_PATTERN.sub("", name.lower().replace("\u2019", "'"))
+    text = unicodedata.normalize("NFKC", name).lower().replace("\u2019", "'")
+    text = INITIALS_PERIOD_PATTERN.sub("", text)
     return NAME_WORD_PATTERN.findall(replace_compound_ordinals(text))
 
 
