@@ -33,16 +33,17 @@ export const createVisitActions = ({
 
   /** Merges an edit with whatever sync has changed since the editor read `base`. */
   const mergeEdit = (record, base, content) => {
-    const removedPhotos = subtractPhotos(
-      base?.photos ?? [],
-      record.content.photos,
+    const remote = record.content;
+    // The editor still lists these photos, but sync has since deleted them or moved them away.
+    const departedIds = listPhotoIds(
+      subtractPhotos(base?.photos ?? [], remote.photos),
     );
-    const local = removePhotos(content, listPhotoIds(removedPhotos));
-    return mergeVisit(
-      record,
-      { base, local, remote: record.content },
-      createId,
-    );
+    const sides = {
+      base: base && removePhotos(base, departedIds),
+      local: removePhotos(content, departedIds),
+      remote,
+    };
+    return mergeVisit(record, sides, createId);
   };
 
   /** Gives the photos that this phone still has new ids, since a photo belongs to one visit. */
