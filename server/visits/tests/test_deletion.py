@@ -1,0 +1,98 @@
+from datetime import timedelta
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+from django.core.files.storage import FileSystemStorage
+from django.utils import timezone
+
+from visits.services.photos import delete_user_photos
+from visits.tasks import delete_orphaned_photo_files
+from visits.tests.factories import PhotoFactory
+from visits.tests.requests import build_mutation, list_visits, upload_photo
+
+
+@pytest.fixture
+def photo(buyer):
+    return PhotoFactory(visit__user=buyer)
+
+
+@pytest.fixture
+def run_commit_callbacks(django_capture_on_commit_callbacks):
+    return lambda: django_capture_on_commit_callbacks(execute=True)
+
+
+@pytest.mark.parametrize("path", ["/visits/{photo.visit_id}", "/photos/{photo.id}"])
+def test_deletion_removes_the_files(client, photo, list_stored_files, run_commit_callbacks, path):
+    with run_commit_callbacks():
+        client.delete(path.format(photo=photo))
+
+    assert list_stored_files() == []
+
+
+def test_photo_deletion_increments_the_version_once(client, photo):
+    client.delete(f"/photos/{photo.id}")
+    client.delete(f"/photos/{photo.id}")
+
+    [visit] = list_visits(client)
+    assert (visit["version"], visit["photos"]) == (2, [])
+
+
+def test_visit_that_was_deleted_before_it_arrived_returns_410(client):
+    mutation = build_mutation()
+    client.delete(f"/visits/{mutation['id']}")
+
+    response = client.post("/visits", mutation)
+
+    assert (response.status_code, response.json()["code"]) == (410, "visit_deleted")
+
+
+def test_photo_that_was_deleted_before_it_arrived_returns_410(client, photo):
+    photo_id = uuid4()
+    client.delete(f"/photos/{photo_id}")
+
+    response = upload_photo(client, photo.visit, id=photo_id)
+
+    assert (response.status_code, response.json()["code"]) == (410, "photo_deleted")
+
+
+def test_upload_to_a_deleted_visit_returns_410(client, photo):
+    client.delete(f"/visits/{photo.visit_id}")
+
+    response = upload_photo(client, photo.visit)
+
+    assert (response.status_code, response.json()["code"]) == (410, "visit_deleted")
+
+
+@pytest.mark.usefixtures("photo")
+def test_deleting_a_users_photos_keeps_other_users_files(
+    buyer, list_stored_files, run_commit_callbacks
+):
+    foreign_photo = PhotoFactory()
+
+    with run_commit_callbacks():
+        delete_user_photos(user=buyer)
+
+    assert {path.name for path in list_stored_files()} == {foreign_photo.storage_path}
+
+
+def test_cleanup_removes_the_files_that_storage_refused_to_delete(
+    client, photo, list_stored_files, run_commit_callbacks, time_machine
+):
+    kept_photo = PhotoFactory()
+    with patch.object(FileSystemStorage, "delete", side_effect=OSError), run_commit_callbacks():
+        client.delete(f"/photos/{photo.id}")
+    time_machine.move_to(timezone.now() + timedelta(hours=2))
+
+    delete_orphaned_photo_files()
+
+    assert {path.name for path in list_stored_files()} == {kept_photo.storage_path}
+
+
+@pytest.mark.django_db
+def test_cleanup_keeps_the_files_of_an_upload_in_progress(list_stored_files):
+    PhotoFactory.build(visit=None)
+
+    delete_orphaned_photo_files()
+
+    assert len(list_stored_files()) == 2
