@@ -98,7 +98,8 @@ def create_demo_request(demo_request: DemoRequest) -> None:
     )
     created_at = timezone.now() - demo_request.age
     stored_request = OpinionRequest.objects.filter(pk=request.pk)
-    stored_request.update(created_at=created_at, has_notified_recipients=True)
     if agent and demo_request.answer:
         answer_request(agent=agent.agent_profile, request_id=request.pk, answer=demo_request.answer)
         stored_request.update(answered_at=created_at + ANSWER_DELAY)
+    # Backdated last, because a request older than its lifetime cannot be answered.
+    stored_request.update(created_at=created_at, has_notified_recipients=True)
