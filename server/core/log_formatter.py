@@ -4,7 +4,7 @@ import traceback
 from typing import Any
 
 REDACTIONS = (
-    (re.compile(r"(?<=/share/)[\w-]+"), "<token>"),
+    (re.compile(r"(/shares?/)[\w-]+"), r"\1<token>"),
     (re.compile(r"[^\s@'\"<]{1,64}@[\w.-]+"), "<email>"),
 )
 

@@ -10,18 +10,6 @@ env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
-
-def build_database_settings(database_url: str) -> dict[str, Any]:
-    """Return the DATABASES setting for `database_url`, with psycopg's connection pool."""
-    database = env.db_url_config(database_url)
-    database["CONN_HEALTH_CHECKS"] = True
-    database.setdefault("OPTIONS", {})["pool"] = {
-        "min_size": 1,
-        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    }
-    return {"default": database}
-
-
 INSTALLED_APPS = [
     "django.contrib.admin",
     "django.contrib.auth",

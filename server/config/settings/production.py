@@ -5,16 +5,21 @@ from typing import Any
 from botocore.config import Config
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import BASE_DIR, REST_FRAMEWORK, build_database_settings, env
+from config.settings.base import BASE_DIR, REST_FRAMEWORK, env
 from config.settings.redis import build_redis_settings
 
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 PUBLIC_URL = env.str("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
 CONTACT_EMAIL = env.str("CONTACT_EMAIL")
-DATABASES = build_database_settings(env.str("DATABASE_URL"))
 vars().update(build_redis_settings(env.str("REDIS_URL")))
 vars().update(env.email_url("EMAIL_URL"))
+
+# One persistent connection per thread. After a PostgreSQL restart, psycopg's pool would back off
+# between its dead connections and hold a request for up to 30 s.
+DATABASES = {
+    "default": {**env.db_url("DATABASE_URL"), "CONN_MAX_AGE": None, "CONN_HEALTH_CHECKS": True}
+}
 
 REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": env.int("PROXY_COUNT", default=1)}
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")

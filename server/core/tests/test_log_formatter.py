@@ -9,6 +9,7 @@ from core.log_formatter import RedactingFormatter
     ("message", "expected"),
     [
         ("Not Found: /share/aB3_x-9/photos/1", "Not Found: /share/<token>/photos/1"),
+        ("Not Found: /shares/aB3_x-9", "Not Found: /shares/<token>"),
         ("Refused {'alex@example.com': 550}", "Refused {'<email>': 550}"),
     ],
 )
