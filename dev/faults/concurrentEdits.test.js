@@ -1,5 +1,5 @@
 import { listVisits } from "../../e2e/support/visits";
-import { listIds } from "../../src/services/visits/ranking";
+import { listIds } from "../../src/utils/lists";
 
 import { holdNextRequest } from "./support/requestFaults";
 import { connectDevice, registerBuyer } from "./support/server";

@@ -1,5 +1,5 @@
 import { listVisits } from "../../e2e/support/visits";
-import { listIds } from "../../src/services/visits/ranking";
+import { listIds } from "../../src/utils/lists";
 import { buildVisit } from "../fakes/factories/visits";
 import { storeVisits } from "../fakes/storeVisits";
 

@@ -1,6 +1,6 @@
 import { listVisits } from "../../e2e/support/visits";
-import { listIds } from "../../src/services/visits/ranking";
 import { VisitContent } from "../../src/services/visits/storedFormat";
+import { listIds } from "../../src/utils/lists";
 
 import { listNoteLines } from "./support/operations";
 import { registerBuyer } from "./support/server";

@@ -1,4 +1,4 @@
-import { insertAt, listIds } from "../../../src/services/visits/ranking";
+import { insertAt, listIds } from "../../../src/utils/lists";
 
 export const listNoteLines = (note) => note.split("\n").filter(Boolean);
 

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { VISIT_NOTICES } from "../../constants/visits";
@@ -9,11 +10,15 @@ import Notice from "../display/Notice";
 
 /** Tells the user how sync reconciled this visit with another device, if it had to. */
 const VisitSyncNotice = ({ visit }) => {
+  const navigation = useNavigation();
   const { updateVisit, dismissNotice } = useVisitActions();
   const keepVisit = useApiMutation({
     // Saving a deleted visit stores it under a new id.
     mutationFn: () => updateVisit(visit, {}),
-    onSuccess: () => showToast("Kept as a new visit in My homes."),
+    onSuccess: (visitId) => {
+      navigation.setParams({ visitId });
+      showToast("Kept as a new visit");
+    },
   });
 
   if (!visit.notice) return null;

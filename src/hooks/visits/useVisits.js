@@ -8,7 +8,7 @@ import {
 import { useServices } from "../useServices";
 
 /** Returns the user's visits in rank order. */
-export const useVisits = () => useSelector(selectVisits);
+export const useVisits = () => useSelector(selectVisits, shallowEqual);
 
 /** Re-renders only when the order changes, so a list's rows can each call `useVisit`. */
 export const useVisitIds = () => useSelector(selectVisitIds, shallowEqual);

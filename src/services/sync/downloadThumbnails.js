@@ -1,23 +1,21 @@
 import pLimit from "p-limit";
 
-import { listPhotoIds, subtractPhotos } from "../visits/photoLists";
+import { listIds, subtractById } from "../../utils/lists";
 import { listPendingPhotos } from "../visits/visitRecord";
-
-import { settleAll } from "./syncErrors";
 
 const DOWNLOAD_CONCURRENCY = 4;
 
 const listUploadedPhotos = (record) =>
-  subtractPhotos(record.content.photos, listPendingPhotos(record));
+  subtractById(record.content.photos, listPendingPhotos(record));
 
 /** Stores the thumbnails of photos that other devices took, so that they show offline. */
-export const downloadThumbnails = ({
+export const downloadThumbnails = async ({
   visitStore,
   photoStore,
   isPassRequested,
 }) => {
   const limitConcurrency = pLimit(DOWNLOAD_CONCURRENCY);
-  const photoIds = listPhotoIds(
+  const photoIds = listIds(
     visitStore.listRankedRecords().flatMap(listUploadedPhotos),
   );
 
@@ -27,9 +25,10 @@ export const downloadThumbnails = ({
       await photoStore.loadUri({ photoId, size: "thumbnail" });
   };
 
-  return settleAll(
-    photoIds
-      .filter((photoId) => !photoStore.getUri(photoId, "thumbnail"))
-      .map((photoId) => limitConcurrency(downloadThumbnail, photoId)),
-  );
+  const downloads = photoIds
+    .filter((photoId) => !photoStore.getUri(photoId, "thumbnail"))
+    .map((photoId) => limitConcurrency(downloadThumbnail, photoId));
+  // A failure is reported only when every download has ended, so that passes never overlap.
+  await Promise.allSettled(downloads);
+  await Promise.all(downloads);
 };

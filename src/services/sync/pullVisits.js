@@ -1,5 +1,4 @@
-import { listPhotoIds } from "../visits/photoLists";
-import { insertAt, listIds } from "../visits/ranking";
+import { insertAt, listIds } from "../../utils/lists";
 import { isDeleted, needsMutation } from "../visits/visitRecord";
 
 import {
@@ -19,7 +18,7 @@ const applyTombstones = async ({ visitStore }, manifest) => {
   const deletedPhotoIds = new Set(manifest.deletedPhotoIds);
 
   for (const { id, content } of visitStore.listRankedRecords()) {
-    const photoIds = listPhotoIds(content.photos).filter((photoId) =>
+    const photoIds = listIds(content.photos).filter((photoId) =>
       deletedPhotoIds.has(photoId),
     );
     if (photoIds.length > 0) {

@@ -1,10 +1,11 @@
 import pLimit from "p-limit";
 
-import { findPhoto, listPhotoIds, removePhotos } from "../visits/photoLists";
+import { findById, listIds } from "../../utils/lists";
 import {
   isDeleted,
   listPendingPhotos,
   splitOverflow,
+  removePhotos,
 } from "../visits/visitRecord";
 
 import { applyPhotoTombstones, applyUploadedPhoto } from "./serverAnswers";
@@ -32,7 +33,7 @@ const uploadPhoto = async (
   photoId,
 ) => {
   // The user may have removed or relabelled the photo while it waited for its turn.
-  const photo = findPhoto(
+  const photo = findById(
     listCurrentPendingPhotos(visitStore, visitId),
     photoId,
   );
@@ -71,7 +72,7 @@ export const uploadPendingPhotos = async (context, visitId) => {
     }
   };
 
-  const photoIds = listPhotoIds(listCurrentPendingPhotos(visitStore, visitId));
+  const photoIds = listIds(listCurrentPendingPhotos(visitStore, visitId));
   await Promise.all(
     photoIds.map((photoId) => limitConcurrency(tryUpload, photoId)),
   );

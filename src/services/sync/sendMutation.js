@@ -1,4 +1,4 @@
-import { listIds } from "../visits/ranking";
+import { listIds } from "../../utils/lists";
 import { VisitContent } from "../visits/storedFormat";
 import {
   getMutationFields,

@@ -1,12 +1,13 @@
 // Pure functions that return a record as it is after each answer from the server.
+import { findById } from "../../utils/lists";
 import { mergeVisit } from "../visits/mergeVisit";
-import { findPhoto, removePhotos } from "../visits/photoLists";
 import { VisitContent } from "../visits/storedFormat";
 import {
   createRecord,
   hasUnsentEdits,
   isDeleted,
   isDeletedElsewhere,
+  removePhotos,
 } from "../visits/visitRecord";
 
 const createBase = ({ version, mutationIds }, content) => ({
@@ -49,7 +50,7 @@ export const applyServerVisit = (record, serverVisit, createId) => {
 export const applyAcceptedMutation = (record, serverVisit) => {
   const { content } = record.mutation;
   const photos = content.photos.filter(({ id }) =>
-    findPhoto(serverVisit.photos, id),
+    findById(serverVisit.photos, id),
   );
   return {
     ...record,

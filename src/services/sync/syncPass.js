@@ -1,3 +1,4 @@
+import { listIds } from "../../utils/lists";
 import { hasUnsentChanges } from "../visits/visitRecord";
 
 import { downloadThumbnails } from "./downloadThumbnails";
@@ -14,15 +15,17 @@ const pushOrder = async ({ api, visitStore }) => {
 /** Pushes this phone's changes and pulls the server's. Resolves with true if no retry is needed. */
 export const runSyncPass = async (context) => {
   const { visitStore, progress } = context;
-  const listQueuedRecords = () =>
-    visitStore.listRecords().filter(hasUnsentChanges);
+  const listQueuedIds = () =>
+    listIds(visitStore.listRecords().filter(hasUnsentChanges));
 
-  for (const { id } of listQueuedRecords()) {
-    await progress.trackPush(id, () => pushVisit(context, id));
+  for (const visitId of listQueuedIds()) {
+    await progress.trackPush(visitId, () => pushVisit(context, visitId));
   }
   await pushOrder(context);
   await pullVisits(context);
+  // A pull can settle a visit whose push failed, as when the refused photo has a tombstone.
+  progress.clearFailures({ exceptIds: listQueuedIds() });
   await downloadThumbnails(context);
 
-  return listQueuedRecords().every(({ id }) => progress.get(id).isRefused);
+  return listQueuedIds().every((visitId) => progress.get(visitId).isRefused);
 };

@@ -51,9 +51,10 @@ export const createSyncProgress = ({ network, onChange }) => {
       }
     },
 
-    clearFailures: () =>
+    clearFailures: ({ exceptIds = [] } = {}) =>
       progressByVisitId.forEach(({ isSyncing, failureCount }, visitId) => {
-        if (failureCount > 0) set(visitId, { ...IDLE, isSyncing });
+        if (failureCount > 0 && !exceptIds.includes(visitId))
+          set(visitId, { ...IDLE, isSyncing });
       }),
   };
 };

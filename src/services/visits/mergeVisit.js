@@ -1,14 +1,9 @@
 // The three-way merge, used both when an editor saves and when the server has a newer version.
 import { EMPTY_VISIT_CONTENT, MAX_NOTE_LENGTH } from "../../constants/visits";
+import { findById, listIds, omitIds, subtractById } from "../../utils/lists";
 import { countCodePoints } from "../../utils/text";
 
 import { mergeNotes } from "./mergeNotes";
-import {
-  findPhoto,
-  listPhotoIds,
-  omitPhotos,
-  subtractPhotos,
-} from "./photoLists";
 import { isSameProperty, splitOverflow } from "./visitRecord";
 
 const SCALAR_FIELDS = [
@@ -43,17 +38,17 @@ const mergeProperty = ({ base, local, remote }) =>
 /** Returns the photos of both sides. Absence from `remote` never removes a local photo. */
 const mergePhotos = ({ base, local, remote }) => {
   const mergeLabel = (remotePhoto) => {
-    const basePhoto = findPhoto(base, remotePhoto.id) ?? {
+    const basePhoto = findById(base, remotePhoto.id) ?? {
       room: "",
       caption: "",
     };
-    const localPhoto = findPhoto(local, remotePhoto.id) ?? basePhoto;
+    const localPhoto = findById(local, remotePhoto.id) ?? basePhoto;
     return mergeFields(
       { base: basePhoto, local: localPhoto, remote: remotePhoto },
       ["room", "caption"],
     );
   };
-  return [...remote.map(mergeLabel), ...subtractPhotos(local, remote)];
+  return [...remote.map(mergeLabel), ...subtractById(local, remote)];
 };
 
 const resolveNoteConflict = (record, notes, createId) => {
@@ -84,19 +79,16 @@ export const mergeVisit = (record, { base, local, remote }, createId) => {
     local,
     remote,
   };
-  const removedPhotos = subtractPhotos(sides.base.photos, local.photos);
+  const removedPhotos = subtractById(sides.base.photos, local.photos);
   const removedPhotoIds = [
-    ...new Set([...record.removedPhotoIds, ...listPhotoIds(removedPhotos)]),
+    ...new Set([...record.removedPhotoIds, ...listIds(removedPhotos)]),
   ];
   const content = {
     ...mergeFields(sides, SCALAR_FIELDS),
     property: mergeProperty(selectField(sides, "property")),
     scores: mergeFields(selectField(sides, "scores")),
     listingAttributes: mergeFields(selectField(sides, "listingAttributes")),
-    photos: omitPhotos(
-      mergePhotos(selectField(sides, "photos")),
-      removedPhotoIds,
-    ),
+    photos: omitIds(mergePhotos(selectField(sides, "photos")), removedPhotoIds),
   };
   const mergedRecord = { ...record, content, removedPhotoIds };
 

@@ -1,3 +1,4 @@
+import { insertAt } from "../../utils/lists";
 import { computeScore } from "../../utils/scores";
 
 // Below the lowest score, so unscored visits sort last.
@@ -5,14 +6,6 @@ const UNSCORED = 0;
 
 const getScore = ({ content }) =>
   computeScore(content.scores, content.overallOverride) ?? UNSCORED;
-
-export const listIds = (records) => records.map((record) => record.id);
-
-export const insertAt = (items, index, item) => [
-  ...items.slice(0, index),
-  item,
-  ...items.slice(index),
-];
 
 /** Inserts `newRecord` before the first of `records` that scores lower. */
 export const insertByScore = (records, newRecord) => {

@@ -1,15 +1,16 @@
 import { MAX_VISIT_COUNT } from "../../constants/visits";
+import { listIds, subtractById } from "../../utils/lists";
 
 import DeviceError from "./DeviceError";
 import { mergeVisit } from "./mergeVisit";
-import { listPhotoIds, removePhotos, subtractPhotos } from "./photoLists";
-import { insertByScore, listIds, sortByScore } from "./ranking";
+import { insertByScore, sortByScore } from "./ranking";
 import { VisitContent } from "./storedFormat";
 import {
   createDeletedRecord,
   createRecord,
   isDeleted,
   isDeletedElsewhere,
+  removePhotos,
 } from "./visitRecord";
 
 /** What the user can do to visits. Each action resolves once it is on disk, and then syncs. */
@@ -35,8 +36,8 @@ export const createVisitActions = ({
   const mergeEdit = (record, base, content) => {
     const remote = record.content;
     // The editor still lists these photos, but sync has since deleted them or moved them away.
-    const departedIds = listPhotoIds(
-      subtractPhotos(base?.photos ?? [], remote.photos),
+    const departedIds = listIds(
+      subtractById(base?.photos ?? [], remote.photos),
     );
     const sides = {
       base: base && removePhotos(base, departedIds),

@@ -1,7 +1,8 @@
 // Pure functions over a VisitRecord. The sync queue is whatever `hasUnsentChanges` selects.
 import isEqual from "fast-deep-equal";
 
-import { findPhoto, listPhotoIds, subtractPhotos } from "./photoLists";
+import { findById, listIds, omitIds, subtractById } from "../../utils/lists";
+
 import { FORMAT_VERSION } from "./storedFormat";
 
 export const createRecord = ({ id, content, notice = null }) => ({
@@ -35,11 +36,16 @@ export const getMutationFields = ({ property, photos, ...fields }) => ({
   propertyId: property.id,
 });
 
+export const removePhotos = (content, photoIds) => ({
+  ...content,
+  photos: omitIds(content.photos, photoIds),
+});
+
 export const getPhotoLabel = ({ id, room, caption }) => ({ id, room, caption });
 
 const hasUnsentLabels = ({ content, base }) =>
   base.content.photos.some((basePhoto) => {
-    const photo = findPhoto(content.photos, basePhoto.id) ?? basePhoto;
+    const photo = findById(content.photos, basePhoto.id) ?? basePhoto;
     return !isEqual(getPhotoLabel(photo), getPhotoLabel(basePhoto));
   });
 
@@ -53,7 +59,7 @@ export const needsMutation = (record) =>
   hasUnsentLabels(record);
 
 export const listPendingPhotos = ({ content, base }) =>
-  subtractPhotos(content.photos, base?.content.photos ?? []);
+  subtractById(content.photos, base?.content.photos ?? []);
 
 /** True if this phone holds something that would be lost with the record. */
 export const hasUnsentEdits = (record) =>
@@ -68,7 +74,7 @@ export const hasUnsentChanges = (record) => {
 /** Returns the ids of the photos whose files the record needs. */
 export const listReferencedPhotoIds = (record) =>
   [record?.content, record?.splitVisit?.content].flatMap((content) =>
-    listPhotoIds(content?.photos ?? []),
+    listIds(content?.photos ?? []),
   );
 
 /** Adds a second visit to the same home for `overflow`, a note or photos past a visit's limits. */

@@ -1,8 +1,9 @@
 import isEqual from "fast-deep-equal";
 import pLimit from "p-limit";
 
+import { insertAt, listIds } from "../../utils/lists";
+
 import DeviceError from "./DeviceError";
-import { insertAt, listIds } from "./ranking";
 import { createRecord, isDeleted } from "./visitRecord";
 import { openVisitStorage } from "./visitStorage";
 
