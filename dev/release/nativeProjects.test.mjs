@@ -15,13 +15,7 @@ import { after, before, test } from "node:test";
 import { runExpo } from "../scripts/expo.mjs";
 import { ROOT_DIRECTORY } from "../scripts/paths.mjs";
 
-const PROJECT_FILES = [
-  "package.json",
-  "app.json",
-  "app.config.js",
-  "assets",
-  "plugins",
-];
+const PROJECT_FILES = ["package.json", "app.json", "assets", "plugins"];
 const ANDROID_MANIFEST = "android/app/src/main/AndroidManifest.xml";
 const ANDROID_RESOURCES = "android/app/src/main/res";
 const IOS_INFO_PLIST = "ios/Porchnote/Info.plist";
