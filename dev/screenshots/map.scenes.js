@@ -7,19 +7,16 @@ import {
   updateDeviceSettings,
 } from "../../e2e/support/device";
 import { getMap, longPressMap, searchMap } from "../../e2e/support/map";
-import { createUniquePosition } from "../../e2e/support/properties";
 
-import { captureScreen } from "./capture";
+import { captureWhenVisible } from "./mapCapture";
+
+// On the street map, but over a mile from the demo's homes.
+const EMPTY_AREA_POSITION = { lat: 37.7565, lng: -122.4345 };
 
 const isNearbyList = ({ pathname }) => pathname === "/properties/nearby";
 
 const openDemoMap = async (openDevice, deviceSettings) =>
   openDevice(await signInDemoUser("alex"), deviceSettings);
-
-const captureWhenVisible = async (locator, name) => {
-  await expect(locator.first()).toBeVisible();
-  await captureScreen(locator.page(), name);
-};
 
 test("pins, overlapping pins and the list", async ({ openDevice }) => {
   const page = await openDemoMap(openDevice);
@@ -127,7 +124,7 @@ test("failed tiles and a failed list", async ({ openDevice }) => {
 
 test("a town with no homes", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer(), {
-    position: createUniquePosition(),
+    position: EMPTY_AREA_POSITION,
   });
   await captureWhenVisible(
     page.getByText("Add the first home here"),

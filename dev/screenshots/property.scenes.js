@@ -15,6 +15,7 @@ import { createProperty } from "../../e2e/support/properties";
 import { publishReview } from "../../e2e/support/reviews";
 
 import { captureScreen } from "./capture";
+import { captureWhenVisible } from "./mapCapture";
 
 const isPropertyDetail = ({ pathname }) =>
   /^\/properties\/[\da-f-]{36}$/.test(pathname);
@@ -22,8 +23,7 @@ const isPropertyDetail = ({ pathname }) =>
 test("a reviewed home", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer());
   await openPropertyBySearch(page, "731 Ashbury St");
-  await expect(page.getByText("Dana Reyes")).toBeVisible();
-  await captureScreen(page, "property-reviewed");
+  await captureWhenVisible(page.getByText("Dana Reyes"), "property-reviewed");
 
   await page
     .getByRole("heading", { name: "Reviews" })
@@ -34,8 +34,10 @@ test("a reviewed home", async ({ openDevice }) => {
 test("a visited home", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));
   await pressPin(page, { address: "1428 Waller St, your visit" });
-  await expect(page.getByText("reviewed nearby")).toBeVisible();
-  await captureScreen(page, "property-visited");
+  await captureWhenVisible(
+    page.getByText("reviewed nearby"),
+    "property-visited",
+  );
 
   await pressButton(page, "Record my visit");
   await captureScreen(page, "property-existing-visit");
@@ -49,8 +51,10 @@ test("a visited home", async ({ openDevice }) => {
 test("an agent at a home without reviews", async ({ openDevice }) => {
   const page = await openDevice(await createAgent());
   await openPropertyBySearch(page, "710 Ashbury St");
-  await expect(page.getByText("Claim as listing agent")).toBeVisible();
-  await captureScreen(page, "property-empty");
+  await captureWhenVisible(
+    page.getByText("Claim as listing agent"),
+    "property-empty",
+  );
 });
 
 test("loading, failed and at its longest", async ({ openDevice }) => {
@@ -70,11 +74,15 @@ test("loading, failed and at its longest", async ({ openDevice }) => {
   await page.route(isPropertyDetail, (route) => route.fulfill({ status: 502 }));
   await page.reload();
   await pressPin(page, property);
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await captureScreen(page, "property-error");
+  await captureWhenVisible(
+    page.getByRole("button", { name: "Retry" }),
+    "property-error",
+  );
 
   await page.unrouteAll();
   await pressButton(page, "Retry");
-  await expect(page.getByText("reviewed nearby")).toBeVisible();
-  await captureScreen(page, "property-longest");
+  await captureWhenVisible(
+    page.getByText("reviewed nearby"),
+    "property-longest",
+  );
 });

@@ -1,8 +1,9 @@
 export const ZOOM_LEVELS = {
   min: 2,
+  region: 10,
   city: 12,
   postcode: 14,
-  street: 15.5,
+  street: 16,
   block: 16.5,
   address: 17,
   max: 19,

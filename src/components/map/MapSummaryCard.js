@@ -14,7 +14,14 @@ const describeDistance = (camera, property) =>
     ? `Nearest to you · ${formatDistance(computeDistanceMeters(camera.origin, property))}`
     : "Nearest on the map";
 
-const buildHint = ({ camera, query, filter, onSearchPress, onAddPress }) => {
+const buildHint = ({
+  camera,
+  query,
+  isZoomedOut,
+  filter,
+  onSearchPress,
+  onAddPress,
+}) => {
   if (query.isError && query.error.code !== "offline") {
     return {
       icon: "refresh-cw",
@@ -23,7 +30,7 @@ const buildHint = ({ camera, query, filter, onSearchPress, onAddPress }) => {
       onPress: () => query.refetch(),
     };
   }
-  if (camera.viewport.zoom < ZOOM_LEVELS.city) {
+  if (isZoomedOut) {
     return {
       icon: "search",
       title: "Where are you looking?",
@@ -51,9 +58,13 @@ const MapSummaryCard = ({
   ...hintProps
 }) => {
   const openEntry = useOpenEntry();
-  const [nearestEntry] = sortEntriesByDistance(entries, camera.origin);
+  const isZoomedOut = camera.viewport.zoom < ZOOM_LEVELS.region;
+  const [nearestEntry] = isZoomedOut
+    ? []
+    : sortEntriesByDistance(entries, camera.origin);
+  const isEmpty = hasSettled && entries.length + clusters.length === 0;
 
-  if (!nearestEntry && (!hasSettled || clusters.length > 0)) return null;
+  if (!nearestEntry && !isZoomedOut && !isEmpty) return null;
   return (
     <View className="rounded-card bg-surface px-3" style={SHADOW_STYLE}>
       {nearestEntry ? (
@@ -69,7 +80,7 @@ const MapSummaryCard = ({
           tone="accent"
           hasDivider={false}
           hasChevron
-          {...buildHint({ camera, query, ...hintProps })}
+          {...buildHint({ camera, query, isZoomedOut, ...hintProps })}
         />
       )}
     </View>

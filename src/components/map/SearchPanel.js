@@ -14,6 +14,7 @@ import {
   matchesAddress,
 } from "../../utils/addresses";
 import { mergeEntries } from "../../utils/propertyEntries";
+import { joinDetails } from "../../utils/text";
 import EmptyState from "../feedback/EmptyState";
 import ScrollContent from "../layout/ScrollContent";
 

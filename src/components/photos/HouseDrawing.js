@@ -4,29 +4,29 @@ import { COLORS } from "../../constants/theme";
 
 const { accent, rating, surface } = COLORS;
 
-/** A square drawing of a house with its porch light on. */
-const HouseDrawing = ({ size }) => (
+/** A square drawing of a house with its porch light on, in one of the theme's colour families. */
+const HouseDrawing = ({ size, palette = accent }) => (
   <Svg width={size} height={size} viewBox="0 0 72 72" aria-hidden>
-    <Rect width={72} height={72} fill={accent.subtle} />
+    <Rect width={72} height={72} fill={palette.subtle} />
     <Circle cx={58} cy={15} r={6} fill={surface.DEFAULT} />
-    <Circle cx={59} cy={47} r={11} fill={accent.muted} />
-    <Circle cx={12} cy={53} r={8} fill={accent.muted} />
+    <Circle cx={59} cy={47} r={11} fill={palette.muted} />
+    <Circle cx={12} cy={53} r={8} fill={palette.muted} />
     <Path d="M19 34 36 19l17 15v24H19Z" fill={surface.DEFAULT} />
-    <Rect x={45} y={19} width={5} height={10} rx={1} fill={accent.strong} />
+    <Rect x={45} y={19} width={5} height={10} rx={1} fill={palette.strong} />
     <Path
       d="M15 36 36 17l21 19"
       fill="none"
-      stroke={accent.strong}
+      stroke={palette.strong}
       strokeWidth={4}
       strokeLinecap="round"
       strokeLinejoin="round"
     />
-    <Circle cx={36} cy={31} r={2.5} fill={accent.muted} />
-    <Path d="M24 58V45a4.5 4.5 0 0 1 9 0v13Z" fill={accent.DEFAULT} />
+    <Circle cx={36} cy={31} r={2.5} fill={palette.muted} />
+    <Path d="M24 58V45a4.5 4.5 0 0 1 9 0v13Z" fill={palette.DEFAULT} />
     <Rect x={38} y={41} width={10} height={10} rx={1.5} fill={rating.DEFAULT} />
     <Path d="M43 41v10m-5-5h10" stroke={surface.DEFAULT} />
-    <Rect y={58} width={72} height={14} fill={accent.muted} />
-    <Path d="M24 58h9l3 14H19Z" fill={accent.subtle} />
+    <Rect y={58} width={72} height={14} fill={palette.muted} />
+    <Path d="M24 58h9l3 14H19Z" fill={palette.subtle} />
   </Svg>
 );
 

@@ -1,11 +1,13 @@
 import { clsx } from "clsx";
 import { View } from "react-native";
 
+import { COLORS } from "../../constants/theme";
 import { formatStreetLine } from "../../utils/addresses";
 import { isVisited } from "../../utils/propertyEntries";
 import Touchable from "../controls/Touchable";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
+import HouseDrawing from "../photos/HouseDrawing";
 import VisitThumbnail from "../photos/VisitThumbnail";
 
 import EntryScoreBadges from "./EntryScoreBadges";
@@ -14,11 +16,8 @@ const EntryThumbnail = ({ entry, size }) =>
   isVisited(entry) ? (
     <VisitThumbnail visit={entry.visits[0]} size={size} />
   ) : (
-    <View
-      className="items-center justify-center rounded-photo bg-rating-subtle"
-      style={{ width: size, height: size }}
-    >
-      <Icon name="home" size={size * 0.36} tone="rating" />
+    <View className="overflow-hidden rounded-photo">
+      <HouseDrawing size={size} palette={COLORS.rating} />
     </View>
   );
 

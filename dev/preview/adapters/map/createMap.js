@@ -58,6 +58,10 @@ export const createMap = (
   map.on("moveend", () =>
     onIdle({ ...toPoint(map.getCenter()), zoom: map.getZoom() }),
   );
+  // Screenshots wait for this attribute.
+  map.on("render", () =>
+    container.toggleAttribute("data-rendered", map.loaded()),
+  );
   addLongPressListener(map, onLongPress);
   return map;
 };
