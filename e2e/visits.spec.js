@@ -48,7 +48,7 @@ const addLibraryPhotos = async (page, files) => {
 };
 
 const getHeaderImage = (page, name) =>
-  page.getByRole("button", { name, exact: true }).locator("img");
+  page.getByRole("button", { name, exact: true }).locator("img").first();
 
 test("a first visit scored 4, 3, 5, none and 4 ranks first with 4.0", async ({
   openDevice,

@@ -60,7 +60,7 @@ export const saveVisit = async (page) => {
   await expect(page.getByRole("button", { name: "Edit visit" })).toBeVisible();
 };
 
-/** Drags the row of `address` by its handle onto the row of `targetAddress`, without releasing. */
+/** Drags the row of `address` by its handle up onto the row of `targetAddress`, without releasing. */
 export const dragVisitRow = async (page, address, targetAddress) => {
   const handle = page.getByRole("button", {
     name: `Move or delete ${address}`,
@@ -71,4 +71,7 @@ export const dragVisitRow = async (page, address, targetAddress) => {
   await page.mouse.down();
   await expect(handle.locator("..")).not.toHaveCSS("box-shadow", "none");
   await page.mouse.move(x, target.y + target.height / 4, { steps: 20 });
+  await expect
+    .poll(async () => (await handle.boundingBox()).y)
+    .toBeLessThan(target.y + target.height / 2);
 };

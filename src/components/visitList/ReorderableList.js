@@ -6,7 +6,7 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useAdapters } from "../../hooks/useServices";
 
 // Larger than the distance at which scrolling starts, so the drag gesture never blocks a scroll.
-const ACTIVATION_DISTANCE = 16;
+const IDLE_ACTIVATION_DISTANCE = 14;
 const DROP_SPRING = { damping: 30, mass: 0.5, stiffness: 450 };
 
 /**
@@ -26,19 +26,20 @@ const ReorderableList = ({
   // A dropped row stays where it is while `onReorder` runs, and returns if that fails.
   const [orderedIds, setOrderedIds] = useOptimistic(ids);
   const [resetCounts, setResetCounts] = useState({});
-  const [isDragging, setIsDragging] = useState(false);
+  const [draggedId, setDraggedId] = useState(null);
+  const isDragging = draggedId !== null;
   const hasMovedRef = useRef(false);
 
   // The library clears its drag state only when the keys change. After a drop at the original
   // index it would keep auto-scrolling, so that row gets a new key.
   const resetRow = (id) => {
-    setIsDragging(false);
+    setDraggedId(null);
     setResetCounts((counts) => ({ ...counts, [id]: (counts[id] ?? 0) + 1 }));
   };
 
-  const handleDragBegin = () => {
+  const handleDragBegin = (index) => {
     hasMovedRef.current = false;
-    setIsDragging(true);
+    setDraggedId(orderedIds[index]);
     haptics.playImpact();
   };
 
@@ -54,7 +55,7 @@ const ReorderableList = ({
       if (!hasMovedRef.current) onHandlePress(data[to].id);
       return;
     }
-    setIsDragging(false);
+    setDraggedId(null);
     const newIds = data.map(({ id }) => id);
     startTransition(async () => {
       setOrderedIds(newIds);
@@ -62,11 +63,18 @@ const ReorderableList = ({
     });
   };
 
+  // A quick flick that starts on a handle scrolls natively before the row has been lifted.
+  const handleScrollBegin = () => {
+    if (isDragging) resetRow(draggedId);
+  };
+
   const renderItem = ({ item: { id }, isActive, drag }) =>
     renderRow(id, {
       isLifted: isActive,
       onDragStart: drag,
       onHandlePress: () => {
+        // The handle travels with the pointer, so the end of a drag can also arrive as a press.
+        if (isDragging && hasMovedRef.current) return;
         resetRow(id);
         onHandlePress(id);
       },
@@ -86,7 +94,7 @@ const ReorderableList = ({
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      activationDistance={ACTIVATION_DISTANCE}
+      activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       refreshControl={
         <RefreshControl enabled={!isDragging} {...refreshProps} />
@@ -94,6 +102,7 @@ const ReorderableList = ({
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={handlePlaceholderMove}
       onDragEnd={handleDragEnd}
+      onScrollBeginDrag={handleScrollBegin}
       {...listProps}
     />
   );

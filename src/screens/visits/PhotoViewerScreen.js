@@ -36,6 +36,11 @@ const PhotoViewerScreen = ({ navigation, route }) => {
     updateVisit(visit, changes).catch(showErrorToast);
   };
 
+  const handleThumbnailSelect = (index) => {
+    setPhotoId(photos[index].id);
+    galleryRef.current.setIndex(index);
+  };
+
   const handleRemove = () => {
     saveChanges({ photos: omitPhoto(visit.photos, photo.id) });
     const adjacentPhoto = photos[photoIndex + 1] ?? photos[photoIndex - 1];
@@ -82,7 +87,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
       <ThumbnailSelector
         photos={photos}
         selectedIndex={photoIndex}
-        onSelect={(index) => galleryRef.current.setIndex(index)}
+        onSelect={handleThumbnailSelect}
       />
       {isEditing ? (
         <PhotoDetailsModal

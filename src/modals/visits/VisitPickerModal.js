@@ -1,0 +1,88 @@
+import { View } from "react-native";
+
+import Button from "../../components/controls/Button";
+import ListRow from "../../components/controls/ListRow";
+import Touchable from "../../components/controls/Touchable";
+import Icon from "../../components/display/Icon";
+import Sheet from "../../components/layout/Sheet";
+import VisitThumbnail from "../../components/photos/VisitThumbnail";
+import { formatStreetLine } from "../../utils/addresses";
+import { summarizeVisit } from "../../utils/sharing";
+import { useState } from "react";
+
+// A sheet does not virtualize its rows, and a user can have 1,000 visits.
+const PAGE_SIZE = 30;
+
+const VisitCheckbox = ({ visit, isSelected, ...touchableProps }) => (
+  <Touchable
+    role="checkbox"
+    aria-label={formatStreetLine(visit.property)}
+    aria-checked={isSelected}
+    {...touchableProps}
+  >
+    <ListRow
+      leading={<VisitThumbnail visit={visit} size={48} />}
+      title={formatStreetLine(visit.property)}
+      subtitle={summarizeVisit(visit)}
+      trailing={
+        <Icon
+          name={isSelected ? "check-circle" : "circle"}
+          size={24}
+          tone={isSelected ? "accent" : "secondary"}
+        />
+      }
+    />
+  </Touchable>
+);
+
+const VisitPickerModal = ({
+  visits,
+  selectedIds,
+  minCount,
+  maxCount,
+  onChange,
+  onClose,
+}) => {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const isFull = selectedIds.length >= maxCount;
+
+  const toggleVisit = (visitId) =>
+    onChange(
+      selectedIds.includes(visitId)
+        ? selectedIds.filter((id) => id !== visitId)
+        : [...selectedIds, visitId],
+    );
+
+  return (
+    <Sheet
+      title="Choose homes"
+      subtitle={`Pick ${minCount} to ${maxCount}. They keep their order from My homes.`}
+      onClose={onClose}
+    >
+      <View className="-my-2">
+        {visits.slice(0, rowCount).map((visit) => {
+          const isSelected = selectedIds.includes(visit.id);
+          return (
+            <VisitCheckbox
+              key={visit.id}
+              visit={visit}
+              isSelected={isSelected}
+              disabled={isSelected ? false : isFull}
+              onPress={() => toggleVisit(visit.id)}
+            />
+          );
+        })}
+      </View>
+      {visits.length > rowCount ? (
+        <Button
+          label="Show more homes"
+          variant="text"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      ) : null}
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+};
+
+export default VisitPickerModal;
