@@ -115,7 +115,7 @@ class VocabularyWord(RemovableEntry):
     """A word of a street name, or a city's key, to which a typo can be corrected."""
 
     word = models.TextField(db_collation=BYTE_ORDER)
-    deletion_variants = ArrayField(models.TextField(), default=list)
+    deletion_variants = ArrayField(models.TextField())
 
     class Meta(RemovableEntry.Meta):
         indexes = [

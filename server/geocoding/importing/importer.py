@@ -13,7 +13,7 @@ from geocoding.importing.readers import SourceRecord, read_records
 from geocoding.services import AddressRow, add_imported_addresses
 
 BATCH_SIZE = 20_000
-# PostgreSQL takes about three times as long to index a batch as Python takes to prepare it.
+# PostgreSQL takes up to three times as long to index a batch as Python takes to prepare it.
 WRITER_COUNT = 3
 
 

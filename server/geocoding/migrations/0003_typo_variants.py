@@ -19,6 +19,7 @@ class Migration(migrations.Migration):
             field=django.contrib.postgres.fields.ArrayField(
                 base_field=models.TextField(), default=list, size=None
             ),
+            preserve_default=False,
         ),
         migrations.AddIndex(
             model_name="street",

@@ -9,13 +9,15 @@ from geocoding.results import GeoResult
 from geocoding.search.prefixes import build_token_prefixes
 from geocoding.search.query import SearchQuery
 from geocoding.spatial import Point
+from geocoding.text.spelling import STANDARD_SPELLINGS
 from geocoding.text.words import join_words
 
 MAX_CANDIDATE_COUNT = 24
 COUNTRY_CENTER = Point(39.8, -98.6)
 
 # The ORM would combine the prefixes with OR, which PostgreSQL answers from the table. A lateral
-# join gives one index-only range scan for each prefix.
+# join gives one index-only range scan for each prefix. `relevance` only selects the candidates:
+# `matching` ranks them.
 CANDIDATES_SQL = """
     SELECT city, region, lat, lng, postcode, street_name, number, property_id
     FROM unnest(%(prefixes)s::text[]) AS prefix, LATERAL (
@@ -24,6 +26,7 @@ CANDIDATES_SQL = """
             + 3 * (name_key ^@ ANY(%(two_word_prefixes)s::text[]))::int
             + 2 * (strpos(%(later_words)s, ' ' || lower(city) || ' ') > 0)::int
             + (strpos(%(later_words)s, ' ' || lower(left(city, 4))) > 0)::int
+            + (split_part(street_name, ' ', 1) = %(first_word)s)::int
             + (region = %(region)s)::int AS relevance,
             point(lng, lat) <-> point(%(lng)s, %(lat)s) AS distance
         FROM {table}
@@ -58,6 +61,7 @@ def _fetch_candidates(sql: str, query: SearchQuery, prefixes: Collection[str]) -
         "prefixes": list(prefixes),
         "number_key": query.parsed.number and query.parsed.number.key,
         "two_word_prefixes": _build_two_word_prefixes(query),
+        "first_word": STANDARD_SPELLINGS.get(query.tokens[0].word, "") if query.tokens else "",
         "later_words": _join_later_words(query),
         "postcode": query.parsed.postcode,
         "region": query.parsed.region,

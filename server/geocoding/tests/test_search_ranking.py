@@ -13,6 +13,12 @@ NEAR_SAN_FRANCISCO = {"lat": 37.78, "lng": -122.44}
 NEAR_BURLINGTON = {"lat": 44.48, "lng": -73.21}
 
 
+def create_nearby_main_streets():
+    """Index more Main Streets in San Francisco than one search reads."""
+    for postcode in range(94100, 94130):
+        create_addresses("10 Main St", postcode=str(postcode))
+
+
 def test_exact_number_comes_before_lettered_number(search_labels):
     create_addresses("83A Page St", "83 Page St", "830 Page St")
 
@@ -68,12 +74,18 @@ def test_house_near_the_map_comes_first(search_labels):
 @pytest.mark.parametrize("locality_text", ["burlington", "burl", "vermont", "05401"])
 def test_typed_locality_beats_many_houses_near_the_map(search_labels, locality_text):
     create_addresses("10 Main St", locality=BURLINGTON)
-    for postcode in range(94100, 94130):
-        create_addresses("10 Main St", postcode=str(postcode))
+    create_nearby_main_streets()
 
     labels = search_labels(f"10 main st {locality_text}", **NEAR_SAN_FRANCISCO)
 
     assert labels == ["10 Main St, Burlington"]
+
+
+def test_typed_directional_beats_many_streets_near_the_map(search_labels):
+    create_addresses("10 N Main St", locality=BURLINGTON)
+    create_nearby_main_streets()
+
+    assert search_labels("north main", **NEAR_SAN_FRANCISCO) == ["N Main St, Burlington"]
 
 
 @pytest.mark.parametrize("text", ["40", "40 s", "40 sou", "40 south"])
