@@ -6,6 +6,7 @@ const DEFAULT_SETTINGS = {
   isCameraDenied: false,
   isLocationDenied: false,
   areMapTilesFailing: false,
+  hasBaseMap: true,
   // Ashbury St, in the middle of the preview's street map.
   position: { lat: 37.76858, lng: -122.44662 },
 };

@@ -67,3 +67,9 @@ textarea:focus {
   font-size: 22px;
   font-weight: 700;
 }
+
+/* Tailwind resets this colour, which React Native sets with placeholderTextColor. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor);
+}

@@ -21,7 +21,7 @@ const openDemoMap = async (openDevice, deviceSettings) =>
 test("pins, overlapping pins and the list", async ({ openDevice }) => {
   const page = await openDemoMap(openDevice);
   await captureWhenVisible(
-    getMap(page).getByRole("button", { name: "731 Ashbury St" }),
+    getMap(page).getByRole("button", { name: "1428 Waller St, your visit" }),
     "map-pins",
   );
 

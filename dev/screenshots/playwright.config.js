@@ -8,5 +8,5 @@ export default defineConfig(e2eConfig, {
   globalSetup: "../../e2e/support/globalSetup.mjs",
   metadata: { hasDemoData: true },
   timeout: 240_000,
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, hasBaseMap: true },
 });

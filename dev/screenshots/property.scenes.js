@@ -1,5 +1,3 @@
-import { expect } from "@playwright/test";
-
 import {
   createAgent,
   createBuyer,

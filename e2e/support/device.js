@@ -25,15 +25,21 @@ const buildStorageState = (credentials, deviceSettings) => {
 };
 
 export const test = baseTest.extend({
+  // Drawing streets in software WebGL is slow, so only screenshots ask for them.
+  hasBaseMap: [false, { option: true }],
+
   /**
    * `openDevice(credentials, deviceSettings)` launches the app in a new browser context, signed
    * in unless `credentials` is null, and returns its page.
    */
-  openDevice: async ({ browser }, provideFixture) => {
+  openDevice: async ({ browser, hasBaseMap }, provideFixture) => {
     const contexts = [];
     await provideFixture(async (credentials = null, deviceSettings = {}) => {
       const context = await browser.newContext({
-        storageState: buildStorageState(credentials, deviceSettings),
+        storageState: buildStorageState(credentials, {
+          hasBaseMap,
+          ...deviceSettings,
+        }),
       });
       contexts.push(context);
       // A reused development preview must not hot-reload in the middle of a test.

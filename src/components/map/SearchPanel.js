@@ -1,9 +1,7 @@
 import { View } from "react-native";
 
-import { ZOOM_LEVELS } from "../../constants/map";
-import { useOpenAddress } from "../../hooks/map/useOpenAddress";
+import { useSearchActions } from "../../hooks/map/useSearchActions";
 import { useAddressSearch } from "../../hooks/properties/useGeocoding";
-import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useVisits } from "../../hooks/visits/useVisits";
 import {
@@ -32,8 +30,12 @@ const isResultOf = (entry, result) =>
 const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
   const text = searchText.trim();
   const search = useAddressSearch(text, camera.viewport);
-  const openEntry = useOpenEntry();
-  const openAddress = useOpenAddress(propertyCreation.openForm);
+  const actions = useSearchActions({
+    searchText: text,
+    camera,
+    propertyCreation,
+    onClose,
+  });
   const visits = useVisits().filter(({ property }) =>
     matchesAddress(property, text),
   );
@@ -44,37 +46,7 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
     (result) => !ownEntries.some((entry) => isResultOf(entry, result)),
   );
   const hasRows = ownEntries.length + results.length > 0;
-  const houseNumber = extractHouseNumber(text);
-
-  const closeAt = (point, zoom) => {
-    camera.moveToSearchResult(point, zoom);
-    onClose();
-  };
-
-  const handleEntryPress = (entry) => {
-    closeAt(entry.property, ZOOM_LEVELS.address);
-    openEntry(entry);
-  };
-
-  const handleResultPress = (result) => {
-    const { resultType, address } = result;
-    if (resultType === "address") {
-      openAddress.mutate(result, {
-        onSuccess: () => closeAt(result, ZOOM_LEVELS.address),
-      });
-      return;
-    }
-    closeAt(result, ZOOM_LEVELS[resultType]);
-    if (resultType === "street" && houseNumber)
-      propertyCreation.startPlacing(`${houseNumber} ${address}`);
-  };
-
-  const handleAddPress = () => {
-    const area = results.find(({ resultType }) => resultType !== "address");
-    if (area) closeAt(area, ZOOM_LEVELS[area.resultType]);
-    else onClose();
-    propertyCreation.startPlacing(text);
-  };
+  const area = results.find(({ address }) => address === "");
 
   return (
     <ScrollContent className="px-gutter" keyboardDismissMode="on-drag">
@@ -86,28 +58,26 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
             tone="accent"
             title={formatStreetLine(entry.property)}
             subtitle={joinDetails("My homes", formatLocality(entry.property))}
-            onPress={() => handleEntryPress(entry)}
+            onPress={() => actions.selectEntry(entry)}
           />
         ))}
         {results.map((result, index) => (
           <GeoResultRow
             key={index}
             result={result}
-            isLoading={
-              openAddress.isPending ? openAddress.variables === result : false
-            }
-            onPress={handleResultPress}
+            isLoading={actions.pendingResult === result}
+            onPress={actions.selectResult}
           />
         ))}
       </View>
       {text ? <SearchStatus search={search} hasRows={hasRows} /> : null}
-      {houseNumber ? (
+      {extractHouseNumber(text) ? (
         <IconRow
           icon="plus"
           tone="accent"
           title={`Add “${text}”`}
           subtitle="Not listed? Put it on the map yourself"
-          onPress={handleAddPress}
+          onPress={() => actions.placeTypedAddress(area)}
         />
       ) : null}
       {text || hasRows ? null : (

@@ -24,6 +24,7 @@ const MapFooter = ({
   const { step, address, location, startPlacing, openForm, cancel } =
     propertyCreation;
   const fallbackActions = { onSearchPress, onAddPress: () => startPlacing() };
+  const placedPoint = isListShown ? camera.origin : camera.viewport;
 
   const handlePropertySelect = (property) => {
     cancel();
@@ -53,7 +54,7 @@ const MapFooter = ({
           <PlacementCard
             address={address}
             hasMap={!isListShown}
-            onConfirm={() => openForm({ ...camera.viewport, address })}
+            onConfirm={() => openForm({ ...placedPoint, address })}
             onCancel={cancel}
           />
         ) : null}

@@ -1,4 +1,5 @@
 import { ZOOM_LEVELS } from "../../../../src/constants/map";
+import { getDeviceSettings } from "../../deviceSettings";
 
 import offlineStyle from "./offlineStyle";
 
@@ -38,7 +39,7 @@ export const createMap = (
 ) => {
   const map = new mapLibre.Map({
     container,
-    style: offlineStyle,
+    style: getDeviceSettings().hasBaseMap ? offlineStyle : undefined,
     center: camera,
     zoom: camera.zoom,
     minZoom: ZOOM_LEVELS.min,
