@@ -7,6 +7,7 @@ from uuid import UUID
 
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404, render
+from django.utils import timezone
 from django.views.decorators.http import require_safe
 
 from accounts.quotas import get_client_ip
@@ -18,6 +19,9 @@ from sharing.selectors import get_live_links
 from visits.models import Photo
 from visits.photo_files import build_photo_response
 
+# A page cannot know its reader's time zone. This one has the reader's date across the contiguous
+# United States from 03:00 to midnight, whereas UTC is a day ahead every evening.
+DISPLAY_TIME_ZONE = "America/Los_Angeles"
 PRIVACY_HEADERS = {
     "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",
@@ -37,7 +41,9 @@ def require_live_link(view: Callable[..., HttpResponseBase]) -> Callable[..., Ht
     @wraps(view)
     def call_view(request: HttpRequest, token: str, **kwargs: Any) -> HttpResponseBase:
         try:
-            return view(request, get_object_or_404(get_live_links(), token=token), **kwargs)
+            link = get_object_or_404(get_live_links(), token=token)
+            with timezone.override(DISPLAY_TIME_ZONE):
+                return view(request, link, **kwargs)
         except Http404:
             return render_unavailable_page(request)
 

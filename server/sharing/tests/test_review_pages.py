@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from accounts.tests.factories import GuestFactory
@@ -49,6 +51,12 @@ def test_review_page_links_to_the_review_in_the_app(client):
     response = client.get(share_public_target("review", review)["url"])
 
     assert f'href="porchnote://reviews/{review.id}"' in response.text
+
+
+def test_evening_review_keeps_its_date_in_the_united_states(client):
+    review = ReviewFactory(created_at=datetime(2027, 1, 8, 3, tzinfo=UTC))
+
+    assert "Jan 7, 2027" in client.get(share_public_target("review", review)["url"]).text
 
 
 def test_guests_review_is_labelled_guest(client):

@@ -131,6 +131,7 @@ a {
   padding-block: 1.25rem;
   border-top: 1px solid var(--stroke);
   font-size: 0.875rem;
+  text-wrap: balance;
 }
 
 .site-footer nav {
@@ -169,7 +170,8 @@ a {
     display: block;
     max-width: none;
     min-height: 0;
-    padding: 0;
+    /* Chromium clips a border that touches the edge of the page area. */
+    padding: 0 1px;
   }
 
   h2 {

@@ -104,6 +104,7 @@
 }
 
 .field input {
+  width: 100%;
   min-height: 52px;
   padding-inline: 0.875rem;
   border: 1px solid var(--stroke-input);

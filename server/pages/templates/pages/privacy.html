@@ -3,7 +3,6 @@
 {% block title %}Privacy policy{% endblock %}
 
 {% block content %}
-  {% url "account-deletion" as account_deletion_url %}
   <article class="prose">
     <h1>Privacy policy</h1>
     <p class="lead">
@@ -23,7 +22,8 @@
       </li>
       <li>
         <strong>What you do here:</strong> your reviews, answers, questions, listing claims, links,
-        reports and blocks, your partner, the agents you follow and the reviews you open.
+        reports and blocks, your partner and the agents you follow. When you open a review, we count
+        the read under a keyed hash, not your name.
       </li>
     </ul>
 
@@ -72,7 +72,7 @@
     <h2>Taking and deleting your data</h2>
     <p>
       You can export your visits from My homes. Delete your account in the app under Account, or
-      <a href="{{ account_deletion_url }}">on the web</a>. That removes your profile, visits,
+      <a href="{% url 'account-deletion' %}">on the web</a>. That removes your profile, visits,
       photos, links, follows, claims and requests. Your reviews and answers stay, shown as “Former
       user”, so delete a review first if you want it gone.
     </p>

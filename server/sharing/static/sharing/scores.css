@@ -31,6 +31,18 @@
   font-size: 1.125rem;
 }
 
+@media (max-width: 32rem) {
+  .listing-attributes {
+    column-gap: 7vw;
+  }
+
+  /* Four or more do not fit on one line, so the first gets a line of its own. */
+  .listing-attributes > :first-child:nth-last-child(n + 4) {
+    flex-basis: 100%;
+    font-size: 1.375rem;
+  }
+}
+
 .score-overview {
   display: flex;
   align-items: center;

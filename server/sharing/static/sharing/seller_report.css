@@ -180,3 +180,13 @@
     background: var(--surface-subtle);
   }
 }
+
+@media print {
+  :root {
+    font-size: 11pt;
+  }
+
+  .report-concerns {
+    break-inside: avoid;
+  }
+}

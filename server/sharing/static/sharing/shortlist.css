@@ -65,3 +65,9 @@
     padding: 1rem 1rem 1rem 1.75rem;
   }
 }
+
+@media print {
+  :root {
+    font-size: 9pt;
+  }
+}
