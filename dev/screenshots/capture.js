@@ -3,7 +3,7 @@ import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+export const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
@@ -18,7 +18,8 @@ const findAxeViolations = async (page) => {
     .setLegacyMode()
     .withTags(["wcag2a", "wcag2aa", "wcag21aa"])
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
-    .disableRules("scrollable-region-focusable")
+    // It also detaches inactive tabs, which stay focusable only in a browser.
+    .disableRules(["scrollable-region-focusable", "aria-hidden-focus"])
     .exclude(".system-bar")
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
@@ -73,3 +74,8 @@ export const captureScreen = async (page, name, { fullPage = false } = {}) => {
     .soft(await page.pageErrors(), `uncaught errors in ${name}`)
     .toEqual([]);
 };
+
+export const scrollToHeading = (page, name) =>
+  page
+    .getByRole("heading", { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());

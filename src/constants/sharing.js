@@ -53,6 +53,6 @@ export const SHARE_TARGETS = {
     label: "Seller report",
     icon: "file-text",
     sheetTitle: "Share this report",
-    contents: "Ready to print. It updates as new reviews come in.",
+    contents: "Open the link to print it. It updates as new reviews come in.",
   },
 };

@@ -28,15 +28,11 @@ const PositiveSummary = ({ text, reviewCount }) => (
   />
 );
 
-// The report is shown to the seller, so it has no Answer buttons.
 const ConcernList = ({ concerns }) =>
   concerns.length > 0 ? (
-    <View role="list" className="gap-4">
+    <View className="gap-4">
       {concerns.map((concern) => (
-        <ConcernThread
-          key={concern.id}
-          concern={{ ...concern, canAnswer: false }}
-        />
+        <ConcernThread key={concern.id} concern={concern} />
       ))}
     </View>
   ) : (

@@ -6,13 +6,14 @@ import PendingSyncNotice from "../../components/sharing/PendingSyncNotice";
 import ShortlistPreview from "../../components/sharing/ShortlistPreview";
 import {
   DEFAULT_DISPLAY_OPTIONS,
+  MAX_SHORTLIST_SIZE,
   MIN_SHORTLIST_SIZE,
 } from "../../constants/sharing";
 import { useVisits } from "../../hooks/visits/useVisits";
 import { suggestShortlistIds } from "../../utils/sharing";
+import VisitPickerModal from "../visits/VisitPickerModal";
 
 import ShareSheet from "./ShareSheet";
-import ShortlistPickerModal from "./ShortlistPickerModal";
 
 const ShortlistShareModal = ({ initialVisitIds, onClose }) => {
   const visits = useVisits();
@@ -41,7 +42,6 @@ const ShortlistShareModal = ({ initialVisitIds, onClose }) => {
           visits={selectedVisits}
           onPress={() => setIsPickerOpen(true)}
         />
-        <DisplayOptionSwitches options={options} onChange={setOptions} />
         {hasEnoughVisits ? null : (
           <Notice
             icon="info"
@@ -50,11 +50,14 @@ const ShortlistShareModal = ({ initialVisitIds, onClose }) => {
           />
         )}
         {unsyncedVisit ? <PendingSyncNotice visit={unsyncedVisit} /> : null}
+        <DisplayOptionSwitches options={options} onChange={setOptions} />
       </ShareSheet>
       {isPickerOpen ? (
-        <ShortlistPickerModal
+        <VisitPickerModal
           visits={visits}
           selectedIds={visitIds}
+          minCount={MIN_SHORTLIST_SIZE}
+          maxCount={MAX_SHORTLIST_SIZE}
           onChange={setSelectedIds}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -28,8 +28,8 @@ const VisitShareModal = ({ visitId, onClose }) => {
         title={formatStreetLine(visit.property)}
         subtitle={summarizeVisit(visit)}
       />
-      <DisplayOptionSwitches options={options} onChange={setOptions} />
       {isSynced ? null : <PendingSyncNotice visit={visit} />}
+      <DisplayOptionSwitches options={options} onChange={setOptions} />
     </ShareSheet>
   );
 };

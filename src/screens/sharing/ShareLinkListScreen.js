@@ -12,7 +12,7 @@ import RevokeLinkModal from "../../modals/sharing/RevokeLinkModal";
 
 const getLinkToken = (link) => link.token;
 
-const ShareLinkListScreen = () => {
+const ShareLinkListScreen = ({ navigation }) => {
   const query = useShareLinks();
   const [linkToRevoke, setLinkToRevoke] = useState(null);
 
@@ -38,6 +38,10 @@ const ShareLinkListScreen = () => {
             icon="link"
             title="No shared links"
             message="Tap Share on a visit, home or review. Its link stays here, so you can turn it off later."
+            action={{
+              label: "Open the map",
+              onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
+            }}
           />
         }
       />
