@@ -39,6 +39,17 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
+    delete:
+      operationId: accountDestroy
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
   /account/reviews:
     get:
       operationId: accountReviewsList
@@ -77,6 +88,11 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
+      - in: query
+        name: only_followed
+        schema:
+          type: boolean
+          default: false
       - in: query
         name: q
         schema:
@@ -663,6 +679,177 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedListingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership:
+    get:
+      operationId: partnershipRetrieve
+      tags:
+      - partnership
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partnership'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    delete:
+      operationId: partnershipDestroy
+      tags:
+      - partnership
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership/invitation:
+    post:
+      operationId: partnershipInvitationCreate
+      tags:
+      - partnership
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PartnerInvitation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+    delete:
+      operationId: partnershipInvitationDestroy
+      tags:
+      - partnership
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership/invitation/accept:
+    post:
+      operationId: partnershipInvitationAcceptCreate
+      tags:
+      - partnership
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationCodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership/invitation/preview:
+    post:
+      operationId: partnershipInvitationPreviewCreate
+      description: Names the inviter. The code is in the body, which keeps it out
+        of access logs.
+      tags:
+      - partnership
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationCodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partner'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership/photos/{photoId}:
+    get:
+      operationId: partnershipPhotosRetrieve
+      parameters:
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 2bc20af6bc64b19b
+          default: full
+          minLength: 1
+      tags:
+      - partnership
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership/reveals:
+    post:
+      operationId: partnershipRevealsCreate
+      tags:
+      - partnership
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScoreRevealRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Refusal'
+  /partnership/visits:
+    get:
+      operationId: partnershipVisitsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - partnership
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPartnerVisitList'
           description: ''
         4XX:
           $ref: '#/components/responses/Refusal'
@@ -2163,6 +2350,15 @@ components:
           type: string
       required:
       - status
+    InvitationCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
     Listing:
       type: object
       description: A claim with its property, as only its agent sees it.
@@ -2438,6 +2634,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedPartnerVisitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PartnerVisit'
+        next:
+          type: string
+          nullable: true
     PaginatedPropertyList:
       type: object
       required:
@@ -2542,6 +2751,92 @@ components:
         next:
           type: string
           nullable: true
+    Partner:
+      type: object
+      properties:
+        displayName:
+          type: string
+      required:
+      - displayName
+    PartnerInvitation:
+      type: object
+      properties:
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
+    PartnerVisit:
+      type: object
+      description: A visit as its owner's partner sees it. It has no rank, which would
+        hint at hidden scores.
+      properties:
+        id:
+          type: string
+          format: uuid
+        property:
+          $ref: '#/components/schemas/Property'
+        visitedOn:
+          type: string
+          format: date
+        note:
+          type: string
+        isScoreHidden:
+          type: boolean
+        scores:
+          $ref: '#/components/schemas/VisitScores'
+        computedScore:
+          type: number
+          format: double
+          nullable: true
+        status:
+          enum:
+          - to_see
+          - visited
+          - shortlisted
+          - offer_made
+          - passed
+          type: string
+          x-spec-enum-id: 6735a7e3feaeffed
+        listingAttributes:
+          $ref: '#/components/schemas/ListingAttributes'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        coverPhotoId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - computedScore
+      - coverPhotoId
+      - id
+      - isScoreHidden
+      - listingAttributes
+      - note
+      - photos
+      - property
+      - scores
+      - status
+      - visitedOn
+    Partnership:
+      type: object
+      properties:
+        partner:
+          allOf:
+          - $ref: '#/components/schemas/Partner'
+          nullable: true
+        invitation:
+          allOf:
+          - $ref: '#/components/schemas/PartnerInvitation'
+          nullable: true
+      required:
+      - invitation
+      - partner
     PatchedAccountChangesRequest:
       type: object
       properties:
@@ -3190,6 +3485,14 @@ components:
       - reviewScore
       - runningAverage
       - timeFraction
+    ScoreRevealRequest:
+      type: object
+      properties:
+        propertyId:
+          type: string
+          format: uuid
+      required:
+      - propertyId
     SellerReport:
       type: object
       properties:

@@ -12,6 +12,7 @@ from dev.seed.addresses import seed_addresses
 from dev.seed.follows import seed_follows
 from dev.seed.listings import seed_listings
 from dev.seed.opinion_requests import seed_opinion_requests
+from dev.seed.partnerships import seed_partnership
 from dev.seed.properties import seed_properties
 from dev.seed.reviews import seed_reviews
 from dev.seed.share_links import seed_share_links
@@ -42,6 +43,7 @@ DEMO_STEPS: list[Callable[[], None]] = [
     # Second opinions
     seed_opinion_requests,
     # Partners and links
+    seed_partnership,
     seed_share_links,
 ]
 

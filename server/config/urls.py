@@ -16,6 +16,7 @@ urlpatterns = [
     path("", include("moderation.urls")),
     path("", include("agents.urls")),
     path("", include("opinion_requests.urls")),
+    path("", include("partnerships.urls")),
     path("", include("seller_reports.urls")),
     path("", include("pages.urls")),
     path("", include("sharing.urls")),

@@ -3,6 +3,7 @@ import { createAgentsApi } from "./resources/agents";
 import { createAuthApi } from "./resources/auth";
 import { createGeocodingApi } from "./resources/geocoding";
 import { createOpinionRequestsApi } from "./resources/opinionRequests";
+import { createPartnershipApi } from "./resources/partnership";
 import { createPropertiesApi } from "./resources/properties";
 import { createSellerReportsApi } from "./resources/sellerReports";
 import { createShareLinksApi } from "./resources/shareLinks";
@@ -15,6 +16,7 @@ import { createVisitsApi } from "./resources/visits";
 export const createApi = (sendRequest) => ({
   ...createAgentsApi(sendRequest),
   ...createOpinionRequestsApi(sendRequest),
+  ...createPartnershipApi(sendRequest),
   ...createAccountApi(sendRequest),
   ...createAuthApi(sendRequest),
   ...createGeocodingApi(sendRequest),

@@ -87,6 +87,9 @@ export const ERROR_MESSAGES = {
   request_expired: "This request has expired.",
 
   // Partners
+  invitation_invalid: "That code is wrong, used or expired. Ask for a new one.",
+  own_invitation: "That's your own code. Your partner enters it on their phone.",
+  partner_exists: "One of you already has a partner, and has to unlink first.",
 
   // Sharing
 };

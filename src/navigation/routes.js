@@ -10,6 +10,10 @@ import ResetPasswordScreen from "../screens/auth/ResetPasswordScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
 import ConcernAnswerScreen from "../screens/listings/ConcernAnswerScreen";
+import VisitComparisonScreen from "../screens/comparison/VisitComparisonScreen";
+import CombinedRankingScreen from "../screens/partnership/CombinedRankingScreen";
+import PartnershipScreen from "../screens/partnership/PartnershipScreen";
+import PartnerVisitScreen from "../screens/partnership/PartnerVisitScreen";
 import PropertyScreen from "../screens/properties/PropertyScreen";
 import AgentPickerScreen from "../screens/requests/AgentPickerScreen";
 import AskAgentScreen from "../screens/requests/AskAgentScreen";
@@ -77,6 +81,10 @@ export const SIGNED_IN_ROUTES = [
   { name: "RequestAnswer", component: RequestAnswerScreen, isModal: true },
 
   // Comparing and sharing
+  { name: "VisitComparison", component: VisitComparisonScreen },
+  { name: "CombinedRanking", component: CombinedRankingScreen },
+  { name: "Partnership", component: PartnershipScreen },
+  { name: "PartnerVisit", component: PartnerVisitScreen },
   { name: "SellerReport", component: SellerReportScreen },
   { name: "ShareLinkList", component: ShareLinkListScreen },
 ];

@@ -5,6 +5,7 @@ import { createAgentRoutes } from "./agentRoutes";
 import { createAuthRoutes } from "./authRoutes";
 import { createListingRoutes } from "./listingRoutes";
 import { createOpinionRequestRoutes } from "./opinionRequestRoutes";
+import { createPartnershipRoutes } from "./partnershipRoutes";
 import { createPropertyRoutes } from "./propertyRoutes";
 import { Refusal } from "./responses";
 import { createReviewRoutes } from "./reviewRoutes";
@@ -17,6 +18,7 @@ const ROUTE_FACTORIES = [
   createPropertyRoutes,
   createAgentRoutes,
   createOpinionRequestRoutes,
+  createPartnershipRoutes,
   createAuthRoutes,
   createListingRoutes,
   createReviewRoutes,

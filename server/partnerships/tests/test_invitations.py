@@ -1,0 +1,95 @@
+from datetime import timedelta
+from functools import partial
+
+import pytest
+from django.utils import timezone
+
+from accounts.tests.clients import create_client
+from accounts.tests.factories import BuyerFactory
+from core.tests.concurrency import run_concurrently
+from partnerships.tests.factories import create_partner
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def inviter_client():
+    return create_client(BuyerFactory(display_name="Alex"))
+
+
+@pytest.fixture
+def invitee_client():
+    return create_client(BuyerFactory(display_name="Sam"))
+
+
+@pytest.fixture
+def code(inviter_client):
+    return inviter_client.post("/partnership/invitation").json()["code"]
+
+
+def accept_code(client, code):
+    return client.post("/partnership/invitation/accept", {"code": code})
+
+
+def get_code_error(response):
+    return response.json()["fieldErrors"]["code"][0]["code"]
+
+
+def test_preview_names_the_inviter_without_linking(invitee_client, code):
+    response = invitee_client.post("/partnership/invitation/preview", {"code": code})
+
+    assert response.json() == {"displayName": "Alex"}
+    assert invitee_client.get("/partnership").json()["partner"] is None
+
+
+def test_accepting_links_both_buyers(inviter_client, invitee_client, code):
+    accept_code(invitee_client, code)
+
+    assert inviter_client.get("/partnership").json()["partner"] == {"displayName": "Sam"}
+    assert invitee_client.get("/partnership").json()["partner"] == {"displayName": "Alex"}
+
+
+def test_code_is_accepted_in_lower_case_with_separators(invitee_client, code):
+    response = accept_code(invitee_client, f" {code[:4]}-{code[4:]}.".lower())
+
+    assert response.status_code == 204
+
+
+def test_code_works_only_once(invitee_client, code):
+    accept_code(invitee_client, code)
+    invitee_client.delete("/partnership")
+
+    assert get_code_error(accept_code(invitee_client, code)) == "invitation_invalid"
+
+
+def test_code_expires_after_48_hours(code, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(hours=48))
+
+    response = accept_code(create_client(BuyerFactory()), code)
+
+    assert get_code_error(response) == "invitation_invalid"
+
+
+def test_cancelled_code_is_refused(inviter_client, invitee_client, code):
+    inviter_client.delete("/partnership/invitation")
+
+    assert get_code_error(accept_code(invitee_client, code)) == "invitation_invalid"
+
+
+def test_inviter_cannot_accept_their_own_code(inviter_client, code):
+    assert get_code_error(accept_code(inviter_client, code)) == "own_invitation"
+
+
+def test_buyer_with_a_partner_cannot_accept(code):
+    response = accept_code(create_client(create_partner(BuyerFactory())), code)
+
+    assert (response.status_code, response.json()["code"]) == (409, "partner_exists")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_one_of_simultaneous_acceptances_succeeds(code):
+    clients = [create_client(buyer) for buyer in BuyerFactory.create_batch(5)]
+
+    responses = run_concurrently([partial(accept_code, client, code) for client in clients])
+
+    assert [response.status_code for response in responses].count(204) == 1

@@ -1,0 +1,88 @@
+import { SCORE_CATEGORIES } from "../constants/scores";
+
+import { formatScore } from "./scores";
+
+const MIN_DISAGREEMENT = 2;
+
+/** Returns the latest visit that has a score, or else the latest visit. */
+export const selectRepresentativeVisit = (visits) => {
+  const latestFirst = [...visits].sort((left, right) =>
+    right.visitedOn.localeCompare(left.visitedOn),
+  );
+  return (
+    latestFirst.find(
+      (visit) => visit.computedScore !== null || visit.isScoreHidden,
+    ) ?? latestFirst[0]
+  );
+};
+
+/** Returns the categories that both visits score, two or more points apart. */
+export const findDisagreements = (ownVisit, partnerVisit) =>
+  SCORE_CATEGORIES.filter(({ key }) => {
+    const ownScore = ownVisit?.scores[key];
+    const partnerScore = partnerVisit?.scores[key];
+    return (
+      ownScore &&
+      partnerScore &&
+      Math.abs(ownScore - partnerScore) >= MIN_DISAGREEMENT
+    );
+  });
+
+const computeMeanScore = (visits) => {
+  const scores = visits.map((visit) => visit?.computedScore).filter(Boolean);
+  if (scores.length === 0) return null;
+  // Summed in whole tenths, so that a mean such as 4.35 rounds up.
+  const tenths = scores.reduce((sum, score) => sum + Math.round(score * 10), 0);
+  return Math.round(tenths / scores.length) / 10;
+};
+
+export const filterByProperty = (visits, propertyId) =>
+  visits.filter((visit) => visit.property.id === propertyId);
+
+/** Returns one entry for each property that either buyer visited, highest mean score first. */
+export const buildCombinedRanking = (ownVisits, partnerVisits) => {
+  const groups = new Map();
+  const getGroup = ({ id, property }) => {
+    // A property that was added offline has no id yet.
+    const key = property.id ?? id;
+    if (!groups.has(key))
+      groups.set(key, { key, property, own: [], partner: [] });
+    return groups.get(key);
+  };
+  ownVisits.forEach((visit) => getGroup(visit).own.push(visit));
+  partnerVisits.forEach((visit) => getGroup(visit).partner.push(visit));
+
+  const entries = Array.from(
+    groups.values(),
+    ({ key, property, own, partner }) => {
+      const ownVisit = selectRepresentativeVisit(own);
+      const partnerVisit = selectRepresentativeVisit(partner);
+      return {
+        id: key,
+        property,
+        ownVisit,
+        partnerVisit,
+        meanScore: computeMeanScore([ownVisit, partnerVisit]),
+      };
+    },
+  );
+  return entries
+    .sort((left, right) => (right.meanScore ?? 0) - (left.meanScore ?? 0))
+    .map((entry, index) => ({ ...entry, rank: index + 1 }));
+};
+
+/** Returns "Sam 4.4" or "Sam covered", and null if `visit` is missing or unscored. */
+export const describePersonScore = (name, visit) => {
+  if (visit?.isScoreHidden) return `${name} covered`;
+  return visit?.computedScore
+    ? `${name} ${formatScore(visit.computedScore)}`
+    : null;
+};
+
+/** Returns "layout", "layout and light" or "layout, light and value". */
+export const formatCategoryList = (categories) => {
+  const names = categories.map(({ label }) => label.toLowerCase());
+  return [names.slice(0, -1).join(", "), names.at(-1)]
+    .filter(Boolean)
+    .join(" and ");
+};
