@@ -1,17 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
-
 import { buildProperty } from "../fakes/factories/properties";
 
 import { renderApp } from "./renderApp";
-
-export const pressButton = (name) =>
-  userEvent.press(screen.getByRole("button", { name }));
-
-export const pressRadio = (name) =>
-  userEvent.press(screen.getByRole("radio", { name }));
-
-export const fillField = (label, text) =>
-  userEvent.paste(screen.getByLabelText(label), text);
 
 /** Opens the editor of a new visit to 731 Ashbury St, above My homes. */
 export const renderNewVisit = (options) => {

@@ -26,7 +26,7 @@ import {
   takePhotos,
 } from "../../e2e/support/visitScreens";
 
-import { captureScreen } from "./capture";
+import { captureScreen, scrollToHeading } from "./capture";
 
 const LONG_ADDRESS = "12800 Doctor Martin Luther King Junior Memorial Pkwy";
 
@@ -41,6 +41,8 @@ const captureSheet = async (page, buttonName, name) => {
   await page.getByRole("button", { name: buttonName }).click();
   await expect(page.getByRole("dialog")).toBeInViewport();
   await captureScreen(page, `notebook-${name}`);
+  // A focused button would get a keyboard focus ring.
+  await page.evaluate(() => document.activeElement.blur());
   await page.keyboard.press("Escape");
   await expect(page.getByRole("dialog")).toBeHidden();
 };
@@ -93,6 +95,7 @@ test("visit detail and photo viewer", async ({ openDevice }) => {
   await pressButton(page, "Close");
 
   await captureSheet(page, "Delete", "detail-delete");
+  await scrollToHeading(page, "Notes");
   await captureAt(page, "Delete", "detail-scrolled");
 });
 
@@ -115,6 +118,10 @@ test("visit editor", async ({ openDevice }) => {
   await captureAt(page, "3 of 30", "editor");
   await captureSheet(page, "Set my own overall", "editor-overall");
   await captureSheet(page, "More", "editor-menu");
+  await pressButton(page, "More");
+  await pressButton(page, "Correct the address");
+  await captureAt(page, "Use this address", "editor-address");
+  await page.keyboard.press("Escape");
 
   await pressButton(page, "Add price and size");
   await fillField(page, "Asking price", "1.29m");

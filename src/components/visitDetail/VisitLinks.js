@@ -4,6 +4,8 @@ import { Linking, View } from "react-native";
 import { showErrorToast } from "../../utils/toast";
 import ListRow from "../controls/ListRow";
 
+const getHost = (url) => url.split(/[/?#]/)[2];
+
 const openListing = async (url) => {
   try {
     await Linking.openURL(url);
@@ -39,7 +41,7 @@ const VisitLinks = ({
         <ListRow
           icon="external-link"
           title="Open the listing"
-          subtitle={new URL(url).hostname}
+          subtitle={getHost(url)}
           hasDivider
           onPress={() => openListing(url)}
         />

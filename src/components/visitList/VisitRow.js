@@ -11,7 +11,7 @@ import Icon from "../display/Icon";
 import VisitRowContent from "./VisitRowContent";
 
 const LIFTED_STYLE = { ...SHADOW_STYLE, transform: [{ scale: 1.01 }] };
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 375;
 
 /**
  * One ranked visit. `getActions(visit)` returns its accessibility actions, each a
@@ -30,7 +30,8 @@ const VisitRow = ({
   const { width, fontScale } = useWindowDimensions();
   if (!visit) return null;
 
-  const thumbnailSize = width / fontScale < MIN_REGULAR_WIDTH ? 60 : 84;
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const thumbnailSize = isCompact ? 60 : 84;
   const actions = getActions(visit);
   const handleAction = ({ nativeEvent: { actionName } }) =>
     actions.find(({ title }) => title === actionName).onPress();
@@ -50,7 +51,11 @@ const VisitRow = ({
         onPress={onPress}
         onLongPress={onDragStart}
       >
-        <VisitRowContent visit={visit} thumbnailSize={thumbnailSize} />
+        <VisitRowContent
+          visit={visit}
+          thumbnailSize={thumbnailSize}
+          isCompact={isCompact}
+        />
       </Touchable>
       {visit.syncState === "failed" ? (
         <Touchable

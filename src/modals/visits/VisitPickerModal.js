@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import Button from "../../components/controls/Button";
@@ -8,7 +9,6 @@ import Sheet from "../../components/layout/Sheet";
 import VisitThumbnail from "../../components/photos/VisitThumbnail";
 import { formatStreetLine } from "../../utils/addresses";
 import { summarizeVisit } from "../../utils/sharing";
-import { useState } from "react";
 
 // A sheet does not virtualize its rows, and a user can have 1,000 visits.
 const PAGE_SIZE = 30;

@@ -5,6 +5,8 @@ import {
   fillField,
   pressButton,
   pressRadio,
+} from "../../../dev/jest/interactions";
+import {
   renderNewVisit,
   renderVisitRoute,
 } from "../../../dev/jest/visitScreens";

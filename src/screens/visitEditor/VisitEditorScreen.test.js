@@ -1,12 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildVisit } from "../../../dev/fakes/factories/visits";
-import { selectDate } from "../../../dev/jest/selectDate";
 import {
-  failStorageWrites,
   fillField,
   pressButton,
   pressRadio,
+} from "../../../dev/jest/interactions";
+import { selectDate } from "../../../dev/jest/selectDate";
+import {
+  failStorageWrites,
   renderNewVisit,
   renderVisitRoute,
 } from "../../../dev/jest/visitScreens";
@@ -87,6 +89,21 @@ describe("saving", () => {
     expect((await saveAndGetSentVisit(fakeApi)).visitedOn).toBe("2026-12-30");
   });
 
+  it("moves the visit to a corrected address", async () => {
+    await renderVisitRoute("VisitEditor", buildVisit(), { isOnline: false });
+    await pressButton("More");
+    await pressButton("Correct the address");
+
+    await fillField("Address", "733 Ashbury St");
+    await pressButton("Use this address");
+    await pressButton("Save visit");
+
+    expect(await screen.findByText("Saved")).toBeOnTheScreen();
+    expect(
+      screen.getByRole("heading", { name: "733 Ashbury St" }),
+    ).toBeOnTheScreen();
+  });
+
   it("saves the selected status", async () => {
     const { fakeApi } = await renderNewVisit();
 
@@ -159,6 +176,17 @@ describe("drafts", () => {
     await pressButton("Discard the draft of 731 Ashbury St");
     await pressButton("Discard draft");
 
+    expect(screen.queryByText(/tap to finish/)).toBeNull();
+  });
+
+  it("leaves no draft after saving", async () => {
+    await renderNewVisit();
+    await writeDraft("Morning sun");
+
+    await pressButton("Save visit");
+    await pressButton("Back");
+
+    expect(screen.getByText("1 visit")).toBeOnTheScreen();
     expect(screen.queryByText(/tap to finish/)).toBeNull();
   });
 

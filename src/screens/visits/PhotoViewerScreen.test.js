@@ -1,11 +1,8 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
-import {
-  pressButton,
-  pressRadio,
-  renderVisitRoute,
-} from "../../../dev/jest/visitScreens";
+import { pressButton, pressRadio } from "../../../dev/jest/interactions";
+import { renderVisitRoute } from "../../../dev/jest/visitScreens";
 
 const LIVING_PHOTO = buildPhoto({ room: "living" });
 const KITCHEN_PHOTO = buildPhoto({ room: "kitchen", caption: "New range" });

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import DragHint from "../../components/visitList/DragHint";
 import ReorderableList from "../../components/visitList/ReorderableList";
 import VisitRow from "../../components/visitList/VisitRow";
 import { useVisitRanking } from "../../hooks/visits/useVisitRanking";
@@ -60,6 +61,7 @@ const RankedVisitList = ({ visitIds, header, emptyState }) => {
         ids={visitIds}
         renderRow={renderRow}
         ListHeaderComponent={header}
+        ListFooterComponent={isDraggable ? DragHint : null}
         ListEmptyComponent={emptyState}
         onReorder={saveOrder}
         onHandlePress={setMenuVisitId}

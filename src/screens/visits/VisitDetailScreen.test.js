@@ -3,12 +3,9 @@ import { Linking } from "react-native";
 
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildVisit } from "../../../dev/fakes/factories/visits";
+import { pressButton, pressRadio } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
-import {
-  pressButton,
-  pressRadio,
-  renderVisitRoute,
-} from "../../../dev/jest/visitScreens";
+import { renderVisitRoute } from "../../../dev/jest/visitScreens";
 
 const renderDetail = (overrides) =>
   renderVisitRoute("VisitDetail", buildVisit(overrides));

@@ -4,13 +4,13 @@ import { refuseWith } from "../../../dev/fakes/api/responses";
 import { buildGuest } from "../../../dev/fakes/factories/accounts";
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
-import { renderApp } from "../../../dev/jest/renderApp";
 import {
-  failStorageWrites,
   fillField,
   pressButton,
   pressRadio,
-} from "../../../dev/jest/visitScreens";
+} from "../../../dev/jest/interactions";
+import { renderApp } from "../../../dev/jest/renderApp";
+import { failStorageWrites } from "../../../dev/jest/visitScreens";
 
 const buildVisitAt = (address, overrides) =>
   buildVisit({ property: buildProperty({ address }), ...overrides });

@@ -3,8 +3,8 @@ import { measureRenders } from "reassure";
 
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
+import { fillField, pressRadio } from "../../../dev/jest/interactions";
 import { prepareApp } from "../../../dev/jest/renderApp";
-import { fillField, pressRadio } from "../../../dev/jest/visitScreens";
 import Typography from "../../components/display/Typography";
 import PhotoImage from "../../components/photos/PhotoImage";
 
