@@ -22,7 +22,9 @@ Object.assign(NativeModules, {
 });
 
 // Animations, debounces and toasts then advance only while a test waits, and cost no real time.
-jest.useFakeTimers();
+// React's scheduler keeps the setImmediate that it finds on import. Testing Library later replaces
+// the fake clock, so a fake one would never run and an update during a press would not render.
+jest.useFakeTimers({ doNotFake: ["setImmediate"] });
 
 failOnConsole({
   // Logged once when @react-navigation/stack is imported.
