@@ -1,12 +1,8 @@
-from unittest.mock import AsyncMock
-
 import pytest
-from channels.layers import get_channel_layer
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory
 from listings.tests.factories import ListingClaimFactory
-from live_updates.events import get_group_name
 from opinion_requests.tasks import notify_recipients
 from opinion_requests.tests.calls import delete_request, post_answer, post_decline, post_request
 from opinion_requests.tests.factories import OpinionRequestFactory
@@ -16,16 +12,8 @@ from properties.tests.factories import PropertyFactory
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-@pytest.fixture
-def group_send(monkeypatch):
-    mock = AsyncMock()
-    monkeypatch.setattr(get_channel_layer(), "group_send", mock)
-    return mock
-
-
-def assert_event_recipients(group_send, expected_users):
-    group_names = {call.args[0] for call in group_send.call_args_list}
-    assert group_names == {get_group_name(user.id) for user in expected_users}
+def build_events(*users):
+    return {("requests", user.id) for user in users}
 
 
 def test_request_mail_goes_to_recipients_who_want_mail(agent, mailoutbox):
@@ -71,35 +59,35 @@ def test_answer_mail_follows_the_buyers_setting(agent, mailoutbox, wants_mail, e
     assert [mail.to for mail in mailoutbox] == expected_recipients
 
 
-def test_new_request_sends_no_event_to_a_claimant(agent, group_send):
+def test_new_request_sends_no_event_to_a_claimant(agent, sent_events):
     buyer = BuyerFactory()
 
     post_request(buyer, ListingClaimFactory().property)
 
-    assert_event_recipients(group_send, [buyer, agent])
+    assert set(sent_events) == build_events(buyer, agent)
 
 
 @pytest.mark.parametrize("post_reply", [post_answer, post_decline])
-def test_reply_sends_an_event_to_the_buyer_and_recipients(agent, group_send, post_reply):
+def test_reply_sends_an_event_to_the_buyer_and_recipients(agent, sent_events, post_reply):
     other_agent, request = AgentFactory(), OpinionRequestFactory()
 
     post_reply(agent, request)
 
-    assert_event_recipients(group_send, [request.buyer, agent, other_agent])
+    assert set(sent_events) == build_events(request.buyer, agent, other_agent)
 
 
-def test_withdrawal_sends_an_event_to_the_chosen_agent(agent, group_send):
+def test_withdrawal_sends_an_event_to_the_chosen_agent(agent, sent_events):
     AgentFactory()
     request = OpinionRequestFactory(agent=agent.agent_profile)
 
     delete_request(request)
 
-    assert_event_recipients(group_send, [request.buyer, agent])
+    assert set(sent_events) == build_events(request.buyer, agent)
 
 
-def test_reading_a_reply_sends_no_event_to_the_agent(agent, group_send):
+def test_reading_a_reply_sends_no_event_to_the_agent(agent, sent_events):
     request = OpinionRequestFactory(agent=agent.agent_profile, has_unread_reply=True)
 
     create_client(request.buyer).post(f"/requests/{request.id}/read")
 
-    assert_event_recipients(group_send, [request.buyer])
+    assert set(sent_events) == build_events(request.buyer)

@@ -28,7 +28,7 @@ const AgentRow = ({ agent, action }) => {
         <View className="flex-1">
           <AuthorName name={agent.displayName} isVerified={agent.verified} />
           <Typography variant="small" tone="body" numberOfLines={2}>
-            {joinDetails(agent.brokerage, agent.region)}
+            {agent.brokerage}, {agent.region}
           </Typography>
           <Typography variant="caption" tone="secondary">
             {formatActivity(agent)}

@@ -13,7 +13,7 @@ const RequestCardHeader = ({ property, badge, detail, children }) => (
         {detail}
       </Typography>
     </View>
-    <Typography variant="heading" numberOfLines={2}>
+    <Typography role="heading" variant="heading" numberOfLines={2}>
       {formatStreetLine(property)}
     </Typography>
     {children}
