@@ -5,3 +5,6 @@ export const pressButton = async (name) =>
 
 export const fillField = async (label, text) =>
   userEvent.paste(await screen.findByLabelText(label), text);
+
+export const pressRadio = async (name) =>
+  userEvent.press(await screen.findByRole("radio", { name }));

@@ -59,3 +59,10 @@ export const buildReview = (overrides) => ({
 
 export const buildOwnReview = (overrides) =>
   buildReview({ isOwn: true, readCount: 0, ...overrides });
+
+export const buildBlock = (overrides) => ({
+  id: randomUUID(),
+  authorName: "Jordan Lee",
+  createdAt: "2027-01-05T12:00:00Z",
+  ...overrides,
+});

@@ -11,7 +11,7 @@ const NOTICES = {
     icon: "clock",
     tone: "rating",
     title: "Claim pending",
-    message: "We're confirming that this is your listing.",
+    message: "We're checking that it's your listing.",
   },
   approved: {
     icon: "key",
@@ -23,7 +23,7 @@ const NOTICES = {
     icon: "x-circle",
     tone: "danger",
     title: "Claim rejected",
-    message: "We couldn't confirm that this is your listing.",
+    message: "We couldn't confirm that you list it.",
   },
 };
 

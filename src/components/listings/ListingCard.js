@@ -25,13 +25,13 @@ const ListingCard = ({
     <Card className="mb-4 gap-3">
       <View className="flex-row items-center gap-1">
         <Touchable
-          className="min-h-target flex-1"
+          className="min-h-target flex-1 justify-center"
           onPress={() => navigation.navigate("Property", params)}
         >
           <Typography variant="heading" numberOfLines={2}>
             {streetLine}
           </Typography>
-          <Typography variant="small" tone="secondary">
+          <Typography variant="caption" tone="secondary">
             {joinDetails(
               property.city,
               formatCount(property.reviewCount, "review"),

@@ -47,7 +47,7 @@ const ItemListField = ({ control, name, itemLabel, placeholder, maxCount }) => {
         </View>
       ) : (
         <Typography variant="small" tone="secondary">
-          This list is full. Anything else can go in your review below.
+          This list is full. Anything else can go in your review.
         </Typography>
       )}
     </View>

@@ -12,6 +12,18 @@ const ReviewFields = ({ control, answeredConcerns }) => (
     <Section title="Scores" detail="1 is poor, 5 is excellent">
       <ScoreFields control={control} />
     </Section>
+    <Section title="Your review">
+      <FormTextField
+        control={control}
+        name="body"
+        label="Your review"
+        isLabelHidden
+        multiline
+        placeholder="What did you notice about the building that the listing photos don't show?"
+        hint="Write about the home, never the people who live in or near it. Fair Housing rules apply."
+        characterLimit={MAX_BODY_LENGTH}
+      />
+    </Section>
     <Section title="Positives" detail="Optional">
       <ItemListField
         control={control}
@@ -37,18 +49,6 @@ const ReviewFields = ({ control, answeredConcerns }) => (
         itemLabel="Concern"
         placeholder="Roof, wiring, windows…"
         maxCount={MAX_ITEM_COUNT - answeredConcerns.length}
-      />
-    </Section>
-    <Section title="Your review">
-      <FormTextField
-        control={control}
-        name="body"
-        label="Your review"
-        isLabelHidden
-        multiline
-        placeholder="What did you notice about the building that the listing photos don't show?"
-        hint="Write about the home, never the people who live in or near it. Fair Housing rules apply."
-        characterLimit={MAX_BODY_LENGTH}
       />
     </Section>
   </>

@@ -29,7 +29,7 @@ const Answer = ({ concern: { answer, answeredBy, answeredAt } }) => (
 
 /** A concern, with the listing agent's answer beneath it. */
 const ConcernThread = ({ concern, onAnswer }) => (
-  <View role="listitem" className="gap-2">
+  <View role="group" aria-label={concern.text} className="gap-2">
     <ReviewItem kind="concern" text={concern.text} weight="medium" />
     <View className="gap-2 pl-6">
       {concern.answer ? (
@@ -39,7 +39,7 @@ const ConcernThread = ({ concern, onAnswer }) => (
           No answer yet
         </Typography>
       )}
-      {concern.canAnswer ? (
+      {concern.canAnswer && onAnswer ? (
         <Button
           label={concern.answer ? "Edit answer" : "Answer"}
           icon={concern.answer ? "edit-2" : "corner-down-right"}

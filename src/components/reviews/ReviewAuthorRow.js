@@ -25,7 +25,7 @@ const ReviewAuthorRow = ({ review }) => {
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
-      <View className="grow basis-36">
+      <View role="group" aria-label="Author" className="max-w-full grow">
         {agent ? (
           <Touchable
             onPress={() =>

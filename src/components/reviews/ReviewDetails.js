@@ -48,7 +48,7 @@ const ReviewDetails = ({ review }) => {
       ) : null}
       {review.concerns.length > 0 ? (
         <Section title="Concerns">
-          <View role="list" className="gap-5">
+          <View className="gap-5">
             {review.concerns.map((concern) => (
               <ConcernThread
                 key={concern.id}

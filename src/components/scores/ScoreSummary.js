@@ -10,20 +10,23 @@ const ScoreSummary = ({ scores, overallScore = null }) => (
     {overallScore === null ? null : (
       <Typography variant="title">{formatScore(overallScore)}</Typography>
     )}
-    {SCORE_CATEGORIES.map(({ key, label }) => (
-      <View
-        key={key}
-        accessible
-        role="group"
-        aria-label={`${label}: ${scores[key] ?? "not scored"}`}
-        className="items-center"
-      >
-        <Typography weight="bold">{scores[key] ?? "–"}</Typography>
-        <Typography variant="caption" tone="muted">
-          {label}
-        </Typography>
-      </View>
-    ))}
+    {/* The categories wrap as one group, below the overall score on a narrow screen. */}
+    <View className="max-w-full grow flex-row flex-wrap justify-around gap-x-1 gap-y-2">
+      {SCORE_CATEGORIES.map(({ key, label }) => (
+        <View
+          key={key}
+          accessible
+          role="group"
+          aria-label={`${label}: ${scores[key] ?? "not scored"}`}
+          className="items-center"
+        >
+          <Typography weight="bold">{scores[key] ?? "–"}</Typography>
+          <Typography variant="caption" tone="muted">
+            {label}
+          </Typography>
+        </View>
+      ))}
+    </View>
   </View>
 );
 

@@ -46,7 +46,7 @@ const ConcernAnswerForm = ({ concern, remainingCount, onSaved, onSkip }) => {
           subtitle={subtitle}
         />
       }
-      offlineMessage="Offline. Keep writing, and post when you're connected."
+      offlineMessage="Offline. Write now and post later."
       actions={
         <>
           {remainingCount > 0 ? (

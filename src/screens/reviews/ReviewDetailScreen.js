@@ -37,13 +37,13 @@ const ReviewDetailScreen = ({ navigation, route }) => {
           label="Share"
           icon="share"
           variant="secondary"
-          className="grow basis-32"
+          className="grow basis-28"
           onPress={() => setIsSharing(true)}
         />
       ) : null}
       <Button
         label="See this home"
-        className="grow basis-32"
+        className="grow basis-36"
         onPress={() =>
           navigation.navigate("Property", { propertyId: review.property.id })
         }

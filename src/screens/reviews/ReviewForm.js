@@ -29,7 +29,7 @@ const getLabels = (review, user) =>
       }
     : {
         subtitle: "Write review",
-        notice: `Anyone can read this. You'll appear as ${user.displayName}.`,
+        notice: `This is public. You'll appear as ${user.displayName}.`,
         submit: "Publish review",
         success: "Review published",
       };
@@ -85,7 +85,7 @@ const ReviewForm = ({ property, review }) => {
           }
         />
       }
-      offlineMessage="Offline. Keep writing, and publish when you're connected."
+      offlineMessage="Offline. Write now and publish later."
       actions={
         <>
           <LiveReviewScore control={form.control} />
