@@ -34,7 +34,7 @@ test("create account", async ({ openDevice }) => {
   await fillField(page, "Name", "Jamie Novak");
   await fillField(page, "Email", email);
   await pressButton(page, "Continue");
-  await page.getByText("I already have an account").scrollIntoViewIfNeeded();
+  await page.getByText("Choose your state.").waitFor();
   await captureScreen(page, "accounts-create-errors");
 
   await fillField(page, "Licence number", "DRE 09611420");

@@ -6,6 +6,7 @@ from accounts.quotas import DailyQuota
 from accounts.services.codes import build_code_error, redeem_code, send_code
 from agents.services import remove_follows
 from core.errors import ForbiddenError
+from partnerships.services import end_partnership
 from visits.services.photos import delete_user_photos
 
 MAX_DELETION_CODES_PER_IP_PER_DAY = 20
@@ -19,6 +20,7 @@ def delete_account(*, user: User) -> None:
         raise ForbiddenError("staff_account", "A user with is_staff=True cannot be deleted.")
     delete_user_photos(user=user)
     remove_follows(user=user)
+    end_partnership(user=user)
     LogEntry.objects.filter(object_id=str(user.id)).update(
         object_id=None, object_repr="Former user"
     )

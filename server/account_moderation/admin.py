@@ -2,11 +2,15 @@ from django.contrib import admin
 from django.db.models import Model
 from django.http import HttpRequest
 
+from account_moderation.forms import StaffLoginForm
 from account_moderation.services import set_agent_verified, set_user_suspended
 from accounts.models import AgentProfile, User
 from core.row_actions import RowAction, RowActionAdmin
 
 STAFF_ACCESS_FIELDS = ("is_staff", "groups")
+PROFILE_FIELDS = ("licence_number", "region", "brokerage", "verified", "render_row_actions")
+
+admin.site.login_form = StaffLoginForm
 
 
 @admin.register(User)
@@ -46,14 +50,8 @@ class UserAdmin(RowActionAdmin):
 
 @admin.register(AgentProfile)
 class AgentProfileAdmin(RowActionAdmin):
-    list_display = fields = readonly_fields = (
-        "user",
-        "licence_number",
-        "region",
-        "brokerage",
-        "verified",
-        "render_row_actions",
-    )
+    list_display = ("user__display_name", *PROFILE_FIELDS)
+    fields = readonly_fields = ("user", *PROFILE_FIELDS)
     list_filter = ("verified", "region")
     list_select_related = ("user",)
     search_fields = ("user__display_name", "user__email", "licence_number", "brokerage")

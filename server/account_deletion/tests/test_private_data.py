@@ -1,11 +1,12 @@
 import pytest
 from django.db import connection
 
-from accounts.tests.clients import create_client
-from accounts.tests.factories import AgentFactory, BuyerFactory
+from accounts.tests.clients import create_client, create_staff_client
+from accounts.tests.factories import AgentFactory
 from accounts.tests.mailed_codes import request_code
 from listings.tests.factories import ListingClaimFactory
 from opinion_requests.tests.factories import OpinionRequestFactory
+from partnerships.tests.factories import create_partner
 from reviews.tests.factories import ConcernFactory, ReviewFactory
 from visits.tests.factories import PhotoFactory
 
@@ -36,7 +37,7 @@ def post_as(user, path, body=None):
 
 
 @pytest.fixture
-def user(client):
+def user():
     """An agent who has used every feature, with MARKER in all private text."""
     user = AgentFactory(
         email=f"{MARKER}@example.com",
@@ -48,14 +49,15 @@ def user(client):
     concern = ConcernFactory()
     review = concern.review
     claim = ListingClaimFactory(agent=user, property=review.property, status="pending")
-    client.force_login(BuyerFactory(is_staff=True, is_superuser=True))
-    client.post(f"/admin/accounts/agentprofile/{user.id}/actions/verify/")
-    client.post(f"/admin/listings/listingclaim/{claim.id}/actions/approve/")
+    staff_client = create_staff_client()
+    staff_client.post(f"/admin/accounts/agentprofile/{user.id}/actions/verify/")
+    staff_client.post(f"/admin/listings/listingclaim/{claim.id}/actions/approve/")
 
     photo = PhotoFactory(
         caption=MARKER, visit__user=user, visit__note=MARKER, visit__property__created_by=user
     )
     ReviewFactory(author=user)
+    create_partner(user)
     OpinionRequestFactory(buyer=user, question=MARKER)
     OpinionRequestFactory(agent=user.agent_profile)
     request_code(user.email, "password_reset")

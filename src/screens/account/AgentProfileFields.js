@@ -17,7 +17,7 @@ const AgentProfileFields = ({ form, isVerified = false }) => (
         tone="muted"
         message={
           isVerified
-            ? "Changing your licence number or state removes your verification until we check it again."
+            ? "A new licence number or state removes your verification until we have checked it."
             : "You can write reviews right away. Listings and second opinions open once we've checked your licence."
         }
       />
