@@ -4,7 +4,7 @@ import { neverRespond } from "../fakes/api/responses";
 
 import { connectDevice, registerBuyer } from "./support/server";
 
-// Six photo files, the order and the record make the visit "Saved". Sync then stores the mutation's
+// Six photo files, the order and the record make the visit "Saved". Sync then stores the new
 // property, the mutation, its answer, three uploads and the fetched visit.
 const WRITES_BEFORE_SAVED = [1, 2, 3, 4, 5, 6, 7, 8];
 const WRITES_AFTER_SAVED = [9, 10, 11, 12, 13, 14, 15];

@@ -17,7 +17,7 @@ from visits.models import (
 from visits.parsers import refuse_oversized_photo
 from visits.photo_files import PhotoSize
 
-LISTING_URL_PATTERN = re.compile(r"^(https?://\S+)?$", re.IGNORECASE)
+LISTING_URL_PATTERN = re.compile(r"^https?://\S+$", re.IGNORECASE)
 
 
 def build_score_field() -> serializers.IntegerField:

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
 const JPEG_QUALITY = 0.8;
 
@@ -11,7 +12,13 @@ const moveToDocuments = async (cachedFile, path) => {
   return file.uri;
 };
 
-const compressImage = async (sourceUri, maxEdgePixels) => {
+// Android's JPEG encoder turns transparent pixels black, which would erase a floor plan.
+const selectFormat = (sourceUri) =>
+  Platform.OS === "android" && /\.png$/i.test(sourceUri)
+    ? SaveFormat.PNG
+    : SaveFormat.JPEG;
+
+const compressImage = async (sourceUri, maxEdgePixels, format) => {
   const context = ImageManipulator.manipulate(sourceUri);
   let uprightImage;
   let resizedImage;
@@ -25,7 +32,7 @@ const compressImage = async (sourceUri, maxEdgePixels) => {
         .renderAsync();
     }
     return await (resizedImage ?? uprightImage).saveAsync({
-      format: SaveFormat.JPEG,
+      format,
       compress: JPEG_QUALITY,
     });
   } finally {
@@ -42,12 +49,23 @@ export default {
     return directory.exists ? directory.list() : [];
   },
 
-  saveImage: async ({ sourceUri, path, maxEdgePixels }) => {
+  saveImage: async ({
+    sourceUri,
+    path,
+    maxEdgePixels,
+    format = selectFormat(sourceUri),
+  }) => {
     const { uri, width, height } = await compressImage(
       sourceUri,
       maxEdgePixels,
+      format,
     );
-    return { uri: await moveToDocuments(new File(uri), path), width, height };
+    return {
+      uri: await moveToDocuments(new File(uri), path),
+      width,
+      height,
+      format,
+    };
   },
 
   saveBytes: async ({ bytes, path }) => {

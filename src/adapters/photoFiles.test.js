@@ -1,11 +1,12 @@
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
 import photoFiles from "./photoFiles";
 
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
 const DIRECTORY = "photos/user";
@@ -61,6 +62,18 @@ it("converts an image to JPEG", async () => {
     format: "jpeg",
     compress: 0.8,
   });
+});
+
+it("keeps a PNG's transparency only on Android, where JPEG would make it black", async () => {
+  mockSourceImage({ width: 800, height: 600 });
+
+  const { format } = await photoFiles.saveImage({
+    sourceUri: "file:///plan.png",
+    path,
+    maxEdgePixels: 1600,
+  });
+
+  expect(format).toBe(Platform.select({ android: "png", ios: "jpeg" }));
 });
 
 it("moves the compressed image from the cache to the document directory", async () => {

@@ -41,8 +41,8 @@ export const VISIT_NOTICES = {
   },
   deleted_elsewhere: {
     icon: "alert-circle",
-    label: "Deleted on another device",
+    label: "Deleted elsewhere",
     message:
-      "This phone has changes that hadn't synced yet. You can keep them as a new visit.",
+      "This visit was deleted on another device before your latest changes here had synced.",
   },
 };

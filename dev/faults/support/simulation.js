@@ -14,7 +14,7 @@ const LONGEST_BACKOFF_MS = 60_000;
 
 /**
  * Runs random operations on three devices over a lossy network, and then lets them sync by
- * themselves. One thing happens at a time, so a `seed` always replays the same run.
+ * themselves. One thing happens at a time, so `seed` also decides the interleaving.
  */
 export const runSimulation = async (credentials, seed) => {
   const random = createRandom(seed);

@@ -37,6 +37,8 @@ export default {
     const height = Math.round(bitmap.height * scale);
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext("2d");
+    context.fillStyle = "white";
+    context.fillRect(0, 0, width, height);
     context.imageSmoothingQuality = "high";
     context.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();

@@ -3,8 +3,10 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
+from django.apps import apps
 
 from accounts.tests.clients import create_client
+from accounts.tests.factories import BuyerFactory
 from core.tests.concurrency import run_concurrently
 from visits.tests.factories import PhotoFactory, VisitFactory
 from visits.tests.requests import build_mutation, list_visits
@@ -93,3 +95,13 @@ def test_mutation_notifies_the_owners_devices(client, buyer):
         client.post("/visits", build_mutation())
 
     publish_event.assert_called_once_with(event_type="visits", user_ids=[buyer.id])
+
+
+def test_mutation_notifies_both_partners(client, buyer):
+    partner = BuyerFactory()
+    apps.get_model("partnerships.Partnership").objects.create(user=partner, partner=buyer)
+
+    with patch("visits.services.changes.publish_event") as publish_event:
+        client.post("/visits", build_mutation())
+
+    publish_event.assert_called_with(event_type="partnership", user_ids=[buyer.id, partner.id])

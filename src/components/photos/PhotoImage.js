@@ -8,19 +8,18 @@ import Icon from "../display/Icon";
 const FADE_DURATION_MS = 180;
 
 /**
- * A visit's photo, sized by `className` or `style`. It is decorative without a `label`. `url` is
- * the API path of a photo that the user does not own.
+ * A visit's photo, sized by `className` or `style`. It is decorative without a `label`.
+ * A photo that the user does not own has a `url`, its path in the API.
  */
 const PhotoImage = ({
   photo,
   size = "full",
-  url,
   contentFit = "cover",
   label,
   className,
   style,
 }) => {
-  const { uri, isUnavailable } = usePhotoUri({ photoId: photo.id, size, url });
+  const { uri, isUnavailable } = usePhotoUri(photo, size);
 
   return (
     <View

@@ -5,8 +5,8 @@ import { getCoverPhoto } from "../../utils/visits";
 import HouseDrawing from "./HouseDrawing";
 import PhotoImage from "./PhotoImage";
 
-/** A visit's cover photo, or a drawing if it has none. `getPhotoUrl` is for a partner's visit. */
-const VisitThumbnail = ({ visit, size = 72, getPhotoUrl }) => {
+/** A visit's cover photo, or a drawing if it has none. */
+const VisitThumbnail = ({ visit, size = 72 }) => {
   const photo = getCoverPhoto(visit);
 
   return (
@@ -18,7 +18,7 @@ const VisitThumbnail = ({ visit, size = 72, getPhotoUrl }) => {
         <PhotoImage
           photo={photo}
           size="thumbnail"
-          url={getPhotoUrl?.(photo)}
+
           className="flex-1"
         />
       ) : (

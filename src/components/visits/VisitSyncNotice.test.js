@@ -21,5 +21,5 @@ it("opens the new visit when the user keeps one that another device deleted", as
 
   expect(await screen.findByText("Kept as a new visit")).toBeOnTheScreen();
   expect(screen.getByText("Unsynced note.")).toBeOnTheScreen();
-  expect(screen.queryByText("Deleted on another device")).toBeNull();
+  expect(screen.queryByText("Deleted elsewhere")).toBeNull();
 });

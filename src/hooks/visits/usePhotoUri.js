@@ -7,7 +7,7 @@ import { useServices } from "../useServices";
  * Returns the `uri` of a photo's file on this phone, downloading the file if needed. Until a full
  * photo has arrived, it is the thumbnail's.
  */
-export const usePhotoUri = ({ photoId, size, url }) => {
+export const usePhotoUri = ({ id: photoId, url }, size) => {
   const { photoStore } = useServices().visits;
   const { data, isError } = useQuery({
     queryKey: [QUERY_SCOPES.photos, photoId, size],

@@ -37,10 +37,11 @@ export const loadPhotoStore = async ({
       return file;
     });
 
-  const saveImage = (photoId, size, sourceUri) =>
+  const saveImage = (photoId, size, { uri, format }) =>
     saveFile(photoId, size, (path) =>
       photoFiles.saveImage({
-        sourceUri,
+        sourceUri: uri,
+        format,
         path,
         maxEdgePixels: MAX_EDGE_PIXELS[size],
       }),
@@ -57,12 +58,12 @@ export const loadPhotoStore = async ({
     importPhoto: async (sourceUri) => {
       const id = createId();
       try {
-        const { uri, width, height } = await saveImage(id, "full", sourceUri);
-        await saveImage(id, "thumbnail", uri);
+        const image = await saveImage(id, "full", { uri: sourceUri });
+        await saveImage(id, "thumbnail", image);
         return {
           id,
-          width,
-          height,
+          width: image.width,
+          height: image.height,
           takenAt: new Date().toISOString(),
           room: "",
           caption: "",

@@ -4,10 +4,13 @@ import * as z from "zod";
 
 export const FORMAT_VERSION = 1;
 
+const SURROGATE_PAIR_OR_UNSTORABLE =
+  /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
+
 // The server drops NUL and lone surrogates. Dropping them here too keeps both copies equal.
 const Text = z
   .string()
-  .transform((text) => text.replace(/[\0\ud800-\udfff]/gu, ""));
+  .transform((text) => text.replace(SURROGATE_PAIR_OR_UNSTORABLE, "$1"));
 const OptionalText = Text.default("");
 const OptionalId = z.string().nullable().default(null);
 const OptionalNumber = z.number().nullable().default(null);
