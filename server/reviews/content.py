@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from core.errors import ConflictError
-from core.scores import compute_score
+from core.scores import compute_mean_score
 from reviews.models import Concern, Review
 
 
@@ -26,7 +26,7 @@ def read_content(review: Review) -> ReviewContent:
 
 def save_content(review: Review, content: ReviewContent) -> None:
     review.scores = content.scores
-    review.computed_score = compute_score(content.scores)
+    review.computed_score = compute_mean_score(content.scores.values())
     review.body = content.body
     review.positives = content.positives
     review.save()

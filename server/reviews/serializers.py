@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from accounts.authentication import get_request_user
@@ -25,26 +27,32 @@ class ReviewScoresSerializer(serializers.Serializer):
 class ReviewAuthorSerializer(serializers.Serializer):
     """The author of a review. Only an agent's user id is public."""
 
-    display_name = serializers.CharField(source="get_author_name")
-    is_guest = serializers.SerializerMethodField()
-    is_deleted = serializers.SerializerMethodField()
-    is_listing_agent = serializers.BooleanField(source="is_by_listing_agent")
-    agent = AgentBylineSerializer(source="get_author_profile", allow_null=True)
+    display_name = serializers.CharField()
+    is_guest = serializers.BooleanField()
+    is_deleted = serializers.BooleanField()
+    is_listing_agent = serializers.BooleanField()
+    agent = AgentBylineSerializer(allow_null=True)
 
-    def get_is_guest(self, review: Review) -> bool:
-        return review.author is not None and review.author.is_guest
-
-    def get_is_deleted(self, review: Review) -> bool:
-        return review.author is None
+    def get_attribute(self, review: Review) -> dict[str, Any]:
+        return {
+            "display_name": review.get_author_name(),
+            "is_guest": review.author is not None and review.author.is_guest,
+            "is_deleted": review.author is None,
+            "is_listing_agent": review.is_by_listing_agent(),
+            "agent": review.get_author_profile(),
+        }
 
 
 class ConcernSerializer(ViewerSerializer):
     id = serializers.UUIDField()
     text = serializers.CharField()
     answer = serializers.CharField(allow_null=True)
-    answered_by = serializers.CharField(source="get_answerer_name", allow_null=True)
+    answered_by = serializers.SerializerMethodField()
     answered_at = serializers.DateTimeField(allow_null=True)
     can_answer = serializers.SerializerMethodField()
+
+    def get_answered_by(self, concern: Concern) -> str | None:
+        return concern.get_answerer_name()
 
     def get_can_answer(self, concern: Concern) -> bool:
         viewer = self.get_viewer()
@@ -60,7 +68,7 @@ class ReviewSerializer(ViewerSerializer):
 
     id = serializers.UUIDField()
     property = PropertySerializer()
-    author = ReviewAuthorSerializer(source="*")
+    author = ReviewAuthorSerializer()
     author_role = serializers.ChoiceField(Role.choices)
     scores = ReviewScoresSerializer()
     computed_score = serializers.FloatField()

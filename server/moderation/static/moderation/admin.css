@@ -91,6 +91,19 @@ input.button:is(
   vertical-align: middle;
 }
 
+#result_list .field-format_excerpt {
+  width: 35%;
+}
+
 #result_list .field-render_row_actions {
-  white-space: nowrap;
+  min-width: 180px;
+}
+
+/* An inline row's caption only repeats its first column. */
+.inline-group .tabular td.original p {
+  display: none;
+}
+
+.inline-group .tabular tr.has_original td {
+  padding-top: 8px;
 }
