@@ -69,6 +69,8 @@ textarea:focus {
 }
 
 /* Tailwind resets this colour, which React Native sets with placeholderTextColor. */
+input:placeholder-shown,
+textarea:placeholder-shown,
 input::placeholder,
 textarea::placeholder {
   color: var(--placeholderTextColor);
