@@ -61,7 +61,7 @@ paths:
         schema:
           type: string
       - in: query
-        name: property_id
+        name: propertyId
         schema:
           type: string
           format: uuid
@@ -89,7 +89,7 @@ paths:
         schema:
           type: string
       - in: query
-        name: only_followed
+        name: onlyFollowed
         schema:
           type: boolean
           default: false
@@ -1320,7 +1320,7 @@ paths:
         schema:
           type: string
       - in: query
-        name: property_id
+        name: propertyId
         schema:
           type: string
           format: uuid
@@ -1365,7 +1365,7 @@ paths:
       operationId: requestsOptionsRetrieve
       parameters:
       - in: query
-        name: property_id
+        name: propertyId
         schema:
           type: string
           format: uuid
@@ -1581,13 +1581,13 @@ paths:
         schema:
           type: string
       - in: query
-        name: target_id
+        name: targetId
         schema:
           type: string
           format: uuid
         description: Applies only with targetType.
       - in: query
-        name: target_type
+        name: targetType
         schema:
           enum:
           - visit
@@ -2203,6 +2203,7 @@ components:
         answeredBy:
           type: string
           nullable: true
+          readOnly: true
         answeredAt:
           type: string
           format: date-time
@@ -2454,7 +2455,7 @@ components:
           - type: string
             default: ''
             maxLength: 2000
-            pattern: ^(https?://\S+)?$
+            pattern: ^https?://\S+$
           - type: string
             maxLength: 0
     LoginInputRequest:
@@ -3304,10 +3305,8 @@ components:
           type: string
         isGuest:
           type: boolean
-          readOnly: true
         isDeleted:
           type: boolean
-          readOnly: true
         isListingAgent:
           type: boolean
         agent:
