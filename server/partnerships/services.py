@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q
-from django.shortcuts import get_list_or_404
+from django.http import Http404
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
@@ -57,7 +57,8 @@ def end_partnership(*, user: User) -> None:
 
 def reveal_scores(*, user: User, property_id: UUID) -> None:
     partnership = get_partnership(user=user)
-    get_list_or_404(partnership.partner.visits, property_id=property_id)
+    if not partnership.partner.visits.filter(property_id=property_id).exists():
+        raise Http404
     partnership.revealed_properties.add(property_id)
 
 
