@@ -1,6 +1,8 @@
-"""Adds the shared error body to every operation in the OpenAPI file."""
+"""drf-spectacular postprocessing hooks. In each, `result` is the OpenAPI document."""
 
 from typing import Any
+
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 
 FIELD_ERROR_SCHEMA = {
     "type": "object",
@@ -26,10 +28,19 @@ ERROR_RESPONSE = {
 
 
 def add_error_responses(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
-    """A drf-spectacular postprocessing hook. `result` is the OpenAPI document."""
+    """Add the shared error body to every operation."""
     result["components"]["schemas"]["ErrorBody"] = ERROR_BODY_SCHEMA
     result["components"]["responses"] = {"Refusal": ERROR_RESPONSE}
     for operations in result["paths"].values():
         for operation in operations.values():
             operation["responses"]["4XX"] = {"$ref": "#/components/responses/Refusal"}
+    return result
+
+
+def camelize_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Name query parameters in camelCase, as the app sends them and as errors report them."""
+    for operations in result["paths"].values():
+        for operation in operations.values():
+            for parameter in operation.get("parameters", []):
+                parameter["name"] = camelize_re.sub(underscore_to_camel, parameter["name"])
     return result
