@@ -44,4 +44,9 @@ def flatten_details(details: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[
             item_path = path if isinstance(value, ErrorDetail) else (*path, str(index))
             yield from flatten_details(value, item_path)
     else:
-        yield ".".join(path) or "non_field_errors", details
+        yield ".".join(path) or "non_field_errors", _escape_surrogates(details)
+
+
+def _escape_surrogates(detail: ErrorDetail) -> ErrorDetail:
+    """A message can quote the input, and UTF-8 cannot encode a lone surrogate."""
+    return ErrorDetail(detail.encode(errors="backslashreplace").decode(), detail.code)
