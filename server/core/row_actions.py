@@ -40,6 +40,11 @@ class RowActionAdmin(admin.ModelAdmin):
         # Deleting here would skip the services, and its confirmation lists private related rows.
         return False
 
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+        # By default a URL can filter on any column, which discloses one such as `password`.
+        filter_names = [getattr(item, "parameter_name", item) for item in self.list_filter]
+        return lookup.removesuffix("__exact") in filter_names
+
     def get_urls(self) -> list[URLPattern]:
         view = self.admin_site.admin_view(require_POST(self.handle_row_action))
         action_urls = [
