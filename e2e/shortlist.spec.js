@@ -15,9 +15,9 @@ test("one link shows the chosen homes in rank order", async ({
   page: recipientPage,
 }) => {
   const buyer = await createBuyer();
-  await createVisitAt(buyer, "30 Cedar St", { overallOverride: 3 });
-  await createVisitAt(buyer, "40 Birch St", { overallOverride: 4 });
-  await createVisitAt(buyer, "50 Aspen St", { overallOverride: 5 });
+  await createVisitAt(buyer, "30 Cedar St");
+  await createVisitAt(buyer, "40 Birch St");
+  await createVisitAt(buyer, "50 Aspen St", { rank: 1 });
   const device = await openDevice(buyer);
   await openShortlistShareSheet(device);
 
@@ -37,12 +37,8 @@ test("revoking a shortlist ends the pages of its homes", async ({
   page: recipientPage,
 }) => {
   const buyer = await createBuyer();
-  const firstVisit = await createVisitAt(buyer, "50 Aspen St", {
-    overallOverride: 5,
-  });
-  const secondVisit = await createVisitAt(buyer, "40 Birch St", {
-    overallOverride: 4,
-  });
+  const firstVisit = await createVisitAt(buyer, "50 Aspen St");
+  const secondVisit = await createVisitAt(buyer, "40 Birch St");
   const link = await createShareLink(buyer, "shortlist", {
     visitIds: [firstVisit.id, secondVisit.id],
   });

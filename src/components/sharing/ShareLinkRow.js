@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
+import { formatDate } from "../../utils/dates";
 import { describeLinkContents, describeLinkExpiry } from "../../utils/sharing";
 import Button from "../controls/Button";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
-import { formatDate } from "../../utils/dates";
 
 const ShareLinkRow = ({ link, onRevoke }) => {
   const contents = describeLinkContents(link);
