@@ -1,13 +1,12 @@
 """Keeps MapCell equal to a count of the reviewed properties."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 
 from django.db import transaction
 from django.db.models import F
 
 from geocoding.bulk_insert import insert_missing_rows
-from geocoding.spatial import HasCoordinates
+from geocoding.spatial import HasCoordinates, Point
 from properties.models import IS_REVIEWED, MapCell, Property
 from properties.tiles import ZOOM_LEVELS, find_tile
 
@@ -32,13 +31,14 @@ def update_map_cells(*, point: HasCoordinates, count_delta: int) -> None:
 @transaction.atomic
 def rebuild_map_cells() -> None:
     """Recount every cell, after a bulk load of properties. No review may change meanwhile."""
-    points = list(Property.objects.filter(IS_REVIEWED).values_list("lat", "lng", named=True))
+    rows = Property.objects.filter(IS_REVIEWED).values_list("lat", "lng")
+    points = [Point(*row) for row in rows.iterator()]
     MapCell.objects.all().delete()
     for zoom_level in ZOOM_LEVELS:
         insert_missing_rows(MapCell, CELL_COLUMNS, _build_cell_rows(points, zoom_level))
 
 
-def _build_cell_rows(points: Sequence[HasCoordinates], zoom_level: int) -> list[tuple]:
+def _build_cell_rows(points: list[Point], zoom_level: int) -> list[tuple]:
     points_by_tile = defaultdict(list)
     for point in points:
         points_by_tile[find_tile(point, zoom_level)].append(point)

@@ -6,13 +6,24 @@ would take several times longer than the queries.
 
 from typing import Any
 
-from django.db.models import F, Q
+from django.db.models import CharField, FloatField, Q
+from django.db.models.functions import Cast
 
 from geocoding.spatial import BoundingBox, filter_within_bbox
 from properties.models import IS_REVIEWED, MapCell, Property
 from properties.tiles import TileRange, find_finest_tile_range
 
 MAX_ITEM_COUNT = 300
+# The casts save building a UUID and a Decimal per pin, only to convert both again for JSON.
+PIN_COLUMNS: dict[str, str | Cast] = {
+    "id": Cast("id", CharField()),
+    "address": "address",
+    "unit": "unit",
+    "lat": "lat",
+    "lng": "lng",
+    "reviewCount": "review_count",
+    "avgScore": Cast("avg_score", FloatField()),
+}
 
 
 def get_map_content(bbox: BoundingBox) -> dict[str, list[Any]]:
@@ -41,16 +52,9 @@ def _list_cells(tiles: TileRange) -> list[Any]:
 
 
 def _list_pins(bbox: BoundingBox, limit: int) -> list[Any]:
-    pins = filter_within_bbox(Property.objects.filter(IS_REVIEWED), bbox).values(
-        "id",
-        "address",
-        "unit",
-        "lat",
-        "lng",
-        reviewCount=F("review_count"),
-        avgScore=F("avg_score"),
-    )
-    return list(pins[:limit])
+    properties = filter_within_bbox(Property.objects.filter(IS_REVIEWED), bbox)
+    rows = properties.values_list(*PIN_COLUMNS.values())[:limit]
+    return [dict(zip(PIN_COLUMNS, row, strict=True)) for row in rows]
 
 
 def _build_cluster(cell: Any) -> dict[str, float]:
