@@ -71,8 +71,6 @@ const MapSummaryCard = ({
         <EntryRow
           entry={nearestEntry}
           detail={describeDistance(camera, nearestEntry.property)}
-          thumbnailSize={84}
-          className="py-3"
           onPress={openEntry}
         />
       ) : (

@@ -28,7 +28,7 @@ const NearbyListHeader = ({ order, hasMapFailed, onOrderChange, onRetry }) => {
           icon="map"
           tone="muted"
           title="The map didn't load"
-          message="Search and this list still work."
+          message="You can still search, and use this list."
         />
       ) : null}
       {onRetry ? (

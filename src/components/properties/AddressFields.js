@@ -1,18 +1,11 @@
 import { View } from "react-native";
 
-import { computeDistanceMeters, METERS_PER_MILE } from "../../utils/geometry";
-import Chip from "../controls/Chip";
 import Typography from "../display/Typography";
 import FormTextField from "../forms/FormTextField";
 
-const MAX_SUGGESTION_COUNT = 4;
+import AddressSuggestions from "./AddressSuggestions";
 
-const formatSuggestion = (result, location) =>
-  computeDistanceMeters(result, location) > METERS_PER_MILE
-    ? `${result.address}, ${result.city}`
-    : result.address;
-
-/** The fields of a `useAddressForm`, and chips for other addresses that the user may mean. */
+/** The fields of a `useAddressForm`. */
 const AddressFields = ({ form }) => (
   <View className="gap-1.5">
     <View className="flex-row gap-2.5">
@@ -43,15 +36,7 @@ const AddressFields = ({ form }) => (
     <Typography variant="caption" tone="secondary">
       {form.locality || "City and ZIP are filled in for you."}
     </Typography>
-    <View className="flex-row flex-wrap gap-x-2">
-      {form.suggestions.slice(0, MAX_SUGGESTION_COUNT).map((result, index) => (
-        <Chip
-          key={index}
-          label={formatSuggestion(result, form.location)}
-          onPress={() => form.applySuggestion(result)}
-        />
-      ))}
-    </View>
+    {form.suggestions.length > 0 ? <AddressSuggestions form={form} /> : null}
   </View>
 );
 

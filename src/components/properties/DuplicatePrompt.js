@@ -7,9 +7,12 @@ import { formatCount, joinDetails } from "../../utils/text";
 import Button from "../controls/Button";
 import Typography from "../display/Typography";
 
+const describeDistance = (meters) =>
+  meters < 1 ? "Right here" : `${formatDistance(meters)} away`;
+
 const describeDuplicate = (entry, point) =>
   joinDetails(
-    `${formatDistance(computeDistanceMeters(point, entry.property))} away`,
+    describeDistance(computeDistanceMeters(point, entry.property)),
     isReviewed(entry) && formatCount(entry.property.reviewCount, "review"),
     isVisited(entry) && "visited",
   );

@@ -1,7 +1,7 @@
-import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { COLORS } from "../../constants/theme";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { formatStreetLine } from "../../utils/addresses";
 import { isVisited } from "../../utils/propertyEntries";
 import Touchable from "../controls/Touchable";
@@ -22,31 +22,30 @@ const EntryThumbnail = ({ entry, size }) =>
   );
 
 /** A property with the user's own score and the public one. */
-const EntryRow = ({
-  entry,
-  detail,
-  thumbnailSize = 72,
-  className = "py-2.5",
-  onPress,
-}) => (
-  <Touchable
-    className={clsx("flex-row items-center gap-3.5", className)}
-    onPress={() => onPress(entry)}
-  >
-    <EntryThumbnail entry={entry} size={thumbnailSize} />
-    <View className="flex-1">
-      <Typography weight="semibold" numberOfLines={2}>
-        {formatStreetLine(entry.property)}
-      </Typography>
-      {detail ? (
-        <Typography variant="small" tone="secondary" numberOfLines={1}>
-          {detail}
+const EntryRow = ({ entry, detail, onPress }) => {
+  const isNarrowScreen = useIsNarrowScreen();
+  return (
+    <Touchable
+      className="flex-row items-center gap-3.5 py-3"
+      onPress={() => onPress(entry)}
+    >
+      <EntryThumbnail entry={entry} size={isNarrowScreen ? 60 : 76} />
+      <View className="flex-1">
+        <Typography weight="semibold" numberOfLines={2}>
+          {formatStreetLine(entry.property)}
         </Typography>
-      ) : null}
-      <EntryScoreBadges entry={entry} />
-    </View>
-    <Icon name="chevron-right" size={18} tone="secondary" />
-  </Touchable>
-);
+        {detail ? (
+          <Typography variant="small" tone="secondary">
+            {detail}
+          </Typography>
+        ) : null}
+        <EntryScoreBadges entry={entry} />
+      </View>
+      {isNarrowScreen ? null : (
+        <Icon name="chevron-right" size={18} tone="secondary" />
+      )}
+    </Touchable>
+  );
+};
 
 export default EntryRow;

@@ -36,7 +36,7 @@ describe("Add home here", () => {
     await renderMapScreen({ data: { geoResults } });
 
     longPressMap();
-    await pressButton("712 Ashbury St");
+    await pressButton("Use 712 Ashbury St, San Francisco");
 
     expect(screen.getByLabelText("Address")).toHaveDisplayValue(
       "712 Ashbury St",

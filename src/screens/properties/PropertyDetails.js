@@ -14,6 +14,7 @@ import AskAgentNotice from "../../components/requests/AskAgentNotice";
 import PublicScoreSummary from "../../components/scores/PublicScoreSummary";
 import { usePropertyRefresh } from "../../hooks/properties/useProperty";
 import { useVisitStart } from "../../hooks/properties/useVisitStart";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
 import ShareModal from "../../modals/sharing/ShareModal";
 import { formatStreetLine } from "../../utils/addresses";
@@ -23,6 +24,7 @@ import ClaimSection from "../listings/ClaimSection";
 const PropertyDetails = ({ entry }) => {
   const { property, visits } = entry;
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const refreshProperty = usePropertyRefresh(property.id);
   const { startVisit, visitedEntry, clearVisitedEntry } = useVisitStart();
   const [isSharing, setIsSharing] = useState(false);
@@ -45,11 +47,13 @@ const PropertyDetails = ({ entry }) => {
           <Button
             label="Write review"
             variant="secondary"
+            isCompact={isNarrowScreen}
             className="grow"
             onPress={() => navigation.navigate("ReviewEditor", { property })}
           />
           <Button
             label="Record my visit"
+            isCompact={isNarrowScreen}
             className="grow"
             onPress={() => startVisit(property)}
           />
