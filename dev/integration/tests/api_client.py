@@ -4,13 +4,13 @@ from uuid import uuid4
 import httpx
 from PIL import Image
 
-from dev.integration.tests.processes import TIMEOUT_SECONDS
+from dev.production.environment import PROXY_HEADERS
+from dev.production.processes import TIMEOUT_SECONDS
 
 
 def create_client(api_url):
     """Return a client that calls the server as its TLS proxy would."""
-    headers = {"X-Forwarded-Proto": "https"}
-    return httpx.Client(base_url=api_url, headers=headers, timeout=TIMEOUT_SECONDS)
+    return httpx.Client(base_url=api_url, headers=PROXY_HEADERS, timeout=TIMEOUT_SECONDS)
 
 
 def request_code(client):

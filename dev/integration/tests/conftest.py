@@ -2,7 +2,6 @@
 
 import os
 import secrets
-from urllib.parse import urlsplit
 
 import boto3
 import pytest
@@ -12,13 +11,14 @@ from moto.server import ThreadedMotoServer
 from dev.integration.tests.api_client import register_buyer
 from dev.integration.tests.fault_proxy import FaultProxy
 from dev.integration.tests.inbox import Inbox
-from dev.integration.tests.processes import (
-    SERVER_DIRECTORY,
+from dev.production.environment import build_production_env
+from dev.production.processes import (
     build_python_command,
     find_free_port,
     is_listening,
     run_process,
     run_python,
+    run_redis,
     wait_until,
 )
 
@@ -35,10 +35,7 @@ def log_path(work_directory):
 
 @pytest.fixture(scope="session")
 def redis_proxy(log_path):
-    port = find_free_port()
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with run_process(command, log_path):
-        wait_until(lambda: is_listening(port))
+    with run_redis(log_path) as port:
         yield FaultProxy(port)
 
 
@@ -79,23 +76,17 @@ def bucket(storage_proxy):
 
 @pytest.fixture(scope="session")
 def production_env(redis_proxy, smtp_proxy, bucket, work_directory):
-    url = urlsplit(os.environ.get("DATABASE_URL", "postgres:///porchnote"))
-    return {
-        "PATH": os.environ["PATH"],
-        "PYTHONPATH": str(SERVER_DIRECTORY.parent),
-        "DJANGO_SETTINGS_MODULE": "config.settings.production",
-        "SECRET_KEY": secrets.token_urlsafe(50),
-        "ALLOWED_HOSTS": "127.0.0.1",
-        "CONTACT_EMAIL": "hello@example.com",
-        "DATABASE_URL": f"postgres://{url.netloc}{url.path}_{secrets.token_hex(4)}?{url.query}",
-        "REDIS_URL": f"redis://127.0.0.1:{redis_proxy.port}",
-        "EMAIL_URL": f"smtp://127.0.0.1:{smtp_proxy.port}",
-        "STATIC_ROOT": str(work_directory / "static"),
+    env = build_production_env(
+        database_suffix=secrets.token_hex(4),
+        redis_port=redis_proxy.port,
+        email_url=f"smtp://127.0.0.1:{smtp_proxy.port}",
+        static_root=work_directory / "static",
+    )
+    return env | {
         "S3_ENDPOINT_URL": bucket.meta.client.meta.endpoint_url,
         "S3_BUCKET_NAME": bucket.name,
         "S3_ACCESS_KEY": "test",
         "S3_SECRET_KEY": "test",
-        "THROTTLE_RATE_OVERRIDE": "10000/s",
     }
 
 

@@ -2,7 +2,7 @@ import re
 
 from aiosmtpd.handlers import Message
 
-from dev.integration.tests.processes import wait_until
+from dev.production.processes import wait_until
 
 
 class Inbox(Message):

@@ -4,7 +4,7 @@ from PIL import Image
 from websockets.sync.client import connect
 
 from dev.integration.tests.api_client import register_buyer, save_visit, upload_photo
-from dev.integration.tests.processes import TIMEOUT_SECONDS, wait_until
+from dev.production.processes import TIMEOUT_SECONDS, wait_until
 
 
 def list_stored_keys(bucket):

@@ -2,7 +2,7 @@ import psycopg
 import pytest
 
 from dev.integration.tests.api_client import create_client, request_code, save_visit, upload_photo
-from dev.integration.tests.processes import run_python, wait_until
+from dev.production.processes import run_python, wait_until
 
 FAULTS = ["refusing", "silent"]
 SAVE_TIMEOUT_SECONDS = 2

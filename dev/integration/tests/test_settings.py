@@ -1,6 +1,6 @@
 import pytest
 
-from dev.integration.tests.processes import run_python
+from dev.production.processes import run_python
 
 
 def test_production_settings_pass_the_deployment_check(production_env):

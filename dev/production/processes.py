@@ -1,18 +1,26 @@
+"""Runs the server's commands and background processes on this machine."""
+
 import os
+import shlex
 import signal
 import socket
 import subprocess
 import sys
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import TypeVar
 
 from tenacity import Retrying, retry_if_not_result, stop_after_delay, wait_fixed
 
-SERVER_DIRECTORY = Path(__file__).parents[3] / "server"
+SERVER_DIRECTORY = Path(__file__).parents[2] / "server"
 TIMEOUT_SECONDS = 90
 
+Environment = dict[str, str]
+T = TypeVar("T")
 
-def wait_until(get_value):
+
+def wait_until(get_value: Callable[[], T]) -> T:
     """Return the first truthy result of `get_value`."""
     retrying = Retrying(
         retry=retry_if_not_result(bool),
@@ -22,33 +30,39 @@ def wait_until(get_value):
     return retrying(get_value)
 
 
-def find_free_port():
+def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
 
 
-def is_listening(port):
+def is_listening(port: int) -> bool:
     with socket.socket() as probe:
         return probe.connect_ex(("127.0.0.1", port)) == 0
 
 
-def build_python_command(arguments):
-    return [sys.executable, "-m", *arguments.split()]
+def build_python_command(arguments: str) -> list[str]:
+    return [sys.executable, "-m", *shlex.split(arguments)]
 
 
-def run_python(arguments, env, *, check=True):
+def run_python(
+    arguments: str, env: Environment, *, check: bool = True
+) -> subprocess.CompletedProcess[str]:
+    """Run a module and capture its output. With `check`, its errors go to this process's stderr."""
     return subprocess.run(  # noqa: S603
         build_python_command(arguments),
         cwd=SERVER_DIRECTORY,
         env=env,
         check=check,
-        capture_output=not check,
+        stdout=subprocess.PIPE,
+        stderr=None if check else subprocess.PIPE,
         text=True,
     )
 
 
 @contextmanager
-def run_process(command, log_path, env=None):
+def run_process(
+    command: list[str], log_path: Path, env: Environment | None = None
+) -> Iterator[None]:
     """Run `command` in the background, and kill it and its children on exit."""
     with log_path.open("a") as log_file:
         process = subprocess.Popen(  # noqa: S603
@@ -64,3 +78,13 @@ def run_process(command, log_path, env=None):
     finally:
         os.killpg(process.pid, signal.SIGKILL)
         process.wait()
+
+
+@contextmanager
+def run_redis(log_path: Path) -> Iterator[int]:
+    """Run an empty Redis on a free loopback port, and yield that port."""
+    port = find_free_port()
+    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+    with run_process(command, log_path):
+        wait_until(lambda: is_listening(port))
+        yield port
