@@ -86,6 +86,7 @@ test("a visit dragged to the top stays there after a restart", async ({
   await expect(getVisitRows(page).first()).toHaveAccessibleName(
     /^1 30 Cedar St/,
   );
+  await expect(page.getByRole("dialog")).toBeHidden();
   await page.reload();
   await openTab(page, "My homes");
 

@@ -157,8 +157,8 @@ test("sync states", async ({ openDevice }) => {
 
   await page.route("**/photos", (route) =>
     route.fulfill({
-      status: 400,
-      json: { code: "photo_invalid", message: "", fieldErrors: {} },
+      status: 413,
+      json: { code: "body_too_large", message: "", fieldErrors: {} },
     }),
   );
   await updateDeviceSettings(page, { isOffline: false });

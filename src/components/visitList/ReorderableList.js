@@ -15,6 +15,7 @@ const DROP_SPRING = { damping: 30, mass: 0.5, stiffness: 450 };
  */
 const ReorderableList = ({
   ids,
+  isDraggable,
   renderRow,
   onReorder,
   onHandlePress,
@@ -71,10 +72,10 @@ const ReorderableList = ({
   const renderItem = ({ item: { id }, isActive, drag }) =>
     renderRow(id, {
       isLifted: isActive,
-      onDragStart: drag,
+      onDragStart: isDraggable ? drag : undefined,
       onHandlePress: () => {
         // The handle travels with the pointer, so the end of a drag can also arrive as a press.
-        if (isDragging && hasMovedRef.current) return;
+        if (isDraggable && hasMovedRef.current) return;
         resetRow(id);
         onHandlePress(id);
       },
@@ -95,6 +96,8 @@ const ReorderableList = ({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
+      // Disables the scroll gesture, which would otherwise cancel the drag of a lifted row.
+      enabled={!isDragging}
       animationConfig={DROP_SPRING}
       refreshControl={
         <RefreshControl enabled={!isDragging} {...refreshProps} />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { formatStreetLine } from "../../utils/addresses";
 import { formatListingSummary } from "../../utils/listingAttributes";
 import { formatScore } from "../../utils/scores";
+import { joinDetails } from "../../utils/text";
 import { describeVisitDate } from "../../utils/visitLabels";
 import Typography from "../display/Typography";
 import RankedThumbnail from "../photos/RankedThumbnail";
@@ -12,7 +13,12 @@ import RankedThumbnail from "../photos/RankedThumbnail";
 import VisitBadges from "./VisitBadges";
 
 const VisitRowContent = ({ visit, thumbnailSize, isCompact }) => {
+  const summary =
+    formatListingSummary(visit.listingAttributes) || describeVisitDate(visit);
+  const score = formatScore(visit.computedScore);
   const isScored = visit.computedScore !== null;
+  // A compact row has no room for a column as wide as "Unscored".
+  const hasScoreColumn = isScored || !isCompact;
   return (
     <>
       <RankedThumbnail
@@ -29,17 +35,18 @@ const VisitRowContent = ({ visit, thumbnailSize, isCompact }) => {
           {formatStreetLine(visit.property)}
         </Typography>
         <Typography variant={isCompact ? "caption" : "small"} tone="secondary">
-          {formatListingSummary(visit.listingAttributes) ||
-            describeVisitDate(visit)}
+          {hasScoreColumn ? summary : joinDetails(summary, score)}
         </Typography>
         <VisitBadges visit={visit} />
       </View>
-      <Typography
-        variant={isScored ? "subtitle" : "caption"}
-        tone={isScored ? "default" : "secondary"}
-      >
-        {formatScore(visit.computedScore)}
-      </Typography>
+      {hasScoreColumn ? (
+        <Typography
+          variant={isScored ? "subtitle" : "caption"}
+          tone={isScored ? "default" : "secondary"}
+        >
+          {score}
+        </Typography>
+      ) : null}
     </>
   );
 };

@@ -45,12 +45,11 @@ const RankedVisitList = ({ visitIds, header, emptyState }) => {
     ].filter(Boolean);
   };
 
-  const renderRow = (visitId, { onDragStart, ...rowProps }) => (
+  const renderRow = (visitId, rowProps) => (
     <VisitRow
       {...rowProps}
       visitId={visitId}
       getActions={getActions}
-      onDragStart={isDraggable ? onDragStart : undefined}
       onPress={() => navigation.navigate("VisitDetail", { visitId })}
     />
   );
@@ -59,6 +58,7 @@ const RankedVisitList = ({ visitIds, header, emptyState }) => {
     <>
       <ReorderableList
         ids={visitIds}
+        isDraggable={isDraggable}
         renderRow={renderRow}
         ListHeaderComponent={header}
         ListFooterComponent={isDraggable ? DragHint : null}

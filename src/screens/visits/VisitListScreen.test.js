@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { refuseWith } from "../../../dev/fakes/api/responses";
+import { refuseField } from "../../../dev/fakes/api/responses";
 import { buildGuest } from "../../../dev/fakes/factories/accounts";
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
@@ -139,7 +139,7 @@ it("uploads a failed photo again from its retry badge", async () => {
   const visit = buildVisit({ syncState: "local", photos: [buildPhoto()] });
   const { fakeApi } = await renderList({
     data: { visits: [visit], properties: [visit.property] },
-    handlers: { "POST /photos": refuseWith(400, "photo_invalid") },
+    handlers: { "POST /photos": refuseField("file", "invalid_image") },
   });
   await screen.findByText("Retry 1 photo");
 

@@ -71,6 +71,7 @@ it("renders only its row and the overall score for a score tap", async () => {
 it("renders one row of 300 when a photo finishes uploading", async () => {
   const uploadingVisit = buildVisit({
     property: buildProperty({ address: "87 Delmar St" }),
+    scores: { light: 4 },
     listingAttributes: { price: 899_000 },
     photos: [buildPhoto(), buildPhoto()],
     syncState: "local",
@@ -91,7 +92,7 @@ it("renders one row of 300 when a photo finishes uploading", async () => {
   });
 
   expect(rendered).toEqual({
-    texts: [1, "87 Delmar St", "$899K", "Uploading 2 of 2", "Unscored"],
+    texts: [1, "87 Delmar St", "$899K", "Uploading 2 of 2", "4.0"],
     photoCount: 1,
   });
 });
