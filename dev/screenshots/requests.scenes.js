@@ -73,7 +73,7 @@ test("requests and threads", async ({ openDevice }) => {
     route.fulfill({ status: 204 }),
   );
   await pressRow(page, "612 Clayton St");
-  await captureAfterText(page, "New question", "requests-thread-answered");
+  await captureAfterText(page, "Ask more", "requests-thread-answered");
 
   await pressButton(page, "Back");
   await pressRow(page, "1428 Waller St");
@@ -173,7 +173,7 @@ test("longest thread", async ({ openDevice }) => {
   await openTab(page, "Requests");
   await captureAfterText(page, "days left", "requests-list-longest");
   await pressRow(page, "Answered");
-  await captureAfterText(page, "New question", "requests-thread-longest");
+  await captureAfterText(page, "Ask more", "requests-thread-longest");
 
   const agentPage = await openDevice(agent);
   await openTab(agentPage, "Inbox");

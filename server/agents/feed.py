@@ -15,12 +15,13 @@ def list_feed_reviews(*, follower: User, reviews: QuerySet[Review], limit: int) 
     They can come only from the `limit` agents with the newest reviews, and from the newest `limit`
     reviews of each. Both steps read only the index published_reviews_by_author.
     """
+    blocked_authors = follower.blocks.values("author")
+    follows = follower.follows.filter(agent__is_active=True).exclude(agent__in=blocked_authors)
     agent_reviews = reviews.filter(author=OuterRef("agent")).order_by(*FEED_ORDERING)
+
     sort_key = Func("created_at", "id", function="ROW", output_field=Field())
     newest_sort_key = Subquery(agent_reviews.values(sort_key=sort_key)[:1])
-    leading_follows = follower.follows.exclude(agent__in=follower.blocks.values("author")).order_by(
-        newest_sort_key.desc(nulls_last=True)
-    )[:limit]
+    leading_follows = follows.order_by(newest_sort_key.desc(nulls_last=True))[:limit]
 
     newest_ids = ArraySubquery(agent_reviews.values("id")[:limit])
     candidate_ids = follower.follows.filter(pk__in=leading_follows).values(

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 
 from accounts.models import AgentProfile, User
 from geocoding.text.states import STATE_NAMES
@@ -11,13 +11,17 @@ SUGGESTION_COUNT = 5
 
 def list_agents() -> QuerySet[AgentProfile]:
     """Return the profiles of active agents, each with its `user` and `review_count`."""
-    reviews = Review.objects.filter_published().filter(author=OuterRef("pk"))
+    reviews = _list_reviews_of_outer_agent()
     review_count = reviews.values(count=Func("pk", function="COUNT", output_field=IntegerField()))
     return (
         AgentProfile.objects.filter(user__is_active=True)
         .select_related("user")
         .annotate(review_count=Subquery(review_count))
     )
+
+
+def _list_reviews_of_outer_agent() -> QuerySet[Review]:
+    return Review.objects.filter_published().filter(author=OuterRef("pk"))
 
 
 def search_agents(search_text: str) -> QuerySet[AgentProfile]:
@@ -40,7 +44,7 @@ def suggest_agents(viewer: User) -> QuerySet[AgentProfile]:
     """Return agents for `viewer` to follow, first those in states where they have visited homes."""
     return (
         list_agents()
-        .filter(review_count__gt=0)
+        .filter(Exists(_list_reviews_of_outer_agent()))
         .exclude(user=viewer)
         .exclude(user__in=viewer.follows.values("agent"))
         .exclude(user__received_blocks__blocker=viewer)

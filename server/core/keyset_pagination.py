@@ -16,9 +16,7 @@ class KeysetPagination(NewestFirstPagination):
     field has many ties. This cursor holds the last row's ordering values and nothing else.
     """
 
-    def paginate_queryset(
-        self, queryset: QuerySet[Any, Any], request: Request, view: Any = None
-    ) -> list[Any]:
+    def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
         if cursor := request.query_params.get(self.cursor_query_param):
             queryset = queryset.filter(self._build_cursor_filter(cursor))
         rows = self.fetch_rows(queryset.order_by(*self.ordering), request, self.page_size + 1)

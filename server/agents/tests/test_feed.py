@@ -60,6 +60,14 @@ def test_blocked_agent_is_omitted(buyer):
     assert list_feed_ids(buyer) == []
 
 
+def test_suspended_agent_is_omitted(buyer):
+    agent = ReviewFactory(author=create_followed_agent(buyer)).author
+    agent.is_active = False
+    agent.save()
+
+    assert list_feed_ids(buyer) == []
+
+
 def test_agents_without_reviews_do_not_displace_one_with_a_review(buyer):
     agents = [create_followed_agent(buyer) for _ in range(25)]
     review = ReviewFactory(author=agents[-1])

@@ -28,4 +28,5 @@ class ReviewStatsListView(ListAPIView):
     pagination_class = MostReadPagination
 
     def get_queryset(self) -> QuerySet[Review]:
-        return get_request_user(self.request).reviews.select_related("property")
+        # A join would read the property of every review before sorting, not only of one page.
+        return get_request_user(self.request).reviews.prefetch_related("property")

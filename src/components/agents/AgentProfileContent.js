@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
-import EmptyState from "../feedback/EmptyState";
 import Notice from "../display/Notice";
+import EmptyState from "../feedback/EmptyState";
 import PagedList from "../layout/PagedList";
 import Section from "../layout/Section";
 import ReviewCard from "../reviews/ReviewCard";

@@ -20,7 +20,7 @@ const AvailabilitySwitch = () => {
         subtitle={
           acceptsRequests
             ? `For homes in ${REGION_NAMES[agentProfile.region]}`
-            : "Buyers can't ask you for now"
+            : "Buyers can't ask you"
         }
         value={acceptsRequests}
         disabled={update.isPending}

@@ -9,7 +9,7 @@ const CannotAskNotice = ({ openRequestId }) => {
     <Notice
       icon="clock"
       tone="rating"
-      title="You've already asked about this home"
+      title="You already asked about this home"
       message="You can ask again once that request is answered or withdrawn."
       onPress={() =>
         navigation.navigate("RequestThread", { requestId: openRequestId })

@@ -21,7 +21,7 @@ const RequestThreadActions = ({ request, onWithdraw }) => {
     return (
       <>
         <Button
-          label="New question"
+          label="Ask more"
           variant="secondary"
           className="grow basis-32"
           onPress={() => navigation.navigate("AskAgent", { property })}

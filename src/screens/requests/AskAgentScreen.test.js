@@ -65,7 +65,7 @@ it("requires a question", async () => {
 it.each([
   ["No agents are available here yet", { hasAvailableAgent: false }],
   [
-    "You've already asked about this home",
+    "You already asked about this home",
     { openRequestId: buildSentRequest().id },
   ],
 ])("says %p before sending", async (expectedText, requestOptions) => {

@@ -28,7 +28,7 @@ it("clears the tab's badge after the reply is read", async () => {
   await screen.findByRole("tab", { name: "Requests, 1 new" });
 
   await pressButton(/731 Ashbury St/);
-  await screen.findByRole("button", { name: "New question" });
+  await screen.findByRole("button", { name: "Ask more" });
   await pressButton("Back");
 
   expect(await screen.findByLabelText("Requests")).toBeOnTheScreen();
