@@ -8,7 +8,7 @@ import { runSimulation } from "./support/simulation";
 
 const SEEDS = Array.from(
   { length: Number(process.env.SEED_COUNT ?? 2) },
-  (_, index) => index + 1,
+  (_, index) => Number(process.env.FIRST_SEED ?? 1) + index,
 );
 
 const summarizeVisit = (visit) => ({
