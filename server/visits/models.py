@@ -49,7 +49,8 @@ class Visit(models.Model):
     """A buyer's private record of a property."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
-    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="visits")
+    # Indexed by one_visit_per_user_and_rank.
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="visits", db_index=False)
     property = models.ForeignKey(Property, on_delete=models.PROTECT, related_name="visits")
     visited_on = models.DateField()
     note = models.TextField(blank=True)

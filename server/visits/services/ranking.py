@@ -2,8 +2,9 @@
 
 from uuid import UUID
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, Func, IntegerField, UUIDField, Value
 
 from accounts.models import User
 from core.errors import BadRequestError
@@ -29,14 +30,19 @@ def release_rank(user: User, rank: int) -> None:
 def reorder_visits(*, user: User, visit_ids: list[UUID]) -> None:
     """Put `visit_ids` in that order. Unknown ids are ignored, and omitted ones keep their ranks."""
     lock_visits(user)
-    ranks_by_id = dict(user.visits.values_list("id", "rank"))
-    known_ids = [visit_id for visit_id in dict.fromkeys(visit_ids) if visit_id in ranks_by_id]
-    available_ranks = sorted(ranks_by_id[visit_id] for visit_id in known_ids)
-    moved_visits = [
-        Visit(id=visit_id, rank=rank)
-        for visit_id, rank in zip(known_ids, available_ranks, strict=True)
-        if rank != ranks_by_id[visit_id]
+    stored_ids = list(user.visits.order_by("rank").values_list("id", flat=True))
+    known_ids = set(stored_ids) & set(visit_ids)
+    requested_ids = (visit_id for visit_id in dict.fromkeys(visit_ids) if visit_id in known_ids)
+    ordered_ids = [
+        next(requested_ids) if visit_id in known_ids else visit_id for visit_id in stored_ids
     ]
-    if moved_visits:
-        Visit.objects.bulk_update(moved_visits, ["rank"])
+    if ordered_ids != stored_ids:
+        _save_ranks(user, ordered_ids)
         notify_devices(user.id)
+
+
+def _save_ranks(user: User, ordered_ids: list[UUID]) -> None:
+    # `bulk_update` would compile one CASE branch per visit, which takes longer than the update.
+    id_array = Value(ordered_ids, ArrayField(UUIDField()))
+    rank = Func(id_array, "id", function="ARRAY_POSITION", output_field=IntegerField())
+    user.visits.exclude(rank=rank).update(rank=rank)

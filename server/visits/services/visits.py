@@ -70,7 +70,8 @@ def save_visit(
     visit.property = _get_property(property_id)
     visit.computed_score = compute_score(visit.scores, visit.overall_override)
     save_new_version(visit, mutation_id)
-    _label_photos(visit, photo_labels)
+    if photo_labels:
+        _label_photos(visit, photo_labels)
     return MutationResult(visit, version=visit.version)
 
 
