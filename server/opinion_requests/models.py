@@ -43,6 +43,8 @@ class OpinionRequest(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     buyer = models.ForeignKey(User, on_delete=models.CASCADE, related_name="opinion_requests")
     property = models.ForeignKey(Property, on_delete=models.PROTECT, related_name="+")
+    # Repeats `property.region`, so that an inbox reads only the requests of its own state.
+    region = models.CharField(max_length=2)
     agent = models.ForeignKey(AgentProfile, null=True, on_delete=models.SET_NULL, related_name="+")
     is_direct = models.BooleanField()
     question = models.CharField(max_length=MAX_TEXT_LENGTH)
@@ -73,6 +75,11 @@ class OpinionRequest(models.Model):
                 name="open_requests_by_age",
                 fields=["created_at"],
                 condition=Q(status=RequestStatus.OPEN),
+            ),
+            models.Index(
+                name="open_requests_by_region",
+                fields=["region"],
+                condition=Q(status=RequestStatus.OPEN, is_direct=False),
             ),
         ]
 

@@ -48,7 +48,7 @@ def list_received_requests(agent: AgentProfile) -> OpinionRequestQuerySet:
     """Return the requests addressed to `agent`, in any status, each with a `created_on` date."""
     is_addressed = Q(agent=agent)
     if agent.accepts_requests:
-        is_addressed |= Q(is_direct=False, property__region=agent.region)
+        is_addressed |= Q(is_direct=False, region=agent.region)
     if not agent.verified:
         is_addressed = Q(agent=agent, status=RequestStatus.ANSWERED)
     return (
@@ -56,7 +56,7 @@ def list_received_requests(agent: AgentProfile) -> OpinionRequestQuerySet:
         .exclude(buyer=agent.user)
         .exclude(property__in=agent.user.claims.values("property"))
         .exclude(declines__agent=agent)
-        .select_related("property")
+        .prefetch_related("property")
         .annotate(created_on=TruncDate("created_at"))
     )
 

@@ -51,6 +51,7 @@ def create_request(
     request = OpinionRequest.objects.create(
         buyer=buyer,
         property=target_property,
+        region=target_property.region,
         agent_id=agent_id,
         is_direct=agent_id is not None,
         question=question,

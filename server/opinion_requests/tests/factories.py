@@ -13,6 +13,7 @@ class OpinionRequestFactory(factory.django.DjangoModelFactory):
 
     buyer = factory.SubFactory(BuyerFactory)
     property = factory.SubFactory(PropertyFactory)
+    region = factory.SelfAttribute("property.region")
     agent = None
     is_direct = factory.LazyAttribute(lambda request: request.agent is not None)
     question = "Is the price fair?"
