@@ -27,7 +27,8 @@ def get_group_name(user_id: UUID) -> str:
 def publish_event(*, event_type: EventType, user_ids: Iterable[UUID]) -> None:
     """Send `event_type` to every device of `user_ids` after the transaction commits."""
     group_names = [get_group_name(user_id) for user_id in user_ids]
-    dispatch_after_commit(lambda: async_to_sync(_send_event)(event_type, group_names))
+    if group_names:
+        dispatch_after_commit(lambda: async_to_sync(_send_event)(event_type, group_names))
 
 
 async def _send_event(event_type: EventType, group_names: list[str]) -> None:

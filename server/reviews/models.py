@@ -40,7 +40,7 @@ class ReviewQuerySet(models.QuerySet["Review"]):
     def filter_visible(self, viewer: User) -> Self:
         """Keep `viewer`'s own reviews, and published ones by authors that `viewer` allows."""
         return self.filter(Q(status=ReviewStatus.PUBLISHED) | Q(author=viewer)).exclude(
-            author__received_blocks__blocker=viewer
+            author__in=viewer.blocks.values("author")
         )
 
     def prefetch_details(self) -> Self:
