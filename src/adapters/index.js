@@ -14,6 +14,7 @@ import { createMapView } from "./map/createMapView";
 import { createNetwork } from "./network";
 import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
+import { createSplashScreen } from "./splashScreen";
 import tokenStorage from "./tokenStorage";
 
 /** The phone's implementation of everything that a browser or a test cannot run. */
@@ -30,6 +31,7 @@ export default {
   haptics,
   linkSharing,
   location,
+  splashScreen: createSplashScreen(),
   tokenStorage,
   photoFiles,
   photoPicker,

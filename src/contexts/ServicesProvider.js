@@ -25,6 +25,11 @@ const ServicesProvider = ({ session, children }) => {
     return session.stopServices;
   }, [session]);
 
+  const { splashScreen } = services.adapters;
+  useEffect(() => {
+    if (!isRestoring) splashScreen.hide();
+  }, [isRestoring, splashScreen]);
+
   if (isRestoring) return null;
   return (
     <ServicesContext key={userId} value={contextValue}>

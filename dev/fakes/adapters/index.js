@@ -21,6 +21,7 @@ export const createFakeAdapters = (overrides) => ({
   haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
   linkSharing: { copyLink: jest.fn(), sendLink: jest.fn() },
   location: createFakeLocation(),
+  splashScreen: { hide: jest.fn() },
   tokenStorage: createFakeTokenStorage(),
   photoFiles: createFakePhotoFiles(),
   photoPicker: createFakePhotoPicker(),

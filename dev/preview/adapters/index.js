@@ -31,6 +31,7 @@ export default {
   haptics: { playSelection: () => {}, playImpact: () => {} },
   linkSharing,
   location,
+  splashScreen: { hide: () => {} },
   tokenStorage,
   photoFiles,
   photoPicker,
