@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
@@ -45,16 +46,27 @@ const ToastMessage = ({
   );
 };
 
+// The library's own `avoidKeyboard` does nothing on Android, and covers the action bar on iOS.
+const KeyboardAwareToast = (toastProps) => (
+  <KeyboardStickyView
+    style={{ width: "100%" }}
+    offset={{ opened: useSafeAreaInsets().bottom }}
+  >
+    <ToastMessage {...toastProps} />
+  </KeyboardStickyView>
+);
+
 // The library renders its "success" type, off screen, until the first toast is shown.
 const TOAST_CONFIG = {
   success: () => null,
-  message: (toast) => <ToastMessage {...toast} />,
+  message: (toast) => <KeyboardAwareToast {...toast} />,
 };
 
 const ToastHost = () => (
   <Toast
     config={TOAST_CONFIG}
     position="bottom"
+    avoidKeyboard={false}
     bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
   />
 );
