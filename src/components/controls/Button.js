@@ -1,6 +1,10 @@
 import { clsx } from "clsx";
 import { LinearGradient } from "expo-linear-gradient";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 
 import { COLORS, TONE_COLORS } from "../../constants/theme";
 import Icon from "../display/Icon";
@@ -21,6 +25,9 @@ const VARIANTS = {
   dangerText: { tone: "danger" },
 };
 
+// Above this scale a label outgrows a fixed basis, so a row of buttons wraps by their labels.
+const MAX_FIXED_BASIS_FONT_SCALE = 1.15;
+
 const Button = ({
   label,
   icon,
@@ -29,9 +36,13 @@ const Button = ({
   isLoading = false,
   disabled = false,
   className,
+  style,
   ...touchableProps
 }) => {
   const { className: variantClassName, tone } = VARIANTS[variant];
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_FIXED_BASIS_FONT_SCALE;
+
   return (
     <Touchable
       aria-label={label}
@@ -44,6 +55,7 @@ const Button = ({
         variantClassName,
         className,
       )}
+      style={hasLargeText ? [style, { flexBasis: "auto" }] : style}
       {...touchableProps}
     >
       {variant === "gradient" ? (

@@ -50,7 +50,13 @@ const PartnerScoreTable = ({ visit, partnerVisit, partnerName }) => {
             disagreementKeys.includes(key) && "bg-rating-subtle",
           )}
         >
-          <Typography weight="medium" className="flex-1" aria-hidden>
+          <Typography
+            weight="medium"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="flex-1"
+            aria-hidden
+          >
             {label}
           </Typography>
           <CategoryScore

@@ -80,6 +80,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
       />
       <Typography
         tone="inverse"
+        maxFontSizeMultiplier={1.4}
         className="min-h-16 px-gutter py-2 text-center"
       >
         {photo.caption}
