@@ -2,12 +2,15 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { clsx } from "clsx";
 import { cssInterop } from "nativewind";
 import { useContext } from "react";
-import { TextInput } from "react-native";
+import { Platform, TextInput } from "react-native";
 
 import { COLORS } from "../../constants/theme";
 import InsideSheetContext from "../../contexts/InsideSheetContext";
 
 cssInterop(BottomSheetTextInput, { className: "style" });
+
+// iOS draws the caret in this colour. Android would draw an opaque highlight with it.
+const SELECTION_COLOR = Platform.select({ ios: COLORS.accent.DEFAULT });
 
 /** An unframed input. In a sheet it is the sheet's own input, which lifts it over the keyboard. */
 const BaseTextInput = ({ className, ...inputProps }) => {
@@ -18,6 +21,7 @@ const BaseTextInput = ({ className, ...inputProps }) => {
     <Input
       placeholderTextColor={COLORS.foreground.secondary}
       cursorColor={COLORS.accent.DEFAULT}
+      selectionColor={SELECTION_COLOR}
       className={clsx("min-w-0 flex-1 text-foreground", className)}
       {...inputProps}
     />

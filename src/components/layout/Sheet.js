@@ -4,13 +4,24 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER_WIDTH } from "../../constants/theme";
 import InsideSheetContext from "../../contexts/InsideSheetContext";
 import { useBackButton } from "../../hooks/useBackButton";
 import Typography from "../display/Typography";
+
+// Keeps VoiceOver out of the screen behind. A native View ignores `aria-modal`.
+const Container = ({ children }) => (
+  <View
+    accessibilityViewIsModal
+    pointerEvents="box-none"
+    style={StyleSheet.absoluteFill}
+  >
+    {children}
+  </View>
+);
 
 const Backdrop = (props) => (
   <BottomSheetBackdrop
@@ -57,6 +68,8 @@ const Sheet = ({ title, subtitle, onClose, children }) => {
       stackBehavior="push"
       topInset={insets.top}
       keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

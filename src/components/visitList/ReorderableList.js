@@ -95,6 +95,7 @@ const ReorderableList = ({
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       activationDistance={isDragging ? 1 : IDLE_ACTIVATION_DISTANCE}
       // Disables the scroll gesture, which would otherwise cancel the drag of a lifted row.
       enabled={!isDragging}
