@@ -1,9 +1,19 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
-import { useForm } from "react-hook-form";
+import { get, set, useForm } from "react-hook-form";
 
 import { getErrorMessage } from "../utils/errors";
 import { showErrorToast } from "../utils/toast";
+
+// Metro resolves @hookform/resolvers to CommonJS, which would bundle React Hook Form a second time.
+const createResolver = (schema) => (values) => {
+  const { data = {}, error } = schema.safeParse(values);
+  const errors = {};
+  for (const { path, code, message } of error?.issues ?? []) {
+    const name = path.join(".");
+    if (!get(errors, name)) set(errors, name, { type: code, message });
+  }
+  return { values: data, errors };
+};
 
 const showSubmitError = (form, error) => {
   const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
@@ -24,7 +34,7 @@ const showSubmitError = (form, error) => {
  * the values stay and the error appears beside its field, or as a toast.
  */
 export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const pendingSubmitRef = useRef(null);
 
   const validateAndSubmit = form.handleSubmit(async (values) => {

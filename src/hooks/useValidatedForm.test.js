@@ -24,6 +24,22 @@ it("submits the parsed values once for two simultaneous calls", async () => {
   expect(onSubmit.mock.calls).toEqual([[{ body: "Bright" }]]);
 });
 
+it("reports the first failed rule of a nested field", async () => {
+  const text = z.string().min(1, "Fill this in.").min(3, "Write more.");
+  const form = renderHook(() =>
+    useValidatedForm({
+      schema: z.object({ concerns: z.array(z.object({ text })) }),
+      defaultValues: { concerns: [{ text: "" }] },
+    }),
+  ).result;
+
+  await act(() => form.current.submit());
+
+  expect(form.current.getFieldState("concerns.0.text").error.message).toBe(
+    "Fill this in.",
+  );
+});
+
 it("puts a server's field error on that field", async () => {
   const error = new ApiError({
     fieldErrors: { body: [{ code: "max_length" }] },
