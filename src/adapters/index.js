@@ -19,7 +19,8 @@ import tokenStorage from "./tokenStorage";
 
 /** The phone's implementation of everything that a browser or a test cannot run. */
 export default {
-  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  // Paths are appended to it, and the server has no route for "//events".
+  apiUrl: process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, ""),
   // Only React Native's XMLHttpRequest can upload a file by its URI.
   httpAdapter: "xhr",
   supportsDeepLinks: true,
