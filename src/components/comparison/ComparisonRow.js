@@ -19,6 +19,8 @@ const ComparisonCell = ({ cell: { value, text, isBest }, name, hasMeter }) => (
       <Typography
         tone={isBest ? "accent" : "default"}
         weight={isBest ? "bold" : "regular"}
+        // A larger price would wrap inside the number.
+        maxFontSizeMultiplier={1.2}
         className="shrink tracking-tight"
       >
         {text}

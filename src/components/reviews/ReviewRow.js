@@ -23,7 +23,7 @@ const ReviewRow = ({ review }) => {
         navigation.navigate("ReviewDetail", { reviewId: review.id })
       }
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center justify-between gap-3">
         <AuthorByline
           author={review.author}
           detail={formatElapsedTime(review.createdAt)}
