@@ -7,6 +7,9 @@ import { after, before, describe, test } from "node:test";
 
 import { runExpo } from "../scripts/expo.mjs";
 
+const API_URL = "https://api.porchnote.example";
+const MAX_BYTECODE_BYTES = 5_600_000;
+
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "porchnote-export-"));
 
 const exportBundles = (apiUrl) =>
@@ -37,7 +40,7 @@ test("a release refuses an API address without HTTPS", async () => {
 });
 
 describe("the exported bundles", () => {
-  before(() => exportBundles("https://api.porchnote.example"));
+  before(() => exportBundles(API_URL));
 
   for (const platform of ["ios", "android"]) {
     test(`${platform} holds no dev/ code`, () => {
@@ -52,9 +55,21 @@ describe("the exported bundles", () => {
       );
     });
 
-    test(`${platform} holds no test login`, (context) => {
+    test(`${platform} is within the size budget`, (context) => {
+      const byteCount = readOutput(getBundlePath(platform)).length;
+      context.diagnostic(`${platform} bytecode: ${byteCount} bytes`);
+
+      assert.ok(byteCount <= MAX_BYTECODE_BYTES);
+    });
+
+    test(`${platform} holds the API address`, () => {
       const bytecode = readOutput(getBundlePath(platform));
-      context.diagnostic(`${platform} bytecode: ${bytecode.length} bytes`);
+
+      assert.ok(bytecode.includes(API_URL));
+    });
+
+    test(`${platform} holds no test login`, () => {
+      const bytecode = readOutput(getBundlePath(platform));
 
       assert.equal(bytecode.includes("open-house-demo"), false);
     });

@@ -85,6 +85,13 @@ test("Android has the splash image", () => {
   );
 });
 
+test("Android stays light when the phone is in dark mode", () => {
+  assert.match(
+    readFile(`${ANDROID_RESOURCES}/values/strings.xml`),
+    /"expo_system_ui_user_interface_style"[^>]*>light</,
+  );
+});
+
 test("iOS opens porchnote:// links", () => {
   assert.match(
     readFile(IOS_INFO_PLIST),
