@@ -69,7 +69,11 @@ const VisitListScreen = () => {
       offlineMessage="Offline. Your changes will sync when you reconnect."
     >
       {hasVisits && filter ? (
-        <VisitFilterBar filter={filter} onChange={updateFilter} />
+        <VisitFilterBar
+          filter={filter}
+          onChange={updateFilter}
+          onClose={closeFilter}
+        />
       ) : null}
       {hasVisits && !filter ? (
         <VisitListChips onSortPress={sortByScore} />
