@@ -55,6 +55,9 @@ class User(AbstractBaseUser, PermissionsMixin):
                 condition=Q(role=Role.GUEST) ^ Q(email__isnull=False),
             ),
         ]
+        indexes = [
+            models.Index(name="suspended_users", fields=["id"], condition=Q(is_active=False))
+        ]
 
     def __str__(self) -> str:
         return self.display_name

@@ -72,14 +72,9 @@ class OpinionRequest(models.Model):
         ]
         indexes = [
             models.Index(
-                name="open_requests_by_age",
-                fields=["created_at"],
-                condition=Q(status=RequestStatus.OPEN),
-            ),
-            models.Index(
                 name="open_requests_by_region",
-                fields=["region"],
-                condition=Q(status=RequestStatus.OPEN, is_direct=False),
+                fields=["region", "is_direct"],
+                condition=Q(status=RequestStatus.OPEN),
             ),
         ]
 

@@ -64,7 +64,9 @@ class Review(models.Model):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     property = models.ForeignKey(Property, on_delete=models.PROTECT, related_name="reviews")
-    author = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="reviews")
+    author = models.ForeignKey(
+        User, null=True, on_delete=models.SET_NULL, related_name="reviews", db_index=False
+    )
     author_role = models.CharField(max_length=5, choices=Role)
     scores = models.JSONField()
     computed_score = models.DecimalField(max_digits=2, decimal_places=1)
@@ -106,6 +108,7 @@ class Review(models.Model):
             ),
         ]
         indexes = [
+            models.Index(name="reviews_by_author", fields=["author", "id"]),
             models.Index(
                 name="published_reviews_by_author",
                 fields=["author", "-created_at", "-id"],
