@@ -13,12 +13,14 @@ MAX_SIMILAR_WORD_COUNT = 5
 
 
 def add_vocabulary(*, words: set[str], property_id: UUID | None = None) -> None:
+    stored_entries = VocabularyWord.objects.filter(word__in=words, property_id=property_id)
+    new_words = words.difference(stored_entries.values_list("word", flat=True))
     # Sorted rows take their locks in one order, so concurrent calls cannot deadlock.
     entries = [
         VocabularyWord(
             word=word, deletion_variants=_list_deletion_variants(word), property_id=property_id
         )
-        for word in sorted(filter(_is_correctable, words))
+        for word in sorted(filter(_is_correctable, new_words))
     ]
     VocabularyWord.objects.bulk_create(entries, ignore_conflicts=True)
 

@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from typing import Any
 
@@ -9,6 +10,9 @@ from geocoding.importing.importer import ImportSummary, import_address_file
 from geocoding.importing.postcode_lookup import PostcodeLookup
 from geocoding.importing.readers import AddressFileError
 from geocoding.models import Address, Postcode, Street, VocabularyWord
+
+# At the default of 700 objects, scanning the batches for cycles takes a fifth of the CPU time.
+GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 
 class Command(BaseCommand):
@@ -26,6 +30,7 @@ class Command(BaseCommand):
                 raise CommandError(f"{path}: No such file.")
         if not Postcode.objects.exists():
             raise CommandError("The index has no ZIP codes. Run load_address_index first.")
+        gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
         postcode_lookup = PostcodeLookup()
         for path in paths:
             try:
