@@ -8,7 +8,9 @@ import Typography from "../display/Typography";
 const ScoreSummary = ({ scores, overallScore = null }) => (
   <View className="flex-row flex-wrap items-center justify-around gap-x-1 gap-y-2 rounded-photo bg-surface-subtle p-2.5">
     {overallScore === null ? null : (
-      <Typography variant="title">{formatScore(overallScore)}</Typography>
+      <Typography variant="title" className="px-1.5">
+        {formatScore(overallScore)}
+      </Typography>
     )}
     {/* The categories wrap as one group, below the overall score on a narrow screen. */}
     <View className="max-w-full grow flex-row flex-wrap justify-around gap-x-1 gap-y-2">
