@@ -6,7 +6,7 @@ import zlib
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from tests.support.calls import roll_back_changes, send_field_value
@@ -71,6 +71,9 @@ def test_png_with_oversized_compressed_text_is_refused(dataset):
         st.integers(0, METADATA_BYTE_COUNT), st.integers(0, 255), min_size=1, max_size=3
     )
 )
+@example(bytes_by_index={43: 5})  # The orientation has the type RATIONAL.
+@example(bytes_by_index={53: 0})  # The artist's name becomes the value of ImageWidth.
+@example(bytes_by_index={99: 2})  # The map datum becomes the value of GPSLatitude.
 def test_jpeg_with_corrupt_metadata_is_stored_or_refused(dataset, bytes_by_index):
     content = bytes(bytes_by_index.get(index, byte) for index, byte in enumerate(PHOTO_CONTENT))
 

@@ -1,5 +1,6 @@
 """Decodes an untrusted upload and encodes the JPEG files that are stored in its place."""
 
+import struct
 import warnings
 from io import BytesIO
 from typing import IO
@@ -11,6 +12,8 @@ MAX_PIXEL_COUNT = 25_000_000
 MAX_EDGE_PIXELS = 1600
 THUMBNAIL_EDGE_PIXELS = 480
 JPEG_QUALITY = 85
+# Pillow raises the last three for corrupt EXIF data.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error)
 
 
 def decode_photo(file: IO[bytes]) -> Image.Image:
@@ -22,7 +25,7 @@ def decode_photo(file: IO[bytes]) -> Image.Image:
     except Image.DecompressionBombError as error:
         message = f"The image exceeds {MAX_PIXEL_COUNT} pixels."
         raise ValidationError({"file": [message]}, code="too_many_pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except DECODING_ERRORS as error:
         message = "The file is not a complete JPEG or PNG image."
         raise ValidationError({"file": [message]}, code="invalid_image") from error
 
