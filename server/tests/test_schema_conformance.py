@@ -18,7 +18,7 @@ from config.wsgi import application
 from tests.access_table import get_permitted_viewer
 from tests.support.calls import roll_back_changes
 from tests.support.fuzzing import build_fuzz_settings
-from tests.support.openapi import API_SCHEMA, OPERATIONS
+from tests.support.openapi import API_SCHEMA, OPERATIONS, list_input_fields
 from tests.support.sample_inputs import build_sample_input
 
 pytestmark = pytest.mark.django_db
@@ -30,6 +30,7 @@ CHECKS = [
     response_schema_conformance,
 ]
 BODY_OPERATIONS = [name for name, definition in OPERATIONS.items() if "requestBody" in definition]
+INPUT_OPERATIONS = sorted({name for name, _ in list_input_fields("string", "number")})
 
 
 @pytest.fixture(autouse=True)
@@ -77,8 +78,8 @@ def test_successful_response_conforms(dataset, operation):
     assert response.status_code < 300
 
 
-@pytest.mark.parametrize("operation", OPERATIONS)
-@build_fuzz_settings(quick_example_count=3)
+@pytest.mark.parametrize("operation", INPUT_OPERATIONS)
+@build_fuzz_settings(quick_example_count=4)
 @given(data=st.data())
 def test_response_to_a_valid_request_conforms(dataset, operation, data):
     case = data.draw(get_schema_operation(operation).as_strategy(GenerationMode.POSITIVE))
@@ -90,7 +91,7 @@ def test_response_to_a_valid_request_conforms(dataset, operation, data):
 
 
 @pytest.mark.parametrize("operation", BODY_OPERATIONS)
-@build_fuzz_settings(quick_example_count=3)
+@build_fuzz_settings(quick_example_count=4)
 @given(data=st.data())
 def test_response_to_an_invalid_request_conforms(dataset, operation, data):
     case = data.draw(get_schema_operation(operation).as_strategy(GenerationMode.NEGATIVE))

@@ -4,6 +4,8 @@ import schemathesis
 from django.conf import settings
 
 API_SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
+# Otherwise an invalid request could lack its token, and get no further than a 401.
+API_SCHEMA.config.generation.update(with_security_parameters=False)
 
 # Maps an operation, such as "GET /visits", to its definition.
 OPERATIONS = {
