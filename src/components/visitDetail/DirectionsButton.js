@@ -25,7 +25,7 @@ const DirectionsButton = ({ property }) => {
       label="Directions"
       icon="navigation"
       variant="secondary"
-      className="grow basis-32"
+      className="grow"
       onPress={handlePress}
     />
   );
