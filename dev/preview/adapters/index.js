@@ -2,11 +2,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import appState from "../../../src/adapters/appState";
 
-import linkSharing from "./linkSharing";
 import Camera from "./Camera";
 import datePicker from "./datePicker";
 import directions from "./directions";
 import fileSharing from "./fileSharing";
+import linkSharing from "./linkSharing";
 import location from "./location";
 import MapView from "./map/MapView";
 import network from "./network";
