@@ -4,15 +4,15 @@ import heapq
 from itertools import chain
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Field, Func, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Field, Func, OuterRef, Q, Subquery
 
 from accounts.models import User
-from reviews.models import Review
+from reviews.models import Review, ReviewQuerySet
 
 FEED_ORDERING = ("-created_at", "-id")
 
 
-def list_feed_reviews(*, follower: User, reviews: QuerySet[Review], limit: int) -> list[Review]:
+def list_feed_reviews(*, follower: User, reviews: ReviewQuerySet, limit: int) -> list[Review]:
     """Return the newest `limit` of `reviews` whose authors `follower` follows and has not blocked.
 
     They can come only from the `limit` agents with the newest reviews, and from the newest `limit`

@@ -1,4 +1,5 @@
-from django.db.models import QuerySet
+from typing import Any
+
 from rest_framework.request import Request
 
 from accounts.authentication import get_request_user
@@ -18,5 +19,5 @@ class MostReadPagination(KeysetPagination):
 class FeedPagination(KeysetPagination):
     ordering = FEED_ORDERING
 
-    def fetch_rows(self, queryset: QuerySet[Review], request: Request, limit: int) -> list[Review]:
+    def fetch_rows(self, queryset: Any, request: Request, limit: int) -> list[Review]:
         return list_feed_reviews(follower=get_request_user(request), reviews=queryset, limit=limit)
