@@ -63,7 +63,7 @@ test("reading, reporting and blocking", async ({ openDevice }) => {
 
 test("a guest writes a review", async ({ openDevice }) => {
   const page = await openDevice(await createGuest());
-  await openPropertyBySearch(page, "87 Delmar St");
+  await openPropertyBySearch(page, "1239 Waller St");
   await pressButton(page, "Write review");
   await captureAfterText(page, "5 left to score", "reviews-editor-empty");
 
