@@ -11,7 +11,7 @@ import { getMap, longPressMap, searchMap } from "../../e2e/support/map";
 import { captureWhenVisible } from "./mapCapture";
 
 // On the street map, but over a mile from the demo's homes.
-const EMPTY_AREA_POSITION = { lat: 37.7565, lng: -122.4345 };
+const EMPTY_AREA_POSITION = { lat: 37.7552, lng: -122.4337 };
 
 const isNearbyList = ({ pathname }) => pathname === "/properties/nearby";
 
@@ -57,7 +57,7 @@ test("search", async ({ openDevice }) => {
 
 test("adding a home and starting a visit", async ({ openDevice }) => {
   const page = await openDemoMap(openDevice);
-  await longPressMap(page, { x: 12, y: 70 });
+  await longPressMap(page, { x: 40, y: -45 });
   await captureWhenVisible(page.getByText("San Francisco, CA"), "map-add-home");
 
   await page.keyboard.press("Escape");
