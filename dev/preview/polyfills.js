@@ -1,5 +1,5 @@
 // React Native functions that react-native-web lacks.
-import { BackHandler, TextInput } from "react-native";
+import { BackHandler, TextInput, UIManager } from "react-native";
 
 TextInput.State.currentlyFocusedInput = () =>
   TextInput.State.currentlyFocusedField();
@@ -16,3 +16,15 @@ window.addEventListener("keyup", ({ key }) => {
   if (key === "Escape")
     [...backHandlers].reverse().some((handler) => handler());
 });
+
+// On a phone, measureLayout ignores scrolling. The draggable list relies on that.
+const sumOffsets = (node, property) =>
+  node ? node[property] + sumOffsets(node.offsetParent, property) : 0;
+
+UIManager.measureLayout = (node, relativeNode, _onFail, onSuccess) =>
+  onSuccess(
+    sumOffsets(node, "offsetLeft") - sumOffsets(relativeNode, "offsetLeft"),
+    sumOffsets(node, "offsetTop") - sumOffsets(relativeNode, "offsetTop"),
+    node.offsetWidth,
+    node.offsetHeight,
+  );

@@ -46,7 +46,7 @@ const VisitEditorScreen = ({ navigation, route }) => {
   return (
     <Screen
       header={<VisitEditorHeader form={form} />}
-      offlineMessage="Offline. This visit saves on your phone and syncs later."
+      offlineMessage="Offline. Save now, and it will sync later."
       actions={
         <>
           <OverallScoreButton form={form} />

@@ -37,7 +37,7 @@ const VisitListScreen = () => {
           icon="home"
           secondaryIcon="camera"
           title="Remember every home"
-          message="With an account, your notes, photos and scores stay private, ranked and backed up."
+          message="An account keeps your notes, photos and scores private and backed up."
         />
       </Screen>
     );
