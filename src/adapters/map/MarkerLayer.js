@@ -1,7 +1,7 @@
 import { Images, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
 import { useMemo } from "react";
 
-import { computeDistanceMeters } from "../../utils/geometry";
+import { computeDistanceMeters } from "../../utils/map/geometry";
 
 import { MARKER_STYLES, MARKER_TEXT_SIZE } from "./markerStyles";
 import { BOLD_FONTS } from "./streetLayers";

@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { COLORS } from "../../constants/theme";
-import { wrapLongitude } from "../../utils/geometry";
+import { wrapLongitude } from "../../utils/map/geometry";
 
 import MapCamera from "./MapCamera";
 import MarkerLayer from "./MarkerLayer";

@@ -5,9 +5,9 @@ import { formatStreetLine } from "../../utils/addresses";
 import {
   describePersonScore,
   findDisagreements,
-} from "../../utils/combinedRanking";
+} from "../../utils/visits/combinedRanking";
 import { formatScore } from "../../utils/scores";
-import { getCoverPhoto } from "../../utils/visits";
+import { getCoverPhoto } from "../../utils/visits/visits";
 import Touchable from "../controls/Touchable";
 import Typography from "../display/Typography";
 import HouseDrawing from "../photos/HouseDrawing";

@@ -6,11 +6,11 @@ import { formatStreetLine } from "../../utils/addresses";
 import {
   filterByProperty,
   selectRepresentativeVisit,
-} from "../../utils/combinedRanking";
+} from "../../utils/visits/combinedRanking";
 import {
   buildComparisonRows,
   buildRoomRows,
-} from "../../utils/visitComparison";
+} from "../../utils/visits/visitComparison";
 import Typography from "../display/Typography";
 import ScrollContent from "../layout/ScrollContent";
 import DisagreementNotice from "../partnership/DisagreementNotice";

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { ZOOM_LEVELS } from "../../constants/map";
 import { SHADOW_STYLE } from "../../constants/theme";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
-import { computeDistanceMeters, formatDistance } from "../../utils/geometry";
-import { sortEntriesByDistance } from "../../utils/propertyEntries";
+import { computeDistanceMeters, formatDistance } from "../../utils/map/geometry";
+import { sortEntriesByDistance } from "../../utils/map/propertyEntries";
 import EntryRow from "../properties/EntryRow";
 
 import IconRow from "./IconRow";

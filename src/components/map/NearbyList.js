@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useNearbyEntries } from "../../hooks/map/useNearbyEntries";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
-import { computeDistanceMeters, formatDistance } from "../../utils/geometry";
+import { computeDistanceMeters, formatDistance } from "../../utils/map/geometry";
 import { joinDetails } from "../../utils/text";
 import EmptyState from "../feedback/EmptyState";
 import RowListSkeleton from "../feedback/RowListSkeleton";

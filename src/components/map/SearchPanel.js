@@ -11,7 +11,7 @@ import {
   isSameAddress,
   matchesAddress,
 } from "../../utils/addresses";
-import { mergeEntries } from "../../utils/propertyEntries";
+import { mergeEntries } from "../../utils/map/propertyEntries";
 import { joinDetails } from "../../utils/text";
 import EmptyState from "../feedback/EmptyState";
 import ScrollContent from "../layout/ScrollContent";

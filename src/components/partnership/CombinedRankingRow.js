@@ -6,7 +6,7 @@ import {
   describePersonScore,
   findDisagreements,
   formatCategoryList,
-} from "../../utils/combinedRanking";
+} from "../../utils/visits/combinedRanking";
 import { formatScore } from "../../utils/scores";
 import { joinDetails } from "../../utils/text";
 import Touchable from "../controls/Touchable";

@@ -2,7 +2,7 @@ import { formatStreetLine } from "../../utils/addresses";
 import {
   findDisagreements,
   formatCategoryList,
-} from "../../utils/combinedRanking";
+} from "../../utils/visits/combinedRanking";
 import Notice from "../display/Notice";
 
 const DisagreementNotice = ({ visit, partnerVisit, partnerName }) => {

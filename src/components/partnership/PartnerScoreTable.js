@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { SCORE_CATEGORIES } from "../../constants/scores";
-import { findDisagreements } from "../../utils/combinedRanking";
+import { findDisagreements } from "../../utils/visits/combinedRanking";
 import { formatScore } from "../../utils/scores";
 import Typography from "../display/Typography";
 import ScoreMeter from "../scores/ScoreMeter";

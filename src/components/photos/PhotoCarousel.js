@@ -2,7 +2,7 @@ import { useState } from "react";
 import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
 
 import { ROOM_LABELS } from "../../constants/rooms";
-import { describePhoto } from "../../utils/photos";
+import { describePhoto } from "../../utils/visits/photos";
 
 import PhotoImage from "./PhotoImage";
 import PhotoLabel from "./PhotoLabel";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 
-import { describePhoto } from "../../utils/photos";
+import { describePhoto } from "../../utils/visits/photos";
 
 import PhotoImage from "./PhotoImage";
 

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import { useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 
-import { describePhoto } from "../../utils/photos";
+import { describePhoto } from "../../utils/visits/photos";
 import Touchable from "../controls/Touchable";
 
 import PhotoImage from "./PhotoImage";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { getCoverPhoto } from "../../utils/visits";
+import { getCoverPhoto } from "../../utils/visits/visits";
 
 import HouseDrawing from "./HouseDrawing";
 import PhotoImage from "./PhotoImage";

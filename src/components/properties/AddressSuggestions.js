@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { extractHouseNumber } from "../../utils/addresses";
-import { computeDistanceMeters, METERS_PER_MILE } from "../../utils/geometry";
+import { computeDistanceMeters, METERS_PER_MILE } from "../../utils/map/geometry";
 import Chip from "../controls/Chip";
 import Typography from "../display/Typography";
 

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
-import { computeDistanceMeters, formatDistance } from "../../utils/geometry";
-import { isReviewed, isVisited } from "../../utils/propertyEntries";
+import { computeDistanceMeters, formatDistance } from "../../utils/map/geometry";
+import { isReviewed, isVisited } from "../../utils/map/propertyEntries";
 import { formatCount, joinDetails } from "../../utils/text";
 import Button from "../controls/Button";
 import Typography from "../display/Typography";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/theme";
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { formatStreetLine } from "../../utils/addresses";
-import { isVisited } from "../../utils/propertyEntries";
+import { isVisited } from "../../utils/map/propertyEntries";
 import Touchable from "../controls/Touchable";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";

@@ -4,7 +4,7 @@ import {
   getOwnScore,
   isReviewed,
   isVisited,
-} from "../../utils/propertyEntries";
+} from "../../utils/map/propertyEntries";
 import { formatScore } from "../../utils/scores";
 import { formatNumber } from "../../utils/text";
 import Badge from "../display/Badge";

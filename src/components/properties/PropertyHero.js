@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWindowDimensions } from "react-native";
 
-import { orderCoverFirst } from "../../utils/photos";
+import { orderCoverFirst } from "../../utils/visits/photos";
 import PhotoCarousel from "../photos/PhotoCarousel";
 
 import PropertyMapHeader from "./PropertyMapHeader";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { ZOOM_LEVELS } from "../../constants/map";
 import { CARD_RADIUS } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useServices";
-import { buildPinMarker } from "../../utils/mapMarkers";
+import { buildPinMarker } from "../../utils/map/mapMarkers";
 import Icon from "../display/Icon";
 import StatusBarScrim from "../map/StatusBarScrim";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import {
   computePricePerSquareFoot,
   formatPrice,
-} from "../../utils/listingAttributes";
+} from "../../utils/visits/listingAttributes";
 import { formatNumber } from "../../utils/text";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";

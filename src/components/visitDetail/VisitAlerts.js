@@ -1,7 +1,7 @@
 import { useHasVisitDraft } from "../../hooks/visits/useVisitDrafts";
 import { useVisitActions } from "../../hooks/visits/useVisits";
 import { getErrorMessage } from "../../utils/errors";
-import { describeSyncState } from "../../utils/visitLabels";
+import { describeSyncState } from "../../utils/visits/visitLabels";
 import Notice from "../display/Notice";
 import OfflineBanner from "../feedback/OfflineBanner";
 import VisitSyncNotice from "../visits/VisitSyncNotice";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useVisitIds } from "../../hooks/visits/useVisits";
 import { formatLocality, formatStreetLine } from "../../utils/addresses";
 import { joinDetails } from "../../utils/text";
-import { describeSyncState, describeVisitDate } from "../../utils/visitLabels";
+import { describeSyncState, describeVisitDate } from "../../utils/visits/visitLabels";
 import Badge from "../display/Badge";
 import Typography from "../display/Typography";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWindowDimensions, View } from "react-native";
 
-import { orderCoverFirst } from "../../utils/photos";
+import { orderCoverFirst } from "../../utils/visits/photos";
 import Button from "../controls/Button";
 import Icon from "../display/Icon";
 import PhotoCarousel from "../photos/PhotoCarousel";

@@ -4,7 +4,7 @@ import { Platform, View } from "react-native";
 import {
   computePricePerSquareFoot,
   formatPrice,
-} from "../../utils/listingAttributes";
+} from "../../utils/visits/listingAttributes";
 import { joinDetails } from "../../utils/text";
 import FormTextField from "../forms/FormTextField";
 

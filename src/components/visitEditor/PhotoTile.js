@@ -1,5 +1,5 @@
 import { ROOM_LABELS } from "../../constants/rooms";
-import { describePhoto } from "../../utils/photos";
+import { describePhoto } from "../../utils/visits/photos";
 import Touchable from "../controls/Touchable";
 import PhotoImage from "../photos/PhotoImage";
 import PhotoLabel from "../photos/PhotoLabel";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { VISIT_NOTICES } from "../../constants/visits";
-import { describeSyncState } from "../../utils/visitLabels";
+import { describeSyncState } from "../../utils/visits/visitLabels";
 import Badge from "../display/Badge";
 import VisitStatusBadge from "../visits/VisitStatusBadge";
 

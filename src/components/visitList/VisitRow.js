@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { SHADOW_STYLE } from "../../constants/theme";
 import { useVisit, useVisitActions } from "../../hooks/visits/useVisits";
 import { formatStreetLine } from "../../utils/addresses";
-import { describeSyncState } from "../../utils/visitLabels";
+import { describeSyncState } from "../../utils/visits/visitLabels";
 import Touchable from "../controls/Touchable";
 import Badge from "../display/Badge";
 import Icon from "../display/Icon";

@@ -3,10 +3,10 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
-import { formatListingSummary } from "../../utils/listingAttributes";
+import { formatListingSummary } from "../../utils/visits/listingAttributes";
 import { formatScore } from "../../utils/scores";
 import { joinDetails } from "../../utils/text";
-import { describeVisitDate } from "../../utils/visitLabels";
+import { describeVisitDate } from "../../utils/visits/visitLabels";
 import Typography from "../display/Typography";
 import RankedThumbnail from "../photos/RankedThumbnail";
 

@@ -7,7 +7,7 @@ import {
   preferencesChanged,
   selectPreferences,
 } from "../../redux/preferencesSlice";
-import { computeBoundingBox, isInBoundingBox } from "../../utils/geometry";
+import { computeBoundingBox, isInBoundingBox } from "../../utils/map/geometry";
 
 import { useUserPosition } from "./useUserPosition";
 

@@ -3,8 +3,8 @@ import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { QUERY_SCOPES } from "../../constants/queryScopes";
-import { computeBoundingBox, isInBoundingBox } from "../../utils/geometry";
-import { filterEntries, mergeEntries } from "../../utils/propertyEntries";
+import { computeBoundingBox, isInBoundingBox } from "../../utils/map/geometry";
+import { filterEntries, mergeEntries } from "../../utils/map/propertyEntries";
 import { useServices } from "../useServices";
 import { useVisits } from "../visits/useVisits";
 

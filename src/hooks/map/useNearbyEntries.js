@@ -1,5 +1,5 @@
 import { QUERY_SCOPES } from "../../constants/queryScopes";
-import { listNearbyEntries } from "../../utils/nearbyEntries";
+import { listNearbyEntries } from "../../utils/map/nearbyEntries";
 import { usePagedQuery } from "../usePagedQuery";
 import { useServices } from "../useServices";
 import { useVisits } from "../visits/useVisits";

@@ -8,7 +8,7 @@ import {
   MAX_UNIT_LENGTH,
 } from "../../constants/properties";
 import { formatLocality } from "../../utils/addresses";
-import { computeDistanceMeters } from "../../utils/geometry";
+import { computeDistanceMeters } from "../../utils/map/geometry";
 import { createTextSchema } from "../../utils/validation";
 import { useServices } from "../useServices";
 import { useUser } from "../useUser";

@@ -2,11 +2,11 @@ import { useQueries } from "@tanstack/react-query";
 
 import { DUPLICATE_RADIUS_METERS } from "../../constants/properties";
 import { QUERY_SCOPES } from "../../constants/queryScopes";
-import { computeDistanceMeters } from "../../utils/geometry";
+import { computeDistanceMeters } from "../../utils/map/geometry";
 import {
   mergeEntries,
   sortEntriesByDistance,
-} from "../../utils/propertyEntries";
+} from "../../utils/map/propertyEntries";
 import { useServices } from "../useServices";
 import { useVisits } from "../visits/useVisits";
 

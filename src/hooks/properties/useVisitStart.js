@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { buildEntry, isVisited } from "../../utils/propertyEntries";
+import { buildEntry, isVisited } from "../../utils/map/propertyEntries";
 import { useNavigateWithAccount } from "../useNavigateWithAccount";
 import { useVisits } from "../visits/useVisits";
 

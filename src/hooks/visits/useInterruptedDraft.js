@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { VISIT_DRAFT_PREFIX } from "../../utils/visitDrafts";
+import { VISIT_DRAFT_PREFIX } from "../../utils/visits/visitDrafts";
 import { useServices } from "../useServices";
 
 /** At launch, reopens the visit editor if the system killed the app behind the photo picker. */

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { getVisitDraftKey, VISIT_DRAFT_PREFIX } from "../../utils/visitDrafts";
+import { getVisitDraftKey, VISIT_DRAFT_PREFIX } from "../../utils/visits/visitDrafts";
 import { useServices } from "../useServices";
 
 /** Returns the editor values of every visit that has unsaved changes. */

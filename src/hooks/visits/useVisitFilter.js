@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { selectVisits } from "../../redux/visitsSlice";
-import { filterVisits } from "../../utils/visitFilters";
+import { filterVisits } from "../../utils/visits/visitFilters";
 
 const EMPTY_FILTER = { status: null, searchText: "" };
 

@@ -5,14 +5,14 @@ import * as z from "zod";
 
 import { MAX_NOTE_LENGTH } from "../../constants/visits";
 import { selectVisit } from "../../redux/visitsSlice";
-import { listingFieldsSchema } from "../../utils/listingFields";
+import { listingFieldsSchema } from "../../utils/visits/listingFields";
 import { createTextSchema } from "../../utils/validation";
 import {
   buildVisitDraft,
   findNewVisitDraft,
   getVisitDraftKey,
   VISIT_DRAFT_PREFIX,
-} from "../../utils/visitDrafts";
+} from "../../utils/visits/visitDrafts";
 import { useDraftForm } from "../useDraftForm";
 import { useServices } from "../useServices";
 

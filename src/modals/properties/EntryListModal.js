@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Sheet from "../../components/layout/Sheet";
 import EntryRow from "../../components/properties/EntryRow";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
-import { sortEntriesByScore } from "../../utils/propertyEntries";
+import { sortEntriesByScore } from "../../utils/map/propertyEntries";
 import { formatCount } from "../../utils/text";
 
 /** Lists the properties whose pins overlap. */

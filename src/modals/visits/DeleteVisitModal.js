@@ -2,7 +2,7 @@ import { useServices } from "../../hooks/useServices";
 import { useVisitActions } from "../../hooks/visits/useVisits";
 import { formatStreetLine } from "../../utils/addresses";
 import { showErrorToast, showToast } from "../../utils/toast";
-import { getVisitDraftKey } from "../../utils/visitDrafts";
+import { getVisitDraftKey } from "../../utils/visits/visitDrafts";
 import ConfirmationModal from "../ConfirmationModal";
 
 const DeleteVisitModal = ({ visit, onDeleted, onClose }) => {

@@ -7,7 +7,7 @@ import { ZOOM_LEVELS } from "../../constants/map";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
 import { useAdapters } from "../../hooks/useServices";
 import EntryListModal from "../../modals/properties/EntryListModal";
-import { buildMarkers, buildPointMarker } from "../../utils/mapMarkers";
+import { buildMarkers, buildPointMarker } from "../../utils/map/mapMarkers";
 
 const MAX_LISTED_GROUP_SIZE = 6;
 const GROUP_ZOOM_STEP = 2;

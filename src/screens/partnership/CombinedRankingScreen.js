@@ -7,7 +7,7 @@ import StackHeader from "../../components/layout/StackHeader";
 import CombinedRankingRow from "../../components/partnership/CombinedRankingRow";
 import { usePartnership } from "../../hooks/partnership/usePartnership";
 import { useVisits } from "../../hooks/visits/useVisits";
-import { buildCombinedRanking } from "../../utils/combinedRanking";
+import { buildCombinedRanking } from "../../utils/visits/combinedRanking";
 
 const CombinedRankingScreen = ({ navigation }) => {
   const visits = useVisits();

@@ -17,8 +17,8 @@ import { formatLocality, formatStreetLine } from "../../utils/addresses";
 import {
   filterByProperty,
   selectRepresentativeVisit,
-} from "../../utils/combinedRanking";
-import { describeVisitDate } from "../../utils/visitLabels";
+} from "../../utils/visits/combinedRanking";
+import { describeVisitDate } from "../../utils/visits/visitLabels";
 import DeletedContentScreen from "../visits/DeletedContentScreen";
 
 const PartnerPhotos = ({ photos }) =>

@@ -18,7 +18,7 @@ import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
 import ShareModal from "../../modals/sharing/ShareModal";
 import { formatStreetLine } from "../../utils/addresses";
-import { isReviewed, isVisited } from "../../utils/propertyEntries";
+import { isReviewed, isVisited } from "../../utils/map/propertyEntries";
 import ClaimSection from "../listings/ClaimSection";
 
 const PropertyDetails = ({ entry }) => {

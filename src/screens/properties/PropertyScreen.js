@@ -5,7 +5,7 @@ import StackHeader from "../../components/layout/StackHeader";
 import PropertySkeleton from "../../components/properties/PropertySkeleton";
 import { useProperty } from "../../hooks/properties/useProperty";
 import { useVisits } from "../../hooks/visits/useVisits";
-import { buildEntry } from "../../utils/propertyEntries";
+import { buildEntry } from "../../utils/map/propertyEntries";
 
 import PropertyDetails from "./PropertyDetails";
 

@@ -8,12 +8,12 @@ import ListingFields from "../../components/visitEditor/ListingFields";
 import { VISIT_STATUSES } from "../../constants/visitStatuses";
 import VisitDateModal from "../../modals/visits/VisitDateModal";
 import VisitStatusModal from "../../modals/visits/VisitStatusModal";
-import { formatListingSummary } from "../../utils/listingAttributes";
+import { formatListingSummary } from "../../utils/visits/listingAttributes";
 import {
   listingFieldsSchema,
   parseValidListingFields,
-} from "../../utils/listingFields";
-import { formatVisitDate } from "../../utils/visitLabels";
+} from "../../utils/visits/listingFields";
+import { formatVisitDate } from "../../utils/visits/visitLabels";
 
 /** The date, listing facts and status of a visit, each behind one chip. */
 const DetailsSection = ({ form }) => {

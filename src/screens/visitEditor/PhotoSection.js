@@ -9,8 +9,8 @@ import { useAdapters } from "../../hooks/useServices";
 import { usePhotoPicker } from "../../hooks/visits/usePhotoPicker";
 import PhotoDetailsModal from "../../modals/visits/PhotoDetailsModal";
 import PhotoSourceModal from "../../modals/visits/PhotoSourceModal";
-import { applyPhotoDetails, omitPhoto } from "../../utils/photos";
-import { getCoverPhoto } from "../../utils/visits";
+import { applyPhotoDetails, omitPhoto } from "../../utils/visits/photos";
+import { getCoverPhoto } from "../../utils/visits/visits";
 
 const PhotoSection = ({ form, importer, onWalkthroughStart }) => {
   const { photoPicker } = useAdapters();

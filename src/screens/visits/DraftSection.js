@@ -6,7 +6,7 @@ import { useServices } from "../../hooks/useServices";
 import { useVisitDrafts } from "../../hooks/visits/useVisitDrafts";
 import DiscardDraftModal from "../../modals/visits/DiscardDraftModal";
 import { showErrorToast } from "../../utils/toast";
-import { getVisitDraftKey } from "../../utils/visitDrafts";
+import { getVisitDraftKey } from "../../utils/visits/visitDrafts";
 
 /** The visits that were started or changed but not saved. */
 const DraftSection = () => {

@@ -13,7 +13,7 @@ import {
   applyPhotoDetails,
   omitPhoto,
   orderCoverFirst,
-} from "../../utils/photos";
+} from "../../utils/visits/photos";
 import { showErrorToast } from "../../utils/toast";
 
 import DeletedContentScreen from "./DeletedContentScreen";

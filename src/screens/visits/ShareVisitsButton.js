@@ -8,7 +8,7 @@ import ShareModal from "../../modals/sharing/ShareModal";
 import { selectVisits } from "../../redux/visitsSlice";
 import { formatIsoDate } from "../../utils/dates";
 import { showErrorToast } from "../../utils/toast";
-import { formatVisitsCsv } from "../../utils/visitCsv";
+import { formatVisitsCsv } from "../../utils/visits/visitCsv";
 
 /** Offers My homes as a shortlist link or as a spreadsheet. */
 const ShareVisitsButton = () => {

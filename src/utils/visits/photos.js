@@ -1,4 +1,4 @@
-import { ROOM_LABELS } from "../constants/rooms";
+import { ROOM_LABELS } from "../../constants/rooms";
 
 import { getCoverPhoto } from "./visits";
 

@@ -1,4 +1,4 @@
-import { formatFullAddress } from "./addresses";
+import { formatFullAddress } from "../addresses";
 
 // Ignores letter case, accents, and the apostrophes that iOS makes curly.
 const normalizeText = (text) =>

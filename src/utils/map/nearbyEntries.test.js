@@ -1,7 +1,7 @@
 import {
   buildProperty,
   buildReviewedProperty,
-} from "../../dev/fakes/factories/properties";
+} from "../../../dev/fakes/factories/properties";
 
 import { listNearbyEntries } from "./nearbyEntries";
 

@@ -1,6 +1,6 @@
-import { SCORE_CATEGORIES } from "../constants/scores";
+import { SCORE_CATEGORIES } from "../../constants/scores";
 
-import { formatScore } from "./scores";
+import { formatScore } from "../scores";
 
 const MIN_DISAGREEMENT = 2;
 

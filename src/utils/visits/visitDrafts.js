@@ -1,7 +1,7 @@
-import { EMPTY_VISIT_CONTENT } from "../constants/visits";
+import { EMPTY_VISIT_CONTENT } from "../../constants/visits";
 
-import { formatStreetLine } from "./addresses";
-import { formatIsoDate } from "./dates";
+import { formatStreetLine } from "../addresses";
+import { formatIsoDate } from "../dates";
 import { formatListingFields } from "./listingFields";
 
 export const VISIT_DRAFT_PREFIX = "visits/";

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 
-import { buildProperty } from "../../dev/fakes/factories/properties";
-import { buildPhoto, buildVisit } from "../../dev/fakes/factories/visits";
+import { buildProperty } from "../../../dev/fakes/factories/properties";
+import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
 
 import { formatVisitsCsv } from "./visitCsv";
 

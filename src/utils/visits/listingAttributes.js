@@ -1,4 +1,4 @@
-import { formatNumber, joinDetails } from "./text";
+import { formatNumber, joinDetails } from "../text";
 
 /** Returns "$1,290,000". */
 export const formatPrice = (price) => `$${formatNumber(price)}`;

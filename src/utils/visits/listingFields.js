@@ -2,7 +2,7 @@
 import * as z from "zod";
 
 import { formatPrice } from "./listingAttributes";
-import { formatNumber } from "./text";
+import { formatNumber } from "../text";
 import { parseAmount, parseCount } from "./typedNumbers";
 
 const MAX_URL_LENGTH = 2000;

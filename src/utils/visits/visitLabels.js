@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
-import { formatDate } from "./dates";
-import { formatCount } from "./text";
+import { formatDate } from "../dates";
+import { formatCount } from "../text";
 
 const DAY_NAMES_BY_OFFSET = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 

@@ -1,6 +1,6 @@
-import { buildPartnerVisit } from "../../dev/fakes/factories/partnership";
-import { buildProperty } from "../../dev/fakes/factories/properties";
-import { buildVisit } from "../../dev/fakes/factories/visits";
+import { buildPartnerVisit } from "../../../dev/fakes/factories/partnership";
+import { buildProperty } from "../../../dev/fakes/factories/properties";
+import { buildVisit } from "../../../dev/fakes/factories/visits";
 
 import { buildCombinedRanking, findDisagreements } from "./combinedRanking";
 

@@ -1,5 +1,5 @@
 // A point is `{ lat, lng }`, and a camera is a point with a `zoom`.
-import { formatNumber } from "./text";
+import { formatNumber } from "../text";
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const METERS_PER_FOOT = 0.3048;

@@ -1,4 +1,4 @@
-import { buildPhoto, buildVisit } from "../../dev/fakes/factories/visits";
+import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
 
 import { buildComparisonRows, buildRoomRows } from "./visitComparison";
 

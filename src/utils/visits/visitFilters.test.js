@@ -1,5 +1,5 @@
-import { buildProperty } from "../../dev/fakes/factories/properties";
-import { buildPhoto, buildVisit } from "../../dev/fakes/factories/visits";
+import { buildProperty } from "../../../dev/fakes/factories/properties";
+import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
 
 import { filterVisits } from "./visitFilters";
 
