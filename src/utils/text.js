@@ -10,6 +10,9 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Joins the non-empty `details` into one line, as in "Bayline Realty · Jan 7". */
 export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
 
+/** Keeps a short detail, such as "4 hours ago", on one line. */
+export const preventWrapping = (text) => text.replaceAll(" ", "\u00A0");
+
 export const getInitials = (name) =>
   name
     .trim()

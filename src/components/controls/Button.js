@@ -1,3 +1,4 @@
+import ScalingTouchable from "./ScalingTouchable";
 import { clsx } from "clsx";
 import { LinearGradient } from "expo-linear-gradient";
 import {
@@ -9,8 +10,6 @@ import {
 import { COLORS, TONE_COLORS } from "../../constants/theme";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
-
-import Touchable from "./Touchable";
 
 const VARIANTS = {
   primary: { className: "bg-accent", tone: "inverse" },
@@ -44,16 +43,15 @@ const Button = ({
     useWindowDimensions().fontScale > MAX_FIXED_BASIS_FONT_SCALE;
 
   return (
-    <Touchable
+    <ScalingTouchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      className={clsx(
+      className={clsx("rounded-full", disabled && "opacity-40", className)}
+      contentClassName={clsx(
         "flex-row items-center justify-center gap-2 rounded-full px-4 py-2",
         isCompact ? "min-h-target" : "min-h-button",
-        disabled && "opacity-40",
         variantClassName,
-        className,
       )}
       style={hasLargeText ? [style, { flexBasis: "auto" }] : style}
       {...touchableProps}
@@ -78,7 +76,7 @@ const Button = ({
       >
         {label}
       </Typography>
-    </Touchable>
+    </ScalingTouchable>
   );
 };
 

@@ -1,10 +1,8 @@
+import ScalingTouchable from "./ScalingTouchable";
 import { clsx } from "clsx";
-import { View } from "react-native";
 
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
-
-import Touchable from "./Touchable";
 
 /** A small action or, when `isSelected` is given, one option of a choice. */
 const Chip = ({
@@ -19,29 +17,26 @@ const Chip = ({
   const isDark = isOnMedia ? !isSelected : isSelected;
   const tone = isDark ? "inverse" : "default";
   return (
-    <Touchable
+    <ScalingTouchable
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       aria-label={label}
-      className="min-h-target min-w-target justify-center"
+      className="min-h-target min-w-target py-1"
+      contentClassName={clsx(
+        "flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+        isDark
+          ? "border-surface-inverse bg-surface-inverse"
+          : "border-stroke bg-surface",
+      )}
       {...touchableProps}
     >
-      <View
-        className={clsx(
-          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
-          isDark
-            ? "border-surface-inverse bg-surface-inverse"
-            : "border-stroke bg-surface",
-        )}
-      >
-        {icon ? (
-          <Icon name={icon} size={15} tone={tone} color={iconColor} />
-        ) : null}
-        <Typography variant="small" weight="medium" tone={tone}>
-          {label}
-        </Typography>
-      </View>
-    </Touchable>
+      {icon ? (
+        <Icon name={icon} size={15} tone={tone} color={iconColor} />
+      ) : null}
+      <Typography variant="small" weight="medium" tone={tone}>
+        {label}
+      </Typography>
+    </ScalingTouchable>
   );
 };
 

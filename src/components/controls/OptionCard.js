@@ -12,11 +12,10 @@ const OptionCard = ({
   subtitle,
   isSelected,
   hasChevron = false,
-  role = "radio",
   onPress,
 }) => (
   <Touchable
-    role={role}
+    role="radio"
     aria-checked={isSelected}
     onPress={onPress}
     className={clsx(
@@ -29,7 +28,7 @@ const OptionCard = ({
       title={title}
       subtitle={subtitle}
       trailing={isSelected ? <Icon name="check-circle" tone="accent" /> : null}
-      hasChevron={hasChevron ? !isSelected : false}
+      hasChevron={hasChevron}
     />
   </Touchable>
 );

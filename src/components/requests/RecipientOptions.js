@@ -32,7 +32,7 @@ const RecipientOptions = ({ control, property }) => {
             : `Verified agents in ${regionName}`
         }
         isSelected={agent !== null}
-        hasChevron
+        hasChevron={agent === null}
         onPress={() => navigation.navigate("AgentPicker", { property })}
       />
     </View>

@@ -1,3 +1,4 @@
+import AnimatedScore from "../scores/AnimatedScore";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
@@ -14,9 +15,9 @@ const LiveReviewScore = ({ control }) => {
 
   return (
     <View accessible aria-live="polite" className="min-w-24">
-      <Typography variant="title">
+      <AnimatedScore score={score} variant="title">
         {score === null ? "–" : formatScore(score)}
-      </Typography>
+      </AnimatedScore>
       <Typography variant="caption" tone="secondary">
         {missingCount > 0 ? `${missingCount} left to score` : "Overall"}
       </Typography>

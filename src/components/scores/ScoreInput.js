@@ -1,9 +1,9 @@
+import ScalingTouchable from "../controls/ScalingTouchable";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { SCORE_VALUES } from "../../constants/scores";
 import { useAdapters } from "../../hooks/useServices";
-import Touchable from "../controls/Touchable";
 import Typography from "../display/Typography";
 
 const getOptionAppearance = (option, value) => {
@@ -31,13 +31,14 @@ const ScoreInput = ({ label, value, onChange }) => {
         {SCORE_VALUES.map((option) => {
           const { className, tone } = getOptionAppearance(option, value);
           return (
-            <Touchable
+            <ScalingTouchable
               key={option}
               role="radio"
               aria-label={`${label} ${option}`}
               aria-checked={option === value}
-              className={clsx(
-                "h-target w-target items-center justify-center rounded-full",
+              className="h-target w-target rounded-full"
+              contentClassName={clsx(
+                "items-center justify-center rounded-full",
                 className,
               )}
               onPress={() => handlePress(option)}
@@ -49,7 +50,7 @@ const ScoreInput = ({ label, value, onChange }) => {
               >
                 {option}
               </Typography>
-            </Touchable>
+            </ScalingTouchable>
           );
         })}
       </View>

@@ -1,8 +1,8 @@
+import SelectableRow from "../../components/controls/SelectableRow";
 import { useState } from "react";
 import { View } from "react-native";
 
 import Button from "../../components/controls/Button";
-import OptionCard from "../../components/controls/OptionCard";
 import Sheet from "../../components/layout/Sheet";
 import { REPORT_REASONS } from "../../constants/reviews";
 import { useReportReview } from "../../hooks/reviews/useModeration";
@@ -23,10 +23,11 @@ const ReportReviewModal = ({ review, onClose }) => {
       subtitle="What's wrong with it? The author won't know who reported it."
       onClose={onClose}
     >
-      <View role="radiogroup" aria-label="Reason" className="gap-2">
+      <View role="radiogroup" aria-label="Reason" className="-my-2">
         {REPORT_REASONS.map(({ value, icon, title }) => (
-          <OptionCard
+          <SelectableRow
             key={value}
+            role="radio"
             icon={icon}
             title={title}
             isSelected={value === reason}
