@@ -1,8 +1,14 @@
+import { showToast } from "../../utils/toast";
 import { useWithdrawRequest } from "../../hooks/requests/useRequestMutations";
 import ConfirmationModal from "../ConfirmationModal";
 
 const WithdrawRequestModal = ({ requestId, onWithdrawn, onClose }) => {
   const withdraw = useWithdrawRequest();
+  const handleSuccess = () => {
+    showToast("Request withdrawn");
+    onWithdrawn();
+  };
+
   return (
     <ConfirmationModal
       title="Withdraw this request?"
@@ -11,7 +17,7 @@ const WithdrawRequestModal = ({ requestId, onWithdrawn, onClose }) => {
       isLoading={withdraw.isPending}
       onConfirm={() =>
         withdraw.mutate(requestId, {
-          onSuccess: onWithdrawn,
+          onSuccess: handleSuccess,
           onSettled: onClose,
         })
       }

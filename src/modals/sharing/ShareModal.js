@@ -7,16 +7,15 @@ import ShortlistShareModal from "./ShortlistShareModal";
 import VisitShareModal from "./VisitShareModal";
 
 /**
- * The share sheet for `target`, a `{ kind, id }` whose `kind` is a key of SHARE_TARGETS. A
- * shortlist has no `id`, and may name its initial `visitIds`.
+ * The share sheet for `target`, a `{ kind, id, title }` whose `kind` is a key of SHARE_TARGETS. A
+ * visit needs no `title`. A shortlist has neither, and may name its initial `visitIds`.
  */
-const ShareModal = ({ target: { kind, id, visitIds }, onClose }) => {
+const ShareModal = ({ target: { kind, id, title, visitIds }, onClose }) => {
   if (kind === "visit")
     return <VisitShareModal visitId={id} onClose={onClose} />;
   if (kind === "shortlist")
     return <ShortlistShareModal initialVisitIds={visitIds} onClose={onClose} />;
 
-  const { label, contents } = SHARE_TARGETS[kind];
   return (
     <ShareSheet
       linkRequest={{ targetType: kind, targetId: id }}
@@ -24,8 +23,8 @@ const ShareModal = ({ target: { kind, id, visitIds }, onClose }) => {
     >
       <SharePreview
         leading={<ShareTargetIcon targetType={kind} />}
-        title={label}
-        subtitle={contents}
+        title={title}
+        subtitle={SHARE_TARGETS[kind].contents}
       />
     </ShareSheet>
   );

@@ -1,3 +1,4 @@
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -21,6 +22,7 @@ import AgentProfileFields from "./AgentProfileFields";
 const EditProfileScreen = ({ navigation, route }) => {
   const { isAddingAgentRole = false } = route.params ?? {};
   const { displayName, agentProfile } = useUser();
+  const closeScreen = useCloseScreen();
   const accountUpdate = useUpdateAccount();
   const [blockedAction, setBlockedAction] = useState(null);
   const hasAgentProfile = isAddingAgentRole || agentProfile !== null;
@@ -36,7 +38,7 @@ const EditProfileScreen = ({ navigation, route }) => {
         isAddingAgentRole ? { ...changes, role: "agent" } : changes,
       );
       showToast("Profile saved.");
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
 

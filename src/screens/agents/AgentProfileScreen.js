@@ -1,3 +1,4 @@
+import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import AgentProfileContent from "../../components/agents/AgentProfileContent";
@@ -15,6 +16,7 @@ const AgentProfileScreen = ({ route, navigation }) => {
   const { agentId } = route.params;
   const isOwner = useUser().id === agentId;
   const agentQuery = useAgent(agentId);
+  const agent = getAvailableData(agentQuery);
   const reviewsQuery = useAgentReviews(agentId);
   const [isSharing, setIsSharing] = useState(false);
 
@@ -50,10 +52,10 @@ const AgentProfileScreen = ({ route, navigation }) => {
   return (
     <Screen
       header={<StackHeader title={isOwner ? "Your profile" : "Agent"} />}
-      actions={agentQuery.data ? actions : null}
+      actions={agent ? actions : null}
     >
       <QueryContent query={agentQuery} skeleton={<AgentProfileSkeleton />}>
-        {(agent) => (
+        {() => (
           <AgentProfileContent
             agent={agent}
             reviewsQuery={reviewsQuery}
@@ -63,9 +65,9 @@ const AgentProfileScreen = ({ route, navigation }) => {
           />
         )}
       </QueryContent>
-      {isSharing ? (
+      {agent && isSharing ? (
         <ShareModal
-          target={{ kind: "agent", id: agentId }}
+          target={{ kind: "agent", id: agentId, title: agent.displayName }}
           onClose={() => setIsSharing(false)}
         />
       ) : null}

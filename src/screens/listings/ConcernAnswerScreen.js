@@ -24,6 +24,7 @@ const ConcernAnswerScreen = ({ navigation, route }) => {
 
   const handleSaved = () => {
     showToast(concern.answer ? "Answer updated" : "Answer posted");
+    if (!navigation.isFocused()) return;
     if (nextConcern) showNextConcern();
     else navigation.goBack();
   };

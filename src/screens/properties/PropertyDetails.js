@@ -81,7 +81,11 @@ const PropertyDetails = ({ entry }) => {
       ) : null}
       {isSharing ? (
         <ShareModal
-          target={{ kind: "property", id: property.id }}
+          target={{
+            kind: "property",
+            id: property.id,
+            title: formatStreetLine(property),
+          }}
           onClose={() => setIsSharing(false)}
         />
       ) : null}

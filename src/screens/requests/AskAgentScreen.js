@@ -57,7 +57,8 @@ const AskAgentScreen = ({ route, navigation }) => {
         question: values.question,
       });
       showToast("Question sent without your name");
-      navigation.popTo("Tabs", getSentRequestsTab(role));
+      if (navigation.isFocused())
+        navigation.popTo("Tabs", getSentRequestsTab(role));
     },
   });
 

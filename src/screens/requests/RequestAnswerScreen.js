@@ -1,3 +1,4 @@
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import * as z from "zod";
 
 import Button from "../../components/controls/Button";
@@ -24,8 +25,9 @@ const ANSWER_SCHEMA = z.object({
   }),
 });
 
-const RequestAnswerScreen = ({ route, navigation }) => {
+const RequestAnswerScreen = ({ route }) => {
   const { request } = route.params;
+  const closeScreen = useCloseScreen();
   const answerRequest = useAnswerRequest();
 
   const { control, submit, isSubmitting } = useDraftForm({
@@ -35,7 +37,7 @@ const RequestAnswerScreen = ({ route, navigation }) => {
     onSubmit: async ({ answer }) => {
       await answerRequest.mutateAsync({ requestId: request.id, answer });
       showToast("Answer sent");
-      navigation.goBack();
+      closeScreen();
     },
   });
 

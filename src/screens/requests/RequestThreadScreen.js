@@ -1,3 +1,4 @@
+import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import CardListSkeleton from "../../components/feedback/CardListSkeleton";
@@ -10,43 +11,41 @@ import RequestThreadActions from "../../components/requests/RequestThreadActions
 import { useMarkReplyRead } from "../../hooks/requests/useRequestMutations";
 import { useSentRequest } from "../../hooks/requests/useRequests";
 import WithdrawRequestModal from "../../modals/requests/WithdrawRequestModal";
-import { showToast } from "../../utils/toast";
 
 const RequestThreadScreen = ({ route, navigation }) => {
   const { requestId } = route.params;
   const requestQuery = useSentRequest(requestId);
+  const request = getAvailableData(requestQuery);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  useMarkReplyRead(requestQuery.data);
-
-  const handleWithdrawn = () => {
-    showToast("Request withdrawn");
-    navigation.goBack();
-  };
+  useMarkReplyRead(request);
 
   return (
     <Screen
       header={<StackHeader title="Second opinion" />}
       actions={
-        requestQuery.data ? (
+        request ? (
           <RequestThreadActions
-            request={requestQuery.data}
+            request={request}
             onWithdraw={() => setIsWithdrawing(true)}
           />
         ) : null
       }
     >
-      <ScrollContent onRefresh={requestQuery.refetch}>
+      <ScrollContent
+        className="grow gap-6 px-gutter pt-3"
+        onRefresh={requestQuery.refetch}
+      >
         <QueryContent
           query={requestQuery}
           skeleton={<CardListSkeleton cardCount={1} />}
         >
-          {(request) => <RequestThread request={request} />}
+          {() => <RequestThread request={request} />}
         </QueryContent>
       </ScrollContent>
       {isWithdrawing ? (
         <WithdrawRequestModal
           requestId={requestId}
-          onWithdrawn={handleWithdrawn}
+          onWithdrawn={() => navigation.goBack()}
           onClose={() => setIsWithdrawing(false)}
         />
       ) : null}

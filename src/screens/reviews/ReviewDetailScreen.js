@@ -1,3 +1,4 @@
+import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import Button from "../../components/controls/Button";
@@ -18,7 +19,7 @@ const ReviewDetailScreen = ({ navigation, route }) => {
   const { reviewId } = route.params;
   const reviewQuery = useReview(reviewId);
   const [isSharing, setIsSharing] = useState(false);
-  const review = reviewQuery.error?.status === 404 ? null : reviewQuery.data;
+  const review = getAvailableData(reviewQuery);
   useRecordRead(reviewId);
 
   const header = review ? (
@@ -61,12 +62,16 @@ const ReviewDetailScreen = ({ navigation, route }) => {
           query={reviewQuery}
           skeleton={<CardListSkeleton cardCount={1} />}
         >
-          {(loadedReview) => <ReviewDetails review={loadedReview} />}
+          {() => <ReviewDetails review={review} />}
         </QueryContent>
       </ScrollContent>
-      {isSharing ? (
+      {review && isSharing ? (
         <ShareModal
-          target={{ kind: "review", id: reviewId }}
+          target={{
+            kind: "review",
+            id: reviewId,
+            title: formatStreetLine(review.property),
+          }}
           onClose={() => setIsSharing(false)}
         />
       ) : null}

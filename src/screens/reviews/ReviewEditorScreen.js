@@ -10,7 +10,7 @@ import { formatStreetLine } from "../../utils/addresses";
 import ReviewForm from "./ReviewForm";
 
 /** Edits the user's review of `property`, or starts one. The `review` param is used offline. */
-const ReviewEditorScreen = ({ route }) => {
+const ReviewEditorScreen = ({ navigation, route }) => {
   const { property } = route.params;
   const { data: review = route.params.review, isFetched } =
     useOwnPropertyReview(property.id);
@@ -28,6 +28,11 @@ const ReviewEditorScreen = ({ route }) => {
             icon="key"
             title="This is your listing"
             message="You can't review it, but you can answer the concerns in other people's reviews."
+            action={{
+              label: "Seller report",
+              onPress: () =>
+                navigation.replace("SellerReport", { propertyId: property.id }),
+            }}
           />
         ) : (
           <RowListSkeleton />

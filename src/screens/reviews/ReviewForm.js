@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 
@@ -35,7 +35,7 @@ const getLabels = (review, user) =>
       };
 
 const ReviewForm = ({ property, review }) => {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const user = useUser();
   const scrollRef = useRef(null);
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -45,7 +45,7 @@ const ReviewForm = ({ property, review }) => {
     review,
     onSaved: () => {
       showToast(labels.success);
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -61,7 +61,7 @@ const ReviewForm = ({ property, review }) => {
   const handleDiscard = async () => {
     setIsDiscarding(false);
     await form.discardDraft();
-    navigation.goBack();
+    closeScreen();
   };
 
   return (

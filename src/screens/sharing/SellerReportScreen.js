@@ -1,3 +1,4 @@
+import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import Button from "../../components/controls/Button";
@@ -14,14 +15,15 @@ import { formatStreetLine } from "../../utils/addresses";
 
 const SellerReportScreen = ({ route }) => {
   const { propertyId } = route.params;
-  const query = useSellerReport(propertyId);
+  const reportQuery = useSellerReport(propertyId);
+  const report = getAvailableData(reportQuery);
   const [isSharing, setIsSharing] = useState(false);
 
   return (
     <Screen
       header={<StackHeader title="Seller report" />}
       actions={
-        query.isSuccess ? (
+        report ? (
           <Button
             label="Share or print"
             icon="share"
@@ -32,11 +34,11 @@ const SellerReportScreen = ({ route }) => {
       }
     >
       <ScrollContent
-        onRefresh={query.refetch}
+        onRefresh={reportQuery.refetch}
         className="grow gap-8 px-gutter pt-3"
       >
-        <QueryContent query={query} skeleton={<SellerReportSkeleton />}>
-          {(report) =>
+        <QueryContent query={reportQuery} skeleton={<SellerReportSkeleton />}>
+          {() =>
             report.scoreHistory.length > 0 ? (
               <SellerReportContent report={report} />
             ) : (
@@ -49,9 +51,13 @@ const SellerReportScreen = ({ route }) => {
           }
         </QueryContent>
       </ScrollContent>
-      {isSharing ? (
+      {report && isSharing ? (
         <ShareModal
-          target={{ kind: "seller_report", id: propertyId }}
+          target={{
+            kind: "seller_report",
+            id: propertyId,
+            title: formatStreetLine(report.property),
+          }}
           onClose={() => setIsSharing(false)}
         />
       ) : null}
