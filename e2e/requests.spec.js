@@ -3,8 +3,9 @@ import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 
 import { createAgent, createBuyer, createGuest } from "./support/accounts";
-import { completeAccountCreation, fillField } from "./support/accountScreens";
-import { openTab, pressButton, test } from "./support/device";
+import { completeAccountCreation } from "./support/accountScreens";
+import { fillField, openTab, pressButton } from "./support/controls";
+import { test } from "./support/device";
 import { openPropertyBySearch } from "./support/map";
 import { createProperty } from "./support/properties";
 import { createRequest } from "./support/requests";
@@ -122,7 +123,7 @@ test("a guest who taps Follow follows the agent after upgrading", async ({
   await pressButton(page, "Find agents");
   await searchAgents(page, agent);
   await page.getByRole("button", { name: agent.user.displayName }).click();
-  await expect(page.getByText("Licence number")).toBeVisible();
+  await expect(page.getByText("License number")).toBeVisible();
 
   await pressButton(page, "Follow");
   await completeAccountCreation(page, { displayName: "Robin Ellis" });

@@ -4,13 +4,9 @@ import {
   createGuest,
   signInDemoUser,
 } from "../../e2e/support/accounts";
-import { enterCode, fillField } from "../../e2e/support/accountScreens";
-import {
-  openTab,
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+import { enterCode } from "../../e2e/support/accountScreens";
+import { fillField, openTab, pressButton } from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 
 import { captureScreen } from "./capture";
 
@@ -37,7 +33,7 @@ test("create account", async ({ openDevice }) => {
   await page.getByText("Choose your state.").waitFor();
   await captureScreen(page, "accounts-create-errors");
 
-  await fillField(page, "Licence number", "DRE 09611420");
+  await fillField(page, "License number", "DRE 09611420");
   await fillField(page, "Brokerage", "Bayline Realty");
   await pressButton(page, "State: Choose a state");
   await captureScreen(page, "accounts-create-state-picker");

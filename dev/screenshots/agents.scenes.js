@@ -4,14 +4,10 @@ import {
   createGuest,
   signInDemoUser,
 } from "../../e2e/support/accounts";
-import {
-  openTab,
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+import { openTab, pressButton } from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 
-import { captureAfterText, captureLoadingAndError } from "./queryStates";
+import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 const LONGEST_AGENT = {
   displayName: "Maximiliana Featherstonehaugh-Villanueva de la Cruz Okonkwo",
@@ -69,7 +65,7 @@ test("directory and profile", async ({ openDevice }) => {
 
   await searchAgents(page, "Priya");
   await page.getByRole("button", { name: "Priya Nair" }).click();
-  await captureAfterText(page, "Licence number", "agents-profile-default");
+  await captureAfterText(page, "License number", "agents-profile-default");
 });
 
 test("own profile and stats", async ({ openDevice }) => {

@@ -4,28 +4,26 @@ import {
   createGuest,
   signInDemoUser,
 } from "../../e2e/support/accounts";
-import { fillField } from "../../e2e/support/accountScreens";
 import { callApi } from "../../e2e/support/api";
 import {
+  fillField,
   openTab,
   pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+  pressRow,
+} from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { openPropertyBySearch } from "../../e2e/support/map";
 import { createProperty } from "../../e2e/support/properties";
 import { answerRequest, createRequest } from "../../e2e/support/requests";
 
 import { captureScreen } from "./capture";
-import { captureAfterText, captureLoadingAndError } from "./queryStates";
+import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 // No other scene creates an agent in these states.
 const VERMONT_POSITION = { lat: 44.4759, lng: -73.2121 };
 const MAINE_POSITION = { lat: 43.6591, lng: -70.2568 };
 const LONGEST_TEXT =
   "The inspection report lists more than we expected. ".repeat(39);
-
-const pressRow = (page, name) => page.getByRole("button", { name }).click();
 
 const selectOption = (page, name) => page.getByRole("radio", { name }).click();
 
@@ -147,7 +145,7 @@ test("inbox", async ({ openDevice }) => {
 test("unverified agent's inbox", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("noor"));
   await openTab(page, "Inbox");
-  await captureAfterText(page, "your licence", "requests-inbox-unverified");
+  await captureAfterText(page, "your license", "requests-inbox-unverified");
 });
 
 test("longest thread", async ({ openDevice }) => {

@@ -1,4 +1,4 @@
-export const FALLBACK_ERROR_MESSAGE = "Something went wrong. Please try again.";
+export const FALLBACK_ERROR_MESSAGE = "Something went wrong. Try again.";
 
 /** What the user reads for each error code, of a whole request or of one field. */
 export const ERROR_MESSAGES = {
@@ -12,6 +12,11 @@ export const ERROR_MESSAGES = {
   validation_error: "Some of that can't be saved. Check it and try again.",
   account_required: "Create an account to do this.",
   agent_required: "Only agents can do this.",
+
+  // The phone
+  draft_storage_failed:
+    "Your draft couldn't be saved. Free up some space on this phone.",
+  link_unavailable: "No app on this phone can open that link.",
 
   // Any field
   blank: "Fill this in.",
@@ -49,13 +54,12 @@ export const ERROR_MESSAGES = {
     "A photo is waiting for the phone that took it. Open Porchnote there, or remove the photo.",
   storage_unavailable:
     "Photos can't be uploaded right now. They're safe on this phone.",
-  photo_picker_failed: "Your photos couldn't be opened. Please try again.",
-  capture_failed: "That photo wasn't taken. Please try again.",
+  photo_picker_failed: "Your photos couldn't be opened. Try again.",
+  capture_failed: "That photo wasn't taken. Try again.",
   camera_unavailable:
     "The camera didn't start. Tap Done, then Add photo to use your library.",
   maps_unavailable: "This phone has no maps app to give directions.",
-  link_unavailable: "This link couldn't be opened.",
-  export_failed: "Your homes couldn't be exported. Please try again.",
+  export_failed: "Your homes couldn't be exported. Try again.",
 
   // Reviews
   review_exists:
@@ -64,6 +68,8 @@ export const ERROR_MESSAGES = {
     "Guests can post 3 reviews a day. Create an account to post more. Your draft is saved.",
   guest_review_ip_limit:
     "This network has reached today's limit for guest reviews. Create an account to post. Your draft is saved.",
+  review_id_in_use:
+    "This draft can't be published. Copy your text, discard the draft and start again.",
   own_listing: "You can't review your own listing.",
   answered_concern_changed:
     "The listing agent just answered a concern that you changed, so it has to stay. Save again to keep it.",
@@ -73,7 +79,7 @@ export const ERROR_MESSAGES = {
 
   // Agents and listings
   cannot_follow_self: "You can't follow yourself.",
-  agent_unverified: "You can do this once we've verified your licence.",
+  agent_unverified: "You can do this once we've verified your license.",
   listing_agent_required: "Only this home's listing agent can do this.",
   concern_answered: "An earlier listing agent has already answered this.",
 
@@ -88,8 +94,7 @@ export const ERROR_MESSAGES = {
 
   // Partners
   invitation_invalid: "That code is wrong, used or expired. Ask for a new one.",
-  own_invitation: "That's your own code. Your partner enters it on their phone.",
+  own_invitation:
+    "That's your own code. Your partner enters it on their phone.",
   partner_exists: "One of you already has a partner, and has to unlink first.",
-
-  // Sharing
 };

@@ -47,7 +47,7 @@ export const SHARE_TARGETS = {
     label: "Agent profile",
     icon: "user",
     sheetTitle: "Share this profile",
-    contents: "Name, brokerage, licence number and latest reviews.",
+    contents: "Name, brokerage, license number and latest reviews.",
   },
   seller_report: {
     label: "Seller report",

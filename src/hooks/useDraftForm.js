@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
-import { showToast } from "../utils/toast";
+import { showErrorToast } from "../utils/toast";
 
 import { useServices } from "./useServices";
 import { useValidatedForm } from "./useValidatedForm";
@@ -24,12 +24,7 @@ export const useDraftForm = ({ draftKey, schema, defaultValues, onSubmit }) => {
       setHasDraft(true);
     } catch {
       setHasDraft(false);
-      showToast(
-        "Your draft couldn't be saved. Free up some space on this phone.",
-        {
-          icon: "alert-circle",
-        },
-      );
+      showErrorToast({ code: "draft_storage_failed" });
     }
   };
   const scheduleWrite = useDebouncedCallback(writeDraft, SAVE_DELAY_MS, {

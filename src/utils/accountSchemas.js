@@ -45,7 +45,7 @@ const displayNameSchema = createLineSchema(
 const agentProfileSchema = z.object({
   licenceNumber: createLineSchema(
     MAX_LICENCE_NUMBER_LENGTH,
-    "Enter your licence number.",
+    "Enter your license number.",
   ),
   brokerage: createLineSchema(MAX_BROKERAGE_LENGTH, "Enter your brokerage."),
   region: z.string().min(1, "Choose your state."),

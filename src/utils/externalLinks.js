@@ -1,11 +1,11 @@
 import { Linking } from "react-native";
 
-import { showToast } from "./toast";
+import { showErrorToast } from "./toast";
 
 export const openExternalLink = async (url) => {
   try {
     await Linking.openURL(url);
   } catch {
-    showToast("No app on this phone can open that.", { icon: "alert-circle" });
+    showErrorToast({ code: "link_unavailable" });
   }
 };

@@ -17,7 +17,7 @@ const GuestUpgradeCard = () => {
         </Typography>
         <Typography tone="secondary">
           Record visits, ask agents and follow their reviews. Everything you
-          have written comes with you.
+          wrote comes with you.
         </Typography>
       </View>
       <View className="mt-1 flex-row flex-wrap gap-2.5">

@@ -39,7 +39,7 @@ const AgentSummary = ({ agent }) => (
     <View className="mt-2 flex-row flex-wrap gap-3 self-stretch rounded-photo bg-surface-subtle px-2 py-3.5">
       <Fact label="Followers" value={formatNumber(agent.followerCount)} />
       <Fact label="Reviews" value={formatNumber(agent.reviewCount)} />
-      <Fact label="Licence number" value={agent.licenceNumber} />
+      <Fact label="License number" value={agent.licenceNumber} />
     </View>
   </View>
 );

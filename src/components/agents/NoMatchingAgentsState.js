@@ -5,7 +5,7 @@ const NoMatchingAgentsState = () => (
     icon="search"
     secondaryIcon="user"
     title="No agents found"
-    message="Check the spelling, or try a brokerage, a state or a licence number."
+    message="Check the spelling, or try a brokerage, a state or a license number."
   />
 );
 

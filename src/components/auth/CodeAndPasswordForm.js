@@ -32,7 +32,7 @@ const CodeAndPasswordForm = ({
   return (
     <AuthLayout
       title="Check your email"
-      message={`We wrote to ${email}. Enter the code within 10 minutes.`}
+      message={`We emailed ${email}. Enter the code within 10 minutes.`}
       form={form}
       submitLabel={submitLabel}
     >

@@ -4,7 +4,7 @@ const NOTICES = {
   unverified: {
     icon: "shield",
     tone: "rating",
-    title: "We're checking your licence",
+    title: "We're checking your license",
     message: "Once it's verified, you can claim listings and answer concerns.",
   },
   pending: {

@@ -12,7 +12,7 @@ const describeEmptyInbox = (status, { verified, acceptsRequests }) => {
   if (!verified) {
     return {
       icon: "shield",
-      title: "We're checking your licence",
+      title: "We're checking your license",
       message:
         "Buyers can ask you once you're verified. Until then, you can write reviews and gain followers.",
     };

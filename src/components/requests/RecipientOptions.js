@@ -19,7 +19,7 @@ const RecipientOptions = ({ control, property }) => {
       <OptionCard
         icon="users"
         title="Any available agent"
-        subtitle="Not agents who claimed this listing"
+        subtitle="Except any who claimed this home"
         isSelected={agent === null}
         onPress={() => onChange(null)}
       />

@@ -25,7 +25,7 @@ const SentRequestList = () => {
           icon="message-circle"
           secondaryIcon="eye-off"
           title="No questions yet"
-          message="Open a home you like and tap “Ask an agent”. They never see your name."
+          message="Open a home you like and tap “Ask an agent.” They never see your name."
           action={{
             label: "Open the map",
             onPress: () => navigation.navigate("Map"),

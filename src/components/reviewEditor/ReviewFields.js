@@ -29,7 +29,7 @@ const ReviewFields = ({ control, answeredConcerns }) => (
         control={control}
         name="positives"
         itemLabel="Positive"
-        placeholder="Light, storage, garden…"
+        placeholder="Light, storage, yard…"
         maxCount={MAX_ITEM_COUNT}
       />
     </Section>

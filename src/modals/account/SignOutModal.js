@@ -7,7 +7,7 @@ import ConfirmationModal from "../ConfirmationModal";
 
 const getWarning = (user, visits) => {
   if (user.isAnonymous)
-    return "A guest can't sign back in. Your reviews stay public as “Guest”, and you won't be able to edit or delete them. Create an account first to keep them.";
+    return "A guest can't sign back in. Your reviews stay public as “Guest,” and you won't be able to edit or delete them. Create an account first to keep them.";
   const unsyncedVisits = visits.filter((visit) => visit.syncState !== "synced");
   if (unsyncedVisits.length === 0) return null;
   return `${formatCount(unsyncedVisits.length, "visit hasn't", "visits haven't")} synced yet. Your changes stay on this phone, and sync when you sign in here again.`;

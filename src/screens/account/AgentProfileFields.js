@@ -17,15 +17,15 @@ const AgentProfileFields = ({ form, isVerified = false }) => (
         tone="muted"
         message={
           isVerified
-            ? "A new licence number or state removes your verification until we have checked it."
-            : "You can write reviews right away. Listings and second opinions open once we've checked your licence."
+            ? "A new license number or state removes your verification until we've checked it."
+            : "You can write reviews right away. Listings and second opinions open once we've checked your license."
         }
       />
     </Section>
     <FormTextField
       control={form.control}
       name="agentProfile.licenceNumber"
-      label="Licence number"
+      label="License number"
       characterLimit={MAX_LICENCE_NUMBER_LENGTH}
       autoCapitalize="characters"
       autoCorrect={false}

@@ -36,7 +36,7 @@ const DeletedDataSection = () => {
       <ListRow
         icon="link"
         title="Links you shared"
-        subtitle="They stop working at once"
+        subtitle="They stop working right away"
       />
     </MenuSection>
   );
@@ -79,7 +79,7 @@ const DeleteAccountScreen = ({ navigation }) => {
       {isConfirming ? (
         <ConfirmationModal
           title="Delete your account?"
-          message="This can't be undone. Your reviews stay public as “Former user”."
+          message="This can't be undone. Your reviews stay public as “Former user.”"
           confirmLabel="Delete permanently"
           isLoading={deletion.isPending}
           onConfirm={deletion.mutate}

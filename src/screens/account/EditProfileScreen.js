@@ -37,7 +37,7 @@ const EditProfileScreen = ({ navigation, route }) => {
       await accountUpdate.mutateAsync(
         isAddingAgentRole ? { ...changes, role: "agent" } : changes,
       );
-      showToast("Profile saved.");
+      showToast("Profile saved");
       closeScreen();
     },
   });

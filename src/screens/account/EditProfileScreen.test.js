@@ -37,7 +37,7 @@ it("gives a buyer the agent tabs after adding the role", async () => {
   await renderApp();
   await pressButton("Add the agent role");
 
-  await fillField("Licence number", "201");
+  await fillField("License number", "201");
   await fillField("Brokerage", "Rose City");
   await pressButton("State: Choose a state");
   await pressButton("Oregon");
@@ -48,7 +48,7 @@ it("gives a buyer the agent tabs after adding the role", async () => {
   ).toBeOnTheScreen();
 });
 
-it("warns a verified agent about changing the licence", async () => {
+it("warns a verified agent about changing the license", async () => {
   await renderApp({ user: buildAgentAccount(), route: "EditProfile" });
 
   expect(

@@ -43,7 +43,7 @@ it.each([
   async (choice, expectedRole) => {
     const { fakeApi } = await openScreen();
     await userEvent.press(screen.getByRole("radio", { name: choice }));
-    await fillField("Licence number", "201");
+    await fillField("License number", "201");
     await fillField("Brokerage", "Rose City");
     await pressButton("State: Choose a state");
     await fillField("Search states", "ore");

@@ -37,7 +37,7 @@ const SignInScreen = ({ navigation }) => {
           icon="info"
           tone="rating"
           title="Your guest reviews won't move"
-          message="They stay under “Guest”, and you won't be able to edit or delete them."
+          message="They stay under “Guest,” and you won't be able to edit or delete them."
         />
       ) : null}
       <EmailField

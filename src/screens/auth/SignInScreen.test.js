@@ -50,5 +50,5 @@ it("reveals the password on request", async () => {
 it("tells a guest first what happens to their reviews", async () => {
   await renderApp({ user: buildGuest(), route: "SignIn" });
 
-  expect(await screen.findByText(/stay under “Guest”/)).toBeOnTheScreen();
+  expect(await screen.findByText(/stay under “Guest,”/)).toBeOnTheScreen();
 });

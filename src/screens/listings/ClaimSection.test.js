@@ -44,7 +44,7 @@ it("offers an unverified agent no claim", async () => {
   await renderProperty(buildAgentAccount({ verified: false }));
 
   expect(
-    await screen.findByText("We're checking your licence"),
+    await screen.findByText("We're checking your license"),
   ).toBeOnTheScreen();
   expect(screen.queryByText("Claim as listing agent")).toBeNull();
 });

@@ -17,7 +17,7 @@ const ANSWER_SCHEMA = z.object({
   answer: createTextSchema({
     minLength: 1,
     maxLength: MAX_CONCERN_ANSWER_LENGTH,
-    tooShortMessage: "Write your answer.",
+    tooShortMessage: "Write your answer first.",
   }),
 });
 

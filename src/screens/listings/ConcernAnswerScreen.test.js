@@ -78,7 +78,7 @@ it("refuses an empty answer", async () => {
   await pressButton("Answer");
   await pressButton("Post answer");
 
-  expect(await screen.findByText("Write your answer.")).toBeOnTheScreen();
+  expect(await screen.findByText("Write your answer first.")).toBeOnTheScreen();
 });
 
 it("keeps a refused answer through a restart", async () => {

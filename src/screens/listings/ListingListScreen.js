@@ -73,7 +73,7 @@ const ListingListScreen = ({ navigation }) => {
           <EmptyState
             icon="key"
             title="No listings yet"
-            message="Claim a home that you're selling to answer its reviews and make a report for your seller."
+            message="Claim a home you're selling to answer its reviews and make a report for your seller."
             action={
               isVerified
                 ? {

@@ -77,6 +77,6 @@ it("tells an unverified agent what they are waiting for", async () => {
   await renderListings({}, buildAgentAccount({ verified: false }));
 
   expect(
-    await screen.findByText("We're checking your licence"),
+    await screen.findByText("We're checking your license"),
   ).toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ const AskAgentScreen = ({ route, navigation }) => {
           subtitle={formatStreetLine(property)}
         />
       }
-      offlineMessage="Offline. Your question is kept on this phone."
+      offlineMessage="Offline. Write now and send later."
       actions={
         <Button
           label="Send question"

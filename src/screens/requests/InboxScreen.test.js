@@ -64,6 +64,6 @@ it("tells an unverified agent why the inbox is empty", async () => {
   await renderInbox({ profile: { verified: false } });
 
   expect(
-    await screen.findByText("We're checking your licence"),
+    await screen.findByText("We're checking your license"),
   ).toBeOnTheScreen();
 });

@@ -50,7 +50,7 @@ const RequestAnswerScreen = ({ route }) => {
           subtitle={formatTimeLeft(request.createdOn)}
         />
       }
-      offlineMessage="Offline. Your answer is kept on this phone."
+      offlineMessage="Offline. Write now and send later."
       actions={
         <Button
           label="Send answer"
@@ -72,7 +72,7 @@ const RequestAnswerScreen = ({ route }) => {
             name="answer"
             label="Your answer"
             placeholder="What would you tell your own client?"
-            hint="You can answer once, and the buyer sees your name. Keep to the building, not the people who live nearby."
+            hint="You can answer once, and the buyer sees your name. Write about the home, never the people who live in or near it."
             isLabelHidden
             multiline
             inputClassName="min-h-44"

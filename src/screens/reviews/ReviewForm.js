@@ -111,7 +111,7 @@ const ReviewForm = ({ property, review }) => {
       {isDiscarding ? (
         <ConfirmationModal
           title="Discard this draft?"
-          message="Anything that you haven't published will be lost."
+          message="Anything you haven't published will be lost."
           confirmLabel="Discard"
           onConfirm={handleDiscard}
           onClose={() => setIsDiscarding(false)}
