@@ -1,3 +1,4 @@
+import ReviewListSkeleton from "../reviews/ReviewListSkeleton";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
@@ -71,6 +72,7 @@ const AgentProfileContent = ({
       </View>
     }
     renderItem={(review) => <ReviewCard review={review} hasAuthor={false} />}
+    skeleton={<ReviewListSkeleton />}
     emptyState={<NoReviewsState agent={agent} isOwner={isOwner} />}
   />
 );

@@ -1,22 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
-import { formatCount, joinDetails } from "../../utils/text";
+import { formatCount, joinDetails, preventWrapping } from "../../utils/text";
 import Touchable from "../controls/Touchable";
 import Avatar from "../display/Avatar";
 import Typography from "../display/Typography";
 import AuthorName from "../reviews/AuthorName";
 
-// On a narrow phone the line then wraps between two counts, not inside one.
-const formatUnbrokenCount = (count, noun) =>
-  formatCount(count, noun).replace(" ", "\u00A0");
-
 const formatActivity = ({ reviewCount, followerCount }) =>
   joinDetails(
-    reviewCount > 0
-      ? formatUnbrokenCount(reviewCount, "review")
-      : "No reviews yet",
-    followerCount > 0 && formatUnbrokenCount(followerCount, "follower"),
+    reviewCount > 0 ? formatCount(reviewCount, "review") : "No reviews yet",
+    followerCount > 0 &&
+      preventWrapping(formatCount(followerCount, "follower")),
   );
 
 /** Opens the agent's profile. `action` is a button beside the row. */

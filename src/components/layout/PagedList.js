@@ -1,5 +1,6 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useContext } from "react";
+import { useContext, useRef } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { COLORS, GUTTER_WIDTH } from "../../constants/theme";
@@ -44,6 +45,8 @@ const PagedList = ({
 }) => {
   const bottomInset = useContext(BottomInsetContext);
   const refreshProps = usePullToRefresh(onRefresh);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const handleEndReached = () => {
     if (query.hasNextPage && !query.isFetching && !query.isError)
@@ -52,6 +55,7 @@ const PagedList = ({
 
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={getItemId}
       renderItem={({ item }) => renderItem(item)}
@@ -63,6 +67,8 @@ const PagedList = ({
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       contentContainerStyle={{
+        // An empty or error state is centered in the free height.
+        flexGrow: query.data?.length > 0 ? 0 : 1,
         paddingTop: 12,
         paddingHorizontal: GUTTER_WIDTH,
         paddingBottom: bottomInset + GUTTER_WIDTH,

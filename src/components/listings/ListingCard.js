@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
-import { formatCount, joinDetails } from "../../utils/text";
+import { formatCount, joinDetails, preventWrapping } from "../../utils/text";
 import Button from "../controls/Button";
 import IconButton from "../controls/IconButton";
 import Touchable from "../controls/Touchable";
@@ -34,7 +34,7 @@ const ListingCard = ({
           <Typography variant="caption" tone="secondary">
             {joinDetails(
               property.city,
-              formatCount(property.reviewCount, "review"),
+              preventWrapping(formatCount(property.reviewCount, "review")),
             )}
           </Typography>
         </Touchable>

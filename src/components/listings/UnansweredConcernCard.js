@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
 import { formatElapsedTime } from "../../utils/dates";
-import { joinDetails } from "../../utils/text";
+import { joinDetails, preventWrapping } from "../../utils/text";
 import Button from "../controls/Button";
 import Typography from "../display/Typography";
 import Card from "../layout/Card";
@@ -27,7 +27,7 @@ const UnansweredConcernCard = ({ concern }) => {
           <Typography variant="caption" tone="secondary" numberOfLines={2}>
             {joinDetails(
               concern.authorName,
-              formatElapsedTime(concern.createdAt),
+              preventWrapping(formatElapsedTime(concern.createdAt)),
             )}
           </Typography>
         </View>

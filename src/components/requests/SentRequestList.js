@@ -6,7 +6,6 @@ import { useScopeRefresh } from "../../hooks/useScopeRefresh";
 import EmptyState from "../feedback/EmptyState";
 import PagedList from "../layout/PagedList";
 
-import RequestListSkeleton from "./RequestListSkeleton";
 import SentRequestCard from "./SentRequestCard";
 
 const SentRequestList = () => {
@@ -19,7 +18,6 @@ const SentRequestList = () => {
       query={requestsQuery}
       onRefresh={refreshRequests}
       renderItem={(request) => <SentRequestCard request={request} />}
-      skeleton={<RequestListSkeleton />}
       emptyState={
         <EmptyState
           icon="message-circle"

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { joinDetails } from "../../utils/text";
+import { joinDetails, preventWrapping } from "../../utils/text";
 import Avatar from "../display/Avatar";
 import Badge from "../display/Badge";
 import Typography from "../display/Typography";
@@ -17,7 +17,7 @@ const AuthorByline = ({ author, detail }) => (
         isVerified={author.agent?.verified}
       />
       <Typography variant="caption" tone="secondary">
-        {joinDetails(author.agent?.brokerage, detail)}
+        {joinDetails(author.agent?.brokerage, preventWrapping(detail))}
       </Typography>
       {author.isListingAgent ? (
         <Badge

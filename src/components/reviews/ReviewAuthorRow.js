@@ -9,6 +9,9 @@ import Badge from "../display/Badge";
 
 import AuthorByline from "./AuthorByline";
 
+// The byline takes a shared line's free width, so the button grows only on a line of its own.
+const BYLINE_STYLE = { flexGrow: 1000 };
+
 /** The author of `review`, beside the read count for that author or Follow for other readers. */
 const ReviewAuthorRow = ({ review }) => {
   const navigation = useNavigation();
@@ -25,7 +28,12 @@ const ReviewAuthorRow = ({ review }) => {
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
-      <View role="group" aria-label="Author" className="max-w-full grow">
+      <View
+        role="group"
+        aria-label="Author"
+        className="max-w-full"
+        style={BYLINE_STYLE}
+      >
         {agent ? (
           <Touchable
             onPress={() =>
@@ -46,7 +54,11 @@ const ReviewAuthorRow = ({ review }) => {
         />
       ) : null}
       {agent && !review.isOwn ? (
-        <FollowButton agentId={agent.id} label="Follow author" />
+        <FollowButton
+          agentId={agent.id}
+          label="Follow author"
+          className="grow"
+        />
       ) : null}
     </View>
   );

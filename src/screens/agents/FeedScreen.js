@@ -1,3 +1,4 @@
+import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import EmptyFeed from "../../components/agents/EmptyFeed";
 import IconButton from "../../components/controls/IconButton";
 import AccountRequiredState from "../../components/feedback/AccountRequiredState";
@@ -20,6 +21,7 @@ const FeedList = ({ hasFollows }) => {
       query={reviewsQuery}
       onRefresh={refreshFeed}
       renderItem={(review) => <ReviewCard review={review} />}
+      skeleton={<ReviewListSkeleton />}
       emptyState={<EmptyFeed hasFollows={hasFollows} />}
     />
   );

@@ -1,5 +1,6 @@
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { clsx } from "clsx";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import TermsLink from "../../components/auth/TermsLink";
@@ -9,12 +10,10 @@ import Button from "../../components/controls/Button";
 import { useApiMutation } from "../../hooks/useApiMutation";
 import { useServices } from "../../hooks/useServices";
 
-const MIN_REGULAR_HEIGHT = 780;
-
 const WelcomeScreen = ({ navigation }) => {
   const { api, session } = useServices();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortScreen();
   const guestSignIn = useApiMutation({
     mutationFn: async () => session.start(await api.createGuest()),
   });

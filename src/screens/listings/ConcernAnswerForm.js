@@ -1,3 +1,4 @@
+import Section from "../../components/layout/Section";
 import * as z from "zod";
 
 import Button from "../../components/controls/Button";
@@ -69,16 +70,19 @@ const ConcernAnswerForm = ({ concern, remainingCount, onSaved, onSkip }) => {
     >
       <ScrollContent>
         <ConcernQuote concern={concern} />
-        <FormTextField
-          control={form.control}
-          name="answer"
-          label="Your answer"
-          multiline
-          placeholder="Facts help most: dates, permits, quotes, and what the sellers will do."
-          hint="Everyone who reads the review sees this, with your name."
-          characterLimit={MAX_CONCERN_ANSWER_LENGTH}
-          inputClassName="min-h-40"
-        />
+        <Section title="Your answer">
+          <FormTextField
+            control={form.control}
+            name="answer"
+            label="Your answer"
+            isLabelHidden
+            multiline
+            placeholder="Facts help most: dates, permits, quotes, and what the sellers will do."
+            hint="Everyone who reads the review sees this, with your name."
+            characterLimit={MAX_CONCERN_ANSWER_LENGTH}
+            inputClassName="min-h-44"
+          />
+        </Section>
       </ScrollContent>
     </Screen>
   );

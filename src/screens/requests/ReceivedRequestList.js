@@ -5,7 +5,6 @@ import PagedList from "../../components/layout/PagedList";
 import AvailabilitySwitch from "../../components/requests/AvailabilitySwitch";
 import EmptyInbox from "../../components/requests/EmptyInbox";
 import ReceivedRequestCard from "../../components/requests/ReceivedRequestCard";
-import RequestListSkeleton from "../../components/requests/RequestListSkeleton";
 import { QUERY_SCOPES } from "../../constants/queryScopes";
 import { useReceivedRequests } from "../../hooks/requests/useRequests";
 import { useScopeRefresh } from "../../hooks/useScopeRefresh";
@@ -33,7 +32,6 @@ const ReceivedRequestList = ({ status }) => {
             onDecline={() => setRequestToDecline(request)}
           />
         )}
-        skeleton={<RequestListSkeleton />}
         emptyState={<EmptyInbox status={status} />}
       />
       {requestToDecline ? (

@@ -1,3 +1,4 @@
+import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import EmptyState from "../../components/feedback/EmptyState";
 import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
@@ -14,6 +15,7 @@ const OwnReviewListScreen = ({ navigation }) => {
         renderItem={(review) => (
           <ReviewCard review={review} hasAuthor={false} />
         )}
+        skeleton={<ReviewListSkeleton />}
         emptyState={
           <EmptyState
             icon="star"

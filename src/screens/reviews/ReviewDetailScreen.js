@@ -1,8 +1,8 @@
+import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import Button from "../../components/controls/Button";
-import CardListSkeleton from "../../components/feedback/CardListSkeleton";
 import QueryContent from "../../components/feedback/QueryContent";
 import Screen from "../../components/layout/Screen";
 import ScrollContent from "../../components/layout/ScrollContent";
@@ -60,7 +60,7 @@ const ReviewDetailScreen = ({ navigation, route }) => {
       >
         <QueryContent
           query={reviewQuery}
-          skeleton={<CardListSkeleton cardCount={1} />}
+          skeleton={<ReviewListSkeleton reviewCount={1} />}
         >
           {() => <ReviewDetails review={review} />}
         </QueryContent>

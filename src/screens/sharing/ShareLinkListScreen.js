@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import Typography from "../../components/display/Typography";
 import EmptyState from "../../components/feedback/EmptyState";
-import RowListSkeleton from "../../components/feedback/RowListSkeleton";
 import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
 import StackHeader from "../../components/layout/StackHeader";
@@ -32,7 +31,6 @@ const ShareLinkListScreen = ({ navigation }) => {
         renderItem={(link) => (
           <ShareLinkCard link={link} onRevoke={setLinkToRevoke} />
         )}
-        skeleton={<RowListSkeleton />}
         emptyState={
           <EmptyState
             icon="link"

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from "react-native";
+
+const MIN_REGULAR_HEIGHT = 780;
+
+export const useIsShortScreen = () =>
+  useWindowDimensions().height < MIN_REGULAR_HEIGHT;
