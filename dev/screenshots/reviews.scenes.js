@@ -4,14 +4,9 @@ import {
   createGuest,
   signInDemoUser,
 } from "../../e2e/support/accounts";
-import { fillField } from "../../e2e/support/accountScreens";
 import { runAdminAction } from "../../e2e/support/admin";
-import {
-  openTab,
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+import { fillField, openTab, pressButton } from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { openPropertyBySearch, pressPin } from "../../e2e/support/map";
 import { createProperty } from "../../e2e/support/properties";
 import {
@@ -23,7 +18,7 @@ import { openReview } from "../../e2e/support/reviewScreens";
 import { selectScores } from "../../e2e/support/visitScreens";
 
 import { captureScreen, scrollToHeading } from "./capture";
-import { captureAfterText, captureLoadingAndError } from "./queryStates";
+import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 const DEMO_REVIEW_TEXT = "The best light on the block";
 
@@ -122,7 +117,7 @@ test("no reviews, loading and failed", async ({ openDevice }) => {
     apiPath: "/account/reviews",
     openScreen: () => openOwnReviews(page),
   });
-  await captureAfterText(page, "Find a home", "reviews-own-empty");
+  await captureAfterText(page, "Open the map", "reviews-own-empty");
 });
 
 test("a hidden review, loading and failed", async ({ openDevice }) => {

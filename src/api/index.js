@@ -14,17 +14,17 @@ import { createVisitsApi } from "./resources/visits";
 
 /** Every call to the server, bound to one `sendRequest`. */
 export const createApi = (sendRequest) => ({
-  ...createAgentsApi(sendRequest),
-  ...createOpinionRequestsApi(sendRequest),
-  ...createPartnershipApi(sendRequest),
   ...createAccountApi(sendRequest),
+  ...createAgentsApi(sendRequest),
   ...createAuthApi(sendRequest),
   ...createGeocodingApi(sendRequest),
-  ...createPropertiesApi(sendRequest),
-  ...createSellerReportsApi(sendRequest),
-  ...createShareLinksApi(sendRequest),
   ...createListingsApi(sendRequest),
   ...createModerationApi(sendRequest),
+  ...createOpinionRequestsApi(sendRequest),
+  ...createPartnershipApi(sendRequest),
+  ...createPropertiesApi(sendRequest),
   ...createReviewsApi(sendRequest),
+  ...createSellerReportsApi(sendRequest),
+  ...createShareLinksApi(sendRequest),
   ...createVisitsApi(sendRequest),
 });

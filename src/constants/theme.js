@@ -9,7 +9,7 @@ export const GUTTER_WIDTH = parseInt(tokens.spacing.gutter, 10);
 
 export const CARD_RADIUS = parseInt(tokens.borderRadius.card, 10);
 
-/** The colours of text and icons. `muted` is the secondary colour for grey surfaces. */
+/** The colors of text and icons. `muted` is the secondary color for gray surfaces. */
 export const TONE_COLORS = {
   default: COLORS.foreground.DEFAULT,
   body: COLORS.foreground.body,

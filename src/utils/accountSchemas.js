@@ -1,29 +1,24 @@
+import {
+  MAX_BROKERAGE_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_LICENCE_NUMBER_LENGTH,
+} from "../constants/accounts";
 import * as z from "zod";
 
 import { ERROR_MESSAGES } from "../constants/errorMessages";
 
 import { createTextSchema } from "./validation";
 
-export const MAX_DISPLAY_NAME_LENGTH = 60;
-export const MAX_LICENCE_NUMBER_LENGTH = 30;
-export const MAX_BROKERAGE_LENGTH = 80;
-
-export const EMPTY_AGENT_PROFILE = {
-  licenceNumber: "",
-  brokerage: "",
-  region: "",
-};
-
 const createLineSchema = (maxLength, emptyMessage) =>
   createTextSchema({ maxLength }).regex(/[\p{L}\p{N}]/u, emptyMessage);
 
-export const emailSchema = z
+export const EMAIL_SCHEMA = z
   .string()
   .trim()
   .max(254, ERROR_MESSAGES.max_length)
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, "Enter an email like name@example.com.");
 
-export const codeAndPasswordSchema = z.object({
+export const CODE_AND_PASSWORD_SCHEMA = z.object({
   code: z
     .string()
     .overwrite((code) => code.replace(/[\s-]/g, ""))
@@ -34,7 +29,7 @@ export const codeAndPasswordSchema = z.object({
     .max(128, "Keep this to 128 characters or fewer."),
 });
 
-const displayNameSchema = createLineSchema(
+const DISPLAY_NAME_SCHEMA = createLineSchema(
   MAX_DISPLAY_NAME_LENGTH,
   "Enter your name.",
 ).refine(
@@ -42,7 +37,7 @@ const displayNameSchema = createLineSchema(
   ERROR_MESSAGES.name_reserved,
 );
 
-const agentProfileSchema = z.object({
+const AGENT_PROFILE_SCHEMA = z.object({
   licenceNumber: createLineSchema(
     MAX_LICENCE_NUMBER_LENGTH,
     "Enter your license number.",
@@ -54,6 +49,6 @@ const agentProfileSchema = z.object({
 /** Without `hasAgentProfile`, the form's `agentProfile` is neither checked nor submitted. */
 export const createProfileSchema = (hasAgentProfile) =>
   z.object({
-    displayName: displayNameSchema,
-    ...(hasAgentProfile && { agentProfile: agentProfileSchema }),
+    displayName: DISPLAY_NAME_SCHEMA,
+    ...(hasAgentProfile && { agentProfile: AGENT_PROFILE_SCHEMA }),
   });

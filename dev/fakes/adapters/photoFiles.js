@@ -1,7 +1,7 @@
 import { Buffer } from "node:buffer";
 import { posix } from "node:path";
 
-/** A complete JPEG of one grey pixel, which the real server accepts. */
+/** A complete JPEG of one gray pixel, which the real server accepts. */
 export const JPEG_BYTES = new Uint8Array(
   Buffer.from(
     "/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z",

@@ -15,12 +15,12 @@ import { createVisitRoutes } from "./visitRoutes";
 
 /** Each takes the fake's `data` and returns handlers keyed like "GET /reviews/:id". */
 const ROUTE_FACTORIES = [
-  createPropertyRoutes,
   createAgentRoutes,
-  createOpinionRequestRoutes,
-  createPartnershipRoutes,
   createAuthRoutes,
   createListingRoutes,
+  createOpinionRequestRoutes,
+  createPartnershipRoutes,
+  createPropertyRoutes,
   createReviewRoutes,
   createSellerReportRoutes,
   createShareLinkRoutes,

@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native";
 
-/** Shows markers as buttons. Tests read `camera` from, and fire events on, the view labelled "Street map". */
+/** Shows markers as buttons. Tests read `camera` from, and fire events on, the view labeled "Street map". */
 const FakeMapView = ({ markers, onMarkerPress, ...mapProps }) => (
   <View aria-label="Street map" {...mapProps}>
     {markers

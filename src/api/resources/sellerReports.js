@@ -1,7 +1,7 @@
 import { SellerReport } from "../generated/schemas";
 
 export const createSellerReportsApi = (sendRequest) => ({
-  getSellerReport: (propertyId, signal) =>
+  getSellerReport: ({ propertyId, signal }) =>
     sendRequest({
       url: `/properties/${propertyId}/seller-report`,
       signal,

@@ -1,4 +1,4 @@
-import { MAX_DISPLAY_NAME_LENGTH } from "../../utils/accountSchemas";
+import { MAX_DISPLAY_NAME_LENGTH } from "../../constants/accounts";
 import FormTextField from "../forms/FormTextField";
 
 const DisplayNameField = (fieldProps) => (

@@ -1,17 +1,9 @@
+import VerificationBadge from "../agents/VerificationBadge";
 import { View } from "react-native";
 
 import Avatar from "../display/Avatar";
 import Badge from "../display/Badge";
 import Typography from "../display/Typography";
-
-const RoleBadge = ({ agentProfile }) => {
-  if (!agentProfile) return <Badge label="Buyer" icon="home" tone="accent" />;
-  return agentProfile.verified ? (
-    <Badge label="Verified agent" icon="check-circle" tone="accent" />
-  ) : (
-    <Badge label="Verification pending" icon="clock" />
-  );
-};
 
 const ProfileHeader = ({ user }) => (
   <View className="items-center gap-2.5">
@@ -24,7 +16,11 @@ const ProfileHeader = ({ user }) => (
         {user.email}
       </Typography>
     </View>
-    <RoleBadge agentProfile={user.agentProfile} />
+    {user.agentProfile ? (
+      <VerificationBadge isVerified={user.agentProfile.verified} />
+    ) : (
+      <Badge label="Buyer" icon="home" tone="accent" />
+    )}
   </View>
 );
 

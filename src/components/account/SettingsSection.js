@@ -14,7 +14,7 @@ const ROLE_SUBTITLES = {
 };
 
 const RoleSwitchRow = ({ user }) => {
-  const accountUpdate = useUpdateAccount();
+  const updateAccount = useUpdateAccount();
   const role = user.role === "agent" ? "buyer" : "agent";
   return (
     <ListRow
@@ -23,14 +23,14 @@ const RoleSwitchRow = ({ user }) => {
       subtitle={ROLE_SUBTITLES[role]}
       hasChevron={false}
       trailing={
-        accountUpdate.isPending ? (
+        updateAccount.isPending ? (
           <ActivityIndicator
             aria-label="Switching"
             color={COLORS.accent.DEFAULT}
           />
         ) : null
       }
-      onPress={() => accountUpdate.mutate({ role })}
+      onPress={() => updateAccount.mutate({ role })}
     />
   );
 };

@@ -1,17 +1,10 @@
+import VerificationBadge from "./VerificationBadge";
 import { View } from "react-native";
 
 import { REGION_NAMES } from "../../constants/regions";
 import { formatNumber, joinDetails } from "../../utils/text";
 import Avatar from "../display/Avatar";
-import Badge from "../display/Badge";
 import Typography from "../display/Typography";
-
-const VERIFIED_BADGE = {
-  label: "Verified agent",
-  icon: "check-circle",
-  tone: "accent",
-};
-const UNVERIFIED_BADGE = { label: "Not verified yet", icon: "clock" };
 
 const Fact = ({ label, value }) => (
   <View accessible className="max-w-full grow items-center">
@@ -35,7 +28,7 @@ const AgentSummary = ({ agent }) => (
         {joinDetails(agent.brokerage, REGION_NAMES[agent.region])}
       </Typography>
     </View>
-    <Badge {...(agent.verified ? VERIFIED_BADGE : UNVERIFIED_BADGE)} />
+    <VerificationBadge isVerified={agent.verified} />
     <View className="mt-2 flex-row flex-wrap gap-3 self-stretch rounded-photo bg-surface-subtle px-2 py-3.5">
       <Fact label="Followers" value={formatNumber(agent.followerCount)} />
       <Fact label="Reviews" value={formatNumber(agent.reviewCount)} />

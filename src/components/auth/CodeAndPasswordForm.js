@@ -1,6 +1,6 @@
 import { useRequestCode } from "../../hooks/account/useRequestCode";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import { codeAndPasswordSchema } from "../../utils/accountSchemas";
+import { CODE_AND_PASSWORD_SCHEMA } from "../../utils/accountSchemas";
 import { getNextFieldProps } from "../../utils/fieldFocus";
 import { showToast } from "../../utils/toast";
 import Button from "../controls/Button";
@@ -17,9 +17,9 @@ const CodeAndPasswordForm = ({
   submitLabel,
   onSubmit,
 }) => {
-  const codeRequest = useRequestCode(purpose);
+  const requestCode = useRequestCode(purpose);
   const form = useValidatedForm({
-    schema: codeAndPasswordSchema,
+    schema: CODE_AND_PASSWORD_SCHEMA,
     defaultValues: { code: "", password: "" },
     onSubmit,
   });
@@ -55,8 +55,8 @@ const CodeAndPasswordForm = ({
       <Button
         label="Resend code"
         variant="text"
-        isLoading={codeRequest.isPending}
-        onPress={() => codeRequest.mutate(email, { onSuccess: handleCodeSent })}
+        isLoading={requestCode.isPending}
+        onPress={() => requestCode.mutate(email, { onSuccess: handleCodeSent })}
       />
     </AuthLayout>
   );

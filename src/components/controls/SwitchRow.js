@@ -10,7 +10,7 @@ import Touchable from "./Touchable";
 
 const THUMB_TRAVEL = 20;
 
-/** A labelled switch whose whole row is the touch target. */
+/** A labeled switch whose whole row is the touch target. */
 const SwitchRow = ({ title, subtitle, icon, value, onChange, disabled }) => {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [

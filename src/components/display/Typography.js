@@ -33,7 +33,7 @@ const WEIGHT_CLASSES = {
   bold: "font-bold",
 };
 
-/** All text. Size, weight and colour are props; `className` is for layout. */
+/** All text. Size, weight and color are props; `className` is for layout. */
 const Typography = ({
   variant = "body",
   tone = "default",

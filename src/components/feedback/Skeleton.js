@@ -9,7 +9,7 @@ import Animated, {
 
 const PULSE_DURATION_MS = 800;
 
-/** Pulses `children`, grey ("bg-surface-muted") blocks shaped like the content that is loading. */
+/** Pulses `children`, gray ("bg-surface-muted") blocks shaped like the content that is loading. */
 const Skeleton = ({ className, children }) => {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

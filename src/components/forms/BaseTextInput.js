@@ -9,7 +9,7 @@ import InsideSheetContext from "../../contexts/InsideSheetContext";
 
 cssInterop(BottomSheetTextInput, { className: "style" });
 
-// iOS draws the caret in this colour. Android would draw an opaque highlight with it.
+// iOS draws the caret in this color. Android would draw an opaque highlight with it.
 const SELECTION_COLOR = Platform.select({ ios: COLORS.accent.DEFAULT });
 
 /** An unframed input. In a sheet it is the sheet's own input, which lifts it over the keyboard. */

@@ -29,7 +29,7 @@ const getBorderClass = ({ error, isFocused }) => {
   return isFocused ? "border-accent" : "border-stroke-input";
 };
 
-/** A labelled input. `characterLimit` shows a counter but never cuts off typed or pasted text. */
+/** A labeled input. `characterLimit` shows a counter but never cuts off typed or pasted text. */
 const TextField = ({
   label,
   isLabelHidden = false,

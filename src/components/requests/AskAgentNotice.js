@@ -2,7 +2,7 @@ import { useNavigateWithAccount } from "../../hooks/useNavigateWithAccount";
 import Notice from "../display/Notice";
 
 /** Opens "Ask an agent". `property.id` is null until a home added offline has synced. */
-const AskAgentNotice = ({ property, className }) => {
+const AskAgentNotice = ({ property }) => {
   const navigateWithAccount = useNavigateWithAccount();
   const stateProps = property.id
     ? {
@@ -15,7 +15,7 @@ const AskAgentNotice = ({ property, className }) => {
     <Notice
       icon="eye-off"
       title="Ask an agent"
-      className={className}
+
       {...stateProps}
     />
   );

@@ -7,10 +7,10 @@ import SwitchRow from "../controls/SwitchRow";
 
 const AvailabilitySwitch = () => {
   const { agentProfile } = useUser();
-  const update = useUpdateAccount();
+  const updateAccount = useUpdateAccount();
   // The switch moves at once, and moves back if the request fails.
-  const { acceptsRequests } = update.isPending
-    ? update.variables.agentProfile
+  const { acceptsRequests } = updateAccount.isPending
+    ? updateAccount.variables.agentProfile
     : agentProfile;
 
   return (
@@ -23,9 +23,9 @@ const AvailabilitySwitch = () => {
             : "Buyers can't ask you"
         }
         value={acceptsRequests}
-        disabled={update.isPending}
+        disabled={updateAccount.isPending}
         onChange={(value) =>
-          update.mutate({ agentProfile: { acceptsRequests: value } })
+          updateAccount.mutate({ agentProfile: { acceptsRequests: value } })
         }
       />
     </View>

@@ -1,3 +1,4 @@
+import AnswerBubble from "../display/AnswerBubble";
 import { View } from "react-native";
 
 import { formatRequestDate, formatTimeLeft } from "../../utils/opinionRequests";
@@ -52,12 +53,11 @@ const ReceivedRequestCard = ({ request, onAnswer, onDecline }) => {
           />
         </View>
       ) : (
-        <View className="gap-1 rounded-photo rounded-tl-bar bg-accent-subtle px-4 py-3">
-          <Typography variant="caption" weight="semibold" tone="accent">
-            Your answer
-          </Typography>
-          <Typography variant="small">{request.answer}</Typography>
-        </View>
+        <AnswerBubble
+          icon="corner-down-right"
+          byline="Your answer"
+          text={request.answer}
+        />
       )}
     </Card>
   );

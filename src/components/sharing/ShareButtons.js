@@ -11,8 +11,8 @@ const COPIED_LABEL_DURATION_MS = 3000;
 /** Copies or sends the link that `linkRequest`, the body of POST /shares, describes. */
 const ShareButtons = ({ linkRequest, disabled }) => {
   const { linkSharing } = useAdapters();
-  const copyMutation = useDeliverShareLink(linkSharing.copyLink);
-  const sendMutation = useDeliverShareLink(linkSharing.sendLink);
+  const copyLink = useDeliverShareLink(linkSharing.copyLink);
+  const sendLink = useDeliverShareLink(linkSharing.sendLink);
   const [isCopied, setIsCopied] = useState(false);
   const scheduleLabelReset = useDebouncedCallback(
     () => setIsCopied(false),
@@ -34,9 +34,9 @@ const ShareButtons = ({ linkRequest, disabled }) => {
         variant="secondary"
         className="grow basis-32"
         disabled={disabled}
-        isLoading={copyMutation.isPending}
+        isLoading={copyLink.isPending}
         onPress={() =>
-          copyMutation.mutate(linkRequest, { onSuccess: handleCopySuccess })
+          copyLink.mutate(linkRequest, { onSuccess: handleCopySuccess })
         }
       />
       <Button
@@ -44,8 +44,8 @@ const ShareButtons = ({ linkRequest, disabled }) => {
         icon="share"
         className="grow basis-32"
         disabled={disabled}
-        isLoading={sendMutation.isPending}
-        onPress={() => sendMutation.mutate(linkRequest)}
+        isLoading={sendLink.isPending}
+        onPress={() => sendLink.mutate(linkRequest)}
       />
     </View>
   );

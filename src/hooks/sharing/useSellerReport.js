@@ -6,7 +6,7 @@ import { useServices } from "../useServices";
 export const useSellerReport = (propertyId) => {
   const { api } = useServices();
   return useQuery({
-    queryKey: [QUERY_SCOPES.listings, propertyId, "sellerReport"],
-    queryFn: ({ signal }) => api.getSellerReport(propertyId, signal),
+    queryKey: [QUERY_SCOPES.listings, "sellerReport", propertyId],
+    queryFn: ({ signal }) => api.getSellerReport({ propertyId, signal }),
   });
 };

@@ -3,10 +3,10 @@ import { showToast } from "../../utils/toast";
 import ConfirmationModal from "../ConfirmationModal";
 
 const DeclineRequestModal = ({ request, onClose }) => {
-  const decline = useDeclineRequest();
+  const declineRequest = useDeclineRequest();
 
   const handleConfirm = () =>
-    decline.mutate(request.id, {
+    declineRequest.mutate(request.id, {
       onSuccess: () => showToast("Request declined"),
       onSettled: onClose,
     });
@@ -20,7 +20,7 @@ const DeclineRequestModal = ({ request, onClose }) => {
           : "It will leave your inbox. Other agents can still answer it."
       }
       confirmLabel="Decline request"
-      isLoading={decline.isPending}
+      isLoading={declineRequest.isPending}
       onConfirm={handleConfirm}
       onClose={onClose}
     />

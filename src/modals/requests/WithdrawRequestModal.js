@@ -3,7 +3,7 @@ import { useWithdrawRequest } from "../../hooks/requests/useRequestMutations";
 import ConfirmationModal from "../ConfirmationModal";
 
 const WithdrawRequestModal = ({ requestId, onWithdrawn, onClose }) => {
-  const withdraw = useWithdrawRequest();
+  const withdrawRequest = useWithdrawRequest();
   const handleSuccess = () => {
     showToast("Request withdrawn");
     onWithdrawn();
@@ -14,9 +14,9 @@ const WithdrawRequestModal = ({ requestId, onWithdrawn, onClose }) => {
       title="Withdraw this request?"
       message="Your question will be deleted, and agents will no longer see it."
       confirmLabel="Withdraw"
-      isLoading={withdraw.isPending}
+      isLoading={withdrawRequest.isPending}
       onConfirm={() =>
-        withdraw.mutate(requestId, {
+        withdrawRequest.mutate(requestId, {
           onSuccess: handleSuccess,
           onSettled: onClose,
         })

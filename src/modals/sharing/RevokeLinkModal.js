@@ -3,7 +3,7 @@ import { showToast } from "../../utils/toast";
 import ConfirmationModal from "../ConfirmationModal";
 
 const RevokeLinkModal = ({ link, onClose }) => {
-  const revokeMutation = useRevokeShareLink();
+  const revokeShareLink = useRevokeShareLink();
 
   const handleSuccess = () => {
     showToast("Link revoked");
@@ -15,9 +15,9 @@ const RevokeLinkModal = ({ link, onClose }) => {
       title="Revoke this link?"
       message="It stops working right away for everyone who has it. You can always make a new one."
       confirmLabel="Revoke link"
-      isLoading={revokeMutation.isPending}
+      isLoading={revokeShareLink.isPending}
       onConfirm={() =>
-        revokeMutation.mutate(link.token, { onSuccess: handleSuccess })
+        revokeShareLink.mutate(link.token, { onSuccess: handleSuccess })
       }
       onClose={onClose}
     />

@@ -44,7 +44,7 @@ const DeletedDataSection = () => {
 
 const DeleteAccountScreen = ({ navigation }) => {
   const { session } = useServices();
-  const deletion = useApiMutation({ mutationFn: session.deleteAccount });
+  const deleteAccount = useApiMutation({ mutationFn: session.deleteAccount });
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -81,8 +81,8 @@ const DeleteAccountScreen = ({ navigation }) => {
           title="Delete your account?"
           message="This can't be undone. Your reviews stay public as “Former user.”"
           confirmLabel="Delete permanently"
-          isLoading={deletion.isPending}
-          onConfirm={deletion.mutate}
+          isLoading={deleteAccount.isPending}
+          onConfirm={deleteAccount.mutate}
           onClose={() => setIsConfirming(false)}
         />
       ) : null}

@@ -1,3 +1,4 @@
+import { EMPTY_AGENT_PROFILE } from "../../constants/accounts";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
@@ -11,10 +12,7 @@ import { useUpdateAccount } from "../../hooks/account/useUpdateAccount";
 import { useUser } from "../../hooks/useUser";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import ConfirmationModal from "../../modals/ConfirmationModal";
-import {
-  createProfileSchema,
-  EMPTY_AGENT_PROFILE,
-} from "../../utils/accountSchemas";
+import { createProfileSchema } from "../../utils/accountSchemas";
 import { showToast } from "../../utils/toast";
 
 import AgentProfileFields from "./AgentProfileFields";
@@ -23,7 +21,7 @@ const EditProfileScreen = ({ navigation, route }) => {
   const { isAddingAgentRole = false } = route.params ?? {};
   const { displayName, agentProfile } = useUser();
   const closeScreen = useCloseScreen();
-  const accountUpdate = useUpdateAccount();
+  const updateAccount = useUpdateAccount();
   const [blockedAction, setBlockedAction] = useState(null);
   const hasAgentProfile = isAddingAgentRole || agentProfile !== null;
 
@@ -34,7 +32,7 @@ const EditProfileScreen = ({ navigation, route }) => {
       agentProfile: agentProfile ?? EMPTY_AGENT_PROFILE,
     },
     onSubmit: async (changes) => {
-      await accountUpdate.mutateAsync(
+      await updateAccount.mutateAsync(
         isAddingAgentRole ? { ...changes, role: "agent" } : changes,
       );
       showToast("Profile saved");

@@ -1,14 +1,11 @@
+import AgentList from "../../components/agents/AgentList";
 import { useState } from "react";
 
-import AgentRow from "../../components/agents/AgentRow";
 import AgentSearchField from "../../components/agents/AgentSearchField";
 import FollowButton from "../../components/agents/FollowButton";
-import NoMatchingAgentsState from "../../components/agents/NoMatchingAgentsState";
 import Chip from "../../components/controls/Chip";
 import ChipRow from "../../components/controls/ChipRow";
 import EmptyState from "../../components/feedback/EmptyState";
-import RowListSkeleton from "../../components/feedback/RowListSkeleton";
-import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
 import StackHeader from "../../components/layout/StackHeader";
 import { useAgentDirectory } from "../../hooks/agents/useAgents";
@@ -33,30 +30,20 @@ const AgentDirectoryScreen = () => {
           onPress={() => setOnlyFollowed(true)}
         />
       </ChipRow>
-      <PagedList
+      <AgentList
         query={agentsQuery}
-        renderItem={(agent) => (
-          <AgentRow
-            agent={agent}
-            action={<FollowButton agentId={agent.id} />}
-          />
-        )}
-        skeleton={<RowListSkeleton />}
-        keyboardDismissMode="on-drag"
+        searchText={searchText}
+        renderAction={(agent) => <FollowButton agentId={agent.id} />}
         emptyState={
-          searchText ? (
-            <NoMatchingAgentsState />
-          ) : (
-            <EmptyState
-              icon="users"
-              title="No agents yet"
-              message={
-                onlyFollowed
-                  ? "The agents you follow will be listed here."
-                  : "Agents are listed here as soon as they join."
-              }
-            />
-          )
+          <EmptyState
+            icon="users"
+            title="No agents yet"
+            message={
+              onlyFollowed
+                ? "The agents you follow will be listed here."
+                : "Agents are listed here as soon as they join."
+            }
+          />
         }
       />
     </Screen>

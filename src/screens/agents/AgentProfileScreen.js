@@ -12,7 +12,7 @@ import { useAgent, useAgentReviews } from "../../hooks/agents/useAgents";
 import { useUser } from "../../hooks/useUser";
 import ShareModal from "../../modals/sharing/ShareModal";
 
-const AgentProfileScreen = ({ route, navigation }) => {
+const AgentProfileScreen = ({ navigation, route }) => {
   const { agentId } = route.params;
   const isOwner = useUser().id === agentId;
   const agentQuery = useAgent(agentId);

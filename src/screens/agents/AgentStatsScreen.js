@@ -1,3 +1,4 @@
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { View } from "react-native";
 
 import ReviewStatsRow from "../../components/agents/ReviewStatsRow";
@@ -13,7 +14,8 @@ import { QUERY_SCOPES } from "../../constants/queryScopes";
 import { useAgentStats, useReviewStats } from "../../hooks/agents/useAgents";
 import { useScopeRefresh } from "../../hooks/useScopeRefresh";
 
-const StatsContent = ({ stats, onOpenMap }) => {
+const StatsContent = ({ stats }) => {
+  const openMapAction = useOpenMapAction();
   const reviewsQuery = useReviewStats();
   const refreshStats = useScopeRefresh(QUERY_SCOPES.agents);
   return (
@@ -32,21 +34,20 @@ const StatsContent = ({ stats, onOpenMap }) => {
         <EmptyState
           title="No reviews yet"
           message="Review a home you've walked through, and see here how many people read it."
-          action={{ label: "Open the map", onPress: onOpenMap }}
+          action={openMapAction}
         />
       }
     />
   );
 };
 
-const AgentStatsScreen = ({ navigation }) => {
+const AgentStatsScreen = () => {
   const statsQuery = useAgentStats();
-  const handleOpenMap = () => navigation.popTo("Tabs", { screen: "Map" });
 
   return (
     <Screen header={<StackHeader title="Stats" />}>
       <QueryContent query={statsQuery} skeleton={<StatsSkeleton />}>
-        {(stats) => <StatsContent stats={stats} onOpenMap={handleOpenMap} />}
+        {(stats) => <StatsContent stats={stats} />}
       </QueryContent>
     </Screen>
   );

@@ -9,10 +9,10 @@ const UPGRADE_SCREEN_COUNT = 2;
 const ConfirmEmailScreen = ({ navigation, route }) => {
   const { details, nextRoute } = route.params;
   const isUpgrade = useUser() !== null;
-  const accountCreation = useCreateAccount();
+  const createAccount = useCreateAccount();
 
   const handleSubmit = async ({ code, password }) => {
-    await accountCreation.mutateAsync({ ...details, code, password });
+    await createAccount.mutateAsync({ ...details, code, password });
     showToast("Your account is ready.");
     // A new session replaces the whole navigator, so only an upgrade has screens to close.
     if (!isUpgrade || !navigation.isFocused()) return;

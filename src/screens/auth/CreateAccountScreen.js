@@ -1,3 +1,4 @@
+import { EMPTY_AGENT_PROFILE } from "../../constants/accounts";
 import { useState } from "react";
 
 import DisplayNameField from "../../components/account/DisplayNameField";
@@ -8,29 +9,27 @@ import Button from "../../components/controls/Button";
 import { useRequestCode } from "../../hooks/account/useRequestCode";
 import { useUser } from "../../hooks/useUser";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import {
-  createProfileSchema,
-  emailSchema,
-  EMPTY_AGENT_PROFILE,
-} from "../../utils/accountSchemas";
+import { createProfileSchema, EMAIL_SCHEMA } from "../../utils/accountSchemas";
 import { getNextFieldProps } from "../../utils/fieldFocus";
 import AgentProfileFields from "../account/AgentProfileFields";
 
 const CreateAccountScreen = ({ navigation, route }) => {
   const isUpgrade = useUser() !== null;
-  const codeRequest = useRequestCode("registration");
+  const requestCode = useRequestCode("registration");
   const [roleChoice, setRoleChoice] = useState("buyer");
   const hasAgentProfile = roleChoice !== "buyer";
 
   const form = useValidatedForm({
-    schema: createProfileSchema(hasAgentProfile).extend({ email: emailSchema }),
+    schema: createProfileSchema(hasAgentProfile).extend({
+      email: EMAIL_SCHEMA,
+    }),
     defaultValues: {
       displayName: "",
       email: "",
       agentProfile: EMPTY_AGENT_PROFILE,
     },
     onSubmit: async (values) => {
-      await codeRequest.mutateAsync(values.email);
+      await requestCode.mutateAsync(values.email);
       const role = roleChoice === "agent" ? "agent" : "buyer";
       navigation.navigate("ConfirmEmail", {
         details: { ...values, role },

@@ -4,17 +4,17 @@ import AuthLayout from "../../components/auth/AuthLayout";
 import EmailField from "../../components/auth/EmailField";
 import { useRequestCode } from "../../hooks/account/useRequestCode";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import { emailSchema } from "../../utils/accountSchemas";
+import { EMAIL_SCHEMA } from "../../utils/accountSchemas";
 
-const schema = z.object({ email: emailSchema });
+const CODE_REQUEST_SCHEMA = z.object({ email: EMAIL_SCHEMA });
 
 const ForgotPasswordScreen = ({ navigation, route }) => {
-  const codeRequest = useRequestCode("password_reset");
+  const requestCode = useRequestCode("password_reset");
   const form = useValidatedForm({
-    schema,
+    schema: CODE_REQUEST_SCHEMA,
     defaultValues: { email: route.params.email },
     onSubmit: async ({ email }) => {
-      await codeRequest.mutateAsync(email);
+      await requestCode.mutateAsync(email);
       navigation.navigate("ResetPassword", { email });
     },
   });

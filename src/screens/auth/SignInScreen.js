@@ -8,11 +8,11 @@ import Notice from "../../components/display/Notice";
 import { useServices } from "../../hooks/useServices";
 import { useUser } from "../../hooks/useUser";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
-import { emailSchema } from "../../utils/accountSchemas";
+import { EMAIL_SCHEMA } from "../../utils/accountSchemas";
 import { getNextFieldProps } from "../../utils/fieldFocus";
 
-const schema = z.object({
-  email: emailSchema,
+const LOGIN_SCHEMA = z.object({
+  email: EMAIL_SCHEMA,
   password: z.string().min(1, "Enter your password."),
 });
 
@@ -20,7 +20,7 @@ const SignInScreen = ({ navigation }) => {
   const { api, session } = useServices();
   const user = useUser();
   const form = useValidatedForm({
-    schema,
+    schema: LOGIN_SCHEMA,
     defaultValues: { email: "", password: "" },
     onSubmit: async (login) => session.start(await api.signIn(login)),
   });

@@ -14,7 +14,7 @@ const WelcomeScreen = ({ navigation }) => {
   const { api, session } = useServices();
   const insets = useSafeAreaInsets();
   const isCompact = useIsShortScreen();
-  const guestSignIn = useApiMutation({
+  const signInAsGuest = useApiMutation({
     mutationFn: async () => session.start(await api.createGuest()),
   });
 
@@ -51,8 +51,8 @@ const WelcomeScreen = ({ navigation }) => {
           label="Continue as guest"
           variant="text"
           isCompact={isCompact}
-          isLoading={guestSignIn.isPending}
-          onPress={() => guestSignIn.mutate()}
+          isLoading={signInAsGuest.isPending}
+          onPress={() => signInAsGuest.mutate()}
         />
         <TermsLink />
       </View>

@@ -1,16 +1,13 @@
+import { QUERY_SCOPES } from "../../constants/queryScopes";
+import { useScopeRefresh } from "../../hooks/useScopeRefresh";
+import ListingListHeader from "../../components/listings/ListingListHeader";
 import { useState } from "react";
-import { View } from "react-native";
 
 import EmptyState from "../../components/feedback/EmptyState";
-import QueryContent from "../../components/feedback/QueryContent";
-import RowListSkeleton from "../../components/feedback/RowListSkeleton";
 import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
-import Section from "../../components/layout/Section";
 import TabHeader from "../../components/layout/TabHeader";
-import ClaimStatusNotice from "../../components/listings/ClaimStatusNotice";
 import ListingCard from "../../components/listings/ListingCard";
-import UnansweredConcernSection from "../../components/listings/UnansweredConcernSection";
 import {
   useListings,
   useUnansweredConcerns,
@@ -30,26 +27,9 @@ const ListingListScreen = ({ navigation }) => {
   const isVerified = useUser().agentProfile.verified;
   const listingsQuery = useListings();
   const concernsQuery = useUnansweredConcerns();
+  const refreshListings = useScopeRefresh(QUERY_SCOPES.listings);
   const [listingInMenu, setListingInMenu] = useState(null);
   const [listingToRelease, setListingToRelease] = useState(null);
-  const listings = listingsQuery.data ?? [];
-  const canAnswer =
-    isVerified && listings.some(({ status }) => status === "approved");
-
-  const listHeader = (
-    <View className="gap-6 pb-3">
-      {isVerified ? null : <ClaimStatusNotice status="unverified" />}
-      {canAnswer ? (
-        <QueryContent
-          query={concernsQuery}
-          skeleton={<RowListSkeleton rowCount={2} />}
-        >
-          {() => <UnansweredConcernSection query={concernsQuery} />}
-        </QueryContent>
-      ) : null}
-      {listings.length > 0 ? <Section title="Your listings" /> : null}
-    </View>
-  );
 
   return (
     <Screen
@@ -59,16 +39,20 @@ const ListingListScreen = ({ navigation }) => {
     >
       <PagedList
         query={listingsQuery}
-        header={listHeader}
+        header={
+          <ListingListHeader
+            listings={listingsQuery.data}
+            concernsQuery={concernsQuery}
+            isVerified={isVerified}
+          />
+        }
         renderItem={(listing) => (
           <ListingCard
             listing={listing}
             onOpenMenu={() => setListingInMenu(listing)}
           />
         )}
-        onRefresh={() =>
-          Promise.all([listingsQuery.refetch(), concernsQuery.refetch()])
-        }
+        onRefresh={refreshListings}
         emptyState={
           <EmptyState
             icon="key"

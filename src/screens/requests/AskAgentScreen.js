@@ -39,7 +39,7 @@ const canAsk = (options) =>
   !options || (options.hasAvailableAgent && !options.openRequestId);
 
 /** The optional param `question` fills the form. AgentPicker returns its result as `agent`. */
-const AskAgentScreen = ({ route, navigation }) => {
+const AskAgentScreen = ({ navigation, route }) => {
   const { property, question = "", agent: pickedAgent } = route.params;
   const { role } = useUser();
   const { data: options } = useRequestOptions(property.id);

@@ -15,7 +15,7 @@ const formatSubtitle = (openCount) =>
     : "Questions from anonymous buyers";
 
 /** The param `filter` is "open", "answered" or "sent", which lists the agent's own questions. */
-const InboxScreen = ({ route, navigation }) => {
+const InboxScreen = ({ navigation, route }) => {
   const selectedFilter = route.params?.filter ?? "open";
   const { openReceivedCount, unreadReplyCount } = useRequestCounts();
   const labelsByFilter = {

@@ -12,7 +12,7 @@ import { useMarkReplyRead } from "../../hooks/requests/useRequestMutations";
 import { useSentRequest } from "../../hooks/requests/useRequests";
 import WithdrawRequestModal from "../../modals/requests/WithdrawRequestModal";
 
-const RequestThreadScreen = ({ route, navigation }) => {
+const RequestThreadScreen = ({ navigation, route }) => {
   const { requestId } = route.params;
   const requestQuery = useSentRequest(requestId);
   const request = getAvailableData(requestQuery);

@@ -1,3 +1,4 @@
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import EmptyState from "../../components/feedback/EmptyState";
 import PagedList from "../../components/layout/PagedList";
@@ -6,7 +7,8 @@ import StackHeader from "../../components/layout/StackHeader";
 import ReviewCard from "../../components/reviews/ReviewCard";
 import { useOwnReviews } from "../../hooks/reviews/useReviews";
 
-const OwnReviewListScreen = ({ navigation }) => {
+const OwnReviewListScreen = () => {
+  const openMapAction = useOpenMapAction();
   const reviewsQuery = useOwnReviews();
   return (
     <Screen header={<StackHeader title="My reviews" />}>
@@ -21,10 +23,7 @@ const OwnReviewListScreen = ({ navigation }) => {
             icon="star"
             title="You haven't written a review yet"
             message="Been inside a home? Tell other buyers what the photos don't show."
-            action={{
-              label: "Find a home",
-              onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
-            }}
+            action={openMapAction}
           />
         }
       />

@@ -12,9 +12,9 @@ import { formatStreetLine } from "../../utils/addresses";
 /** The header button of a review, and the sheets that it leads to. */
 const ReviewMenu = ({ review }) => {
   const navigation = useNavigation();
-  const [openModal, setOpenModal] = useState(null);
-  const handleReport = useActionWithAccount(() => setOpenModal("report"));
-  const closeModal = () => setOpenModal(null);
+  const [modalName, setModalName] = useState(null);
+  const handleReport = useActionWithAccount(() => setModalName("report"));
+  const closeModal = () => setModalName(null);
 
   const closeScreen = () => {
     closeModal();
@@ -35,7 +35,7 @@ const ReviewMenu = ({ review }) => {
       title: "Delete review",
       icon: "trash-2",
       tone: "danger",
-      onPress: () => setOpenModal("delete"),
+      onPress: () => setModalName("delete"),
     },
   ];
   const readerActions = [
@@ -44,7 +44,7 @@ const ReviewMenu = ({ review }) => {
       title: "Block author",
       icon: "slash",
       tone: "danger",
-      onPress: () => setOpenModal("block"),
+      onPress: () => setModalName("block"),
     },
   ].filter(Boolean);
 
@@ -53,9 +53,9 @@ const ReviewMenu = ({ review }) => {
       <IconButton
         icon="more-horizontal"
         label="Review options"
-        onPress={() => setOpenModal("menu")}
+        onPress={() => setModalName("menu")}
       />
-      {openModal === "menu" ? (
+      {modalName === "menu" ? (
         <ActionMenuModal
           title={
             review.isOwn
@@ -67,17 +67,17 @@ const ReviewMenu = ({ review }) => {
           onClose={closeModal}
         />
       ) : null}
-      {openModal === "report" ? (
+      {modalName === "report" ? (
         <ReportReviewModal review={review} onClose={closeModal} />
       ) : null}
-      {openModal === "block" ? (
+      {modalName === "block" ? (
         <BlockAuthorModal
           review={review}
           onBlocked={closeScreen}
           onClose={closeModal}
         />
       ) : null}
-      {openModal === "delete" ? (
+      {modalName === "delete" ? (
         <DeleteReviewModal
           review={review}
           onDeleted={closeScreen}

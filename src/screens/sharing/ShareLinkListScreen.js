@@ -1,3 +1,4 @@
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useState } from "react";
 
 import Typography from "../../components/display/Typography";
@@ -11,17 +12,18 @@ import RevokeLinkModal from "../../modals/sharing/RevokeLinkModal";
 
 const getLinkToken = (link) => link.token;
 
-const ShareLinkListScreen = ({ navigation }) => {
-  const query = useShareLinks();
+const ShareLinkListScreen = () => {
+  const openMapAction = useOpenMapAction();
+  const linksQuery = useShareLinks();
   const [linkToRevoke, setLinkToRevoke] = useState(null);
 
   return (
     <Screen header={<StackHeader title="Shared links" />}>
       <PagedList
-        query={query}
+        query={linksQuery}
         keyExtractor={getLinkToken}
         header={
-          query.data?.length > 0 ? (
+          linksQuery.data?.length > 0 ? (
             <Typography variant="small" tone="secondary" className="mb-4">
               Anyone who has one of these links can open it. Revoke a link to
               turn it off.
@@ -36,10 +38,7 @@ const ShareLinkListScreen = ({ navigation }) => {
             icon="link"
             title="No shared links"
             message="Tap Share on a visit, home or review. Its link stays here, so you can turn it off later."
-            action={{
-              label: "Open the map",
-              onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
-            }}
+            action={openMapAction}
           />
         }
       />

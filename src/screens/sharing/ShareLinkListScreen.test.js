@@ -45,7 +45,7 @@ it("removes a link after the revocation is confirmed", async () => {
   expect(await screen.findByText("No shared links")).toBeOnTheScreen();
 });
 
-it("keeps a link when the revocation is cancelled", async () => {
+it("keeps a link when the revocation is canceled", async () => {
   const { fakeApi } = await renderLinkList();
 
   await pressButton("Revoke link to 1428 Waller St");

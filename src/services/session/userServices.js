@@ -24,8 +24,6 @@ export const startUserServices = async ({ user, client, adapters, store }) => {
     draftStorage,
     visits,
     getAccessToken: client.getAccessToken,
-    stop: () => {
-      visits.stop();
-    },
+    stop: visits.stop,
   };
 };
