@@ -134,9 +134,9 @@ export const launchDevice = async ({
     /** Resolves when `predicate` holds, checking it after every change to the store. */
     waitUntil: (predicate) =>
       new Promise((resolve) => {
-        const check = () => predicate() && resolve();
-        device.store.subscribe(check);
-        check();
+        const checkPredicate = () => predicate() && resolve();
+        device.store.subscribe(checkPredicate);
+        checkPredicate();
       }),
   };
 

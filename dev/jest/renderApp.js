@@ -16,8 +16,7 @@ const buildNavigationState = ({ tab, route, params }) => {
 /**
  * Builds the whole app over fakes, signed in as `user` (null shows Welcome), with `route` open
  * above `tab`. `data` fills the fake api, and `handlers` replaces its routes. `beforeLaunch`
- * receives the adapters. With a null
- * `tab`, the app chooses its first screen as it does on a phone.
+ * receives the adapters. With a null `tab`, the app chooses its first screen as it does on a phone.
  */
 export const prepareApp = async ({
   user = buildBuyer(),

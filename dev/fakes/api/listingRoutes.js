@@ -1,7 +1,7 @@
 import { buildListing } from "../factories/listings";
 import { buildProperty } from "../factories/properties";
 
-import { buildPage, findById } from "./responses";
+import { buildPage, findById, omitById } from "./responses";
 
 const listUnansweredConcerns = (review) =>
   review.concerns
@@ -34,7 +34,7 @@ export const createListingRoutes = (data) => {
       return listing;
     },
     "DELETE /claims/:id": ({ params }) => {
-      data.listings = data.listings.filter(({ id }) => id !== params.id);
+      data.listings = omitById(data.listings, params.id);
     },
     "GET /concerns/unanswered": () =>
       buildPage(data.reviews.flatMap(listUnansweredConcerns)),

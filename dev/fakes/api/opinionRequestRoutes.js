@@ -1,8 +1,6 @@
 import { buildSentRequest } from "../factories/opinionRequests";
 
-import { buildPage, findById } from "./responses";
-
-const omitById = (items, id) => items.filter((item) => item.id !== id);
+import { buildPage, findById, omitById } from "./responses";
 
 export const createOpinionRequestRoutes = (data) => {
   data.sentRequests ??= [];

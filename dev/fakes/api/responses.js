@@ -29,3 +29,5 @@ export const findById = (items = [], id) => {
   if (!item) throw new Refusal(404, "not_found");
   return item;
 };
+
+export const omitById = (items, id) => items.filter((item) => item.id !== id);

@@ -1,7 +1,7 @@
 import { buildProperty } from "../factories/properties";
 import { buildConcern, buildOwnReview } from "../factories/reviews";
 
-import { buildPage, findById } from "./responses";
+import { buildPage, findById, omitById } from "./responses";
 
 export const createReviewRoutes = (data) => {
   data.reviews ??= [];
@@ -34,14 +34,14 @@ export const createReviewRoutes = (data) => {
         concerns: body.concerns.map(buildConcern),
       }),
     "DELETE /reviews/:id": ({ params }) => {
-      data.reviews = data.reviews.filter(({ id }) => id !== params.id);
+      data.reviews = omitById(data.reviews, params.id);
     },
     "POST /reviews/:id/read": () => {},
     "POST /reviews/:id/report": () => {},
     "POST /reviews/:id/block": () => {},
     "GET /blocks": () => buildPage(data.blocks),
     "DELETE /blocks/:id": ({ params }) => {
-      data.blocks = data.blocks.filter(({ id }) => id !== params.id);
+      data.blocks = omitById(data.blocks, params.id);
     },
   };
 };

@@ -4,7 +4,7 @@ import { JPEG_BYTES } from "../adapters/photoFiles";
 import { buildProperty } from "../factories/properties";
 import { buildPhoto, buildVisit } from "../factories/visits";
 
-import { buildPage, findById } from "./responses";
+import { buildPage, findById, omitById } from "./responses";
 
 const addVersion = (visit, changes, mutationId = randomUUID()) =>
   Object.assign(visit, changes, {
@@ -59,7 +59,7 @@ export const createVisitRoutes = (data) => {
       );
     },
     "DELETE /visits/:id": ({ params }) => {
-      data.visits = data.visits.filter(({ id }) => id !== params.id);
+      data.visits = omitById(data.visits, params.id);
     },
     "PUT /visits/order": ({ body: { visitIds } }) => {
       data.visits.sort(
@@ -80,7 +80,7 @@ export const createVisitRoutes = (data) => {
       );
       if (visit)
         addVersion(visit, {
-          photos: visit.photos.filter(({ id }) => id !== params.id),
+          photos: omitById(visit.photos, params.id),
         });
     },
   };

@@ -1,9 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { neverRespond, refuseWith } from "../../../dev/fakes/api/responses";
 import { buildShareLink } from "../../../dev/fakes/factories/shareLinks";
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
-import { pressButton } from "../../../dev/jest/interactions";
+import { pressButton, pressSwitch } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
 const syncedVisit = buildVisit();
@@ -44,7 +44,7 @@ it.each([
 ])("applies the %p switch to the link", async (name, expectedOptions) => {
   const { fakeApi } = await openShareSheet();
 
-  await userEvent.press(screen.getByRole("switch", { name }));
+  await pressSwitch(name);
   await pressButton("Copy link");
 
   expect(fakeApi.getRequests("POST /shares")[0].body).toMatchObject(
@@ -70,7 +70,7 @@ it("stops saying Copied when an option changes", async () => {
   await pressButton("Copy link");
   await screen.findByRole("button", { name: "Copied" });
 
-  await userEvent.press(screen.getByRole("switch", { name: "My notes" }));
+  await pressSwitch("My notes");
 
   expect(screen.getByRole("button", { name: "Copy link" })).toBeOnTheScreen();
 });

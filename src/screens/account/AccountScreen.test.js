@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import {
@@ -6,7 +6,7 @@ import {
   buildGuest,
 } from "../../../dev/fakes/factories/accounts";
 import { buildVisit } from "../../../dev/fakes/factories/visits";
-import { pressButton } from "../../../dev/jest/interactions";
+import { pressButton, pressSwitch } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
 it("shows a verification that happened while the app was closed", async () => {
@@ -34,7 +34,7 @@ it.each([
 ])("%s", async (_name, isOnline, expectedChecked) => {
   await renderApp({ isOnline });
 
-  await userEvent.press(await screen.findByRole("switch"));
+  await pressSwitch("Email notifications");
 
   expect(
     await screen.findByRole("switch", {

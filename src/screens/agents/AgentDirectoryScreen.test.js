@@ -1,17 +1,21 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildPage } from "../../../dev/fakes/api/responses";
 import { buildAgent } from "../../../dev/fakes/factories/agents";
-import { fillField, pressButton } from "../../../dev/jest/interactions";
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+} from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const DANA = buildAgent({ reviewCount: 8, followerCount: 1200 });
-const PRIYA = buildAgent({ displayName: "Priya Nair" });
+const dana = buildAgent({ reviewCount: 8, followerCount: 1200 });
+const priya = buildAgent({ displayName: "Priya Nair" });
 
-const renderDirectory = (listAgents = () => [DANA]) =>
+const renderDirectory = (listAgents = () => [dana]) =>
   renderApp({
     route: "AgentDirectory",
-    data: { agents: [DANA, PRIYA] },
+    data: { agents: [dana, priya] },
     handlers: { "GET /agents": ({ query }) => buildPage(listAgents(query)) },
   });
 
@@ -26,7 +30,7 @@ it("shows an agent's reviews and followers", async () => {
 });
 
 it("searches for the trimmed text", async () => {
-  await renderDirectory(({ q }) => (q === "Priya" ? [PRIYA] : [DANA]));
+  await renderDirectory(({ q }) => (q === "Priya" ? [priya] : [dana]));
 
   await enterSearch(" Priya ");
 
@@ -34,7 +38,7 @@ it("searches for the trimmed text", async () => {
 });
 
 it("says when no agent matches", async () => {
-  await renderDirectory(({ q }) => (q ? [] : [DANA]));
+  await renderDirectory(({ q }) => (q ? [] : [dana]));
 
   await enterSearch("Zed");
 
@@ -43,10 +47,10 @@ it("says when no agent matches", async () => {
 
 it("filters to followed agents", async () => {
   await renderDirectory(({ onlyFollowed }) =>
-    onlyFollowed ? [PRIYA] : [DANA],
+    onlyFollowed ? [priya] : [dana],
   );
 
-  await userEvent.press(screen.getByRole("radio", { name: "Following" }));
+  await pressRadio("Following");
 
   expect(await screen.findByText("Priya Nair")).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { completeAccountCreation } from "../../../dev/jest/accountScreens";
 import { act, screen } from "@testing-library/react-native";
 
 import {
@@ -6,7 +7,7 @@ import {
 } from "../../../dev/fakes/factories/accounts";
 import { buildAgent } from "../../../dev/fakes/factories/agents";
 import { buildReview } from "../../../dev/fakes/factories/reviews";
-import { fillField, pressButton } from "../../../dev/jest/interactions";
+import { pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
 const renderProfile = ({ agent = buildAgent(), data, ...options } = {}) =>
@@ -23,15 +24,6 @@ const renderOwnProfile = () => {
 };
 
 const findButton = (name) => screen.findByRole("button", { name });
-
-const completeUpgrade = async () => {
-  await fillField("Name", "Alex Rivera");
-  await fillField("Email", "alex@example.com");
-  await pressButton("Continue");
-  await fillField("Six-digit code", "123456");
-  await fillField("Choose a password", "correct-horse-battery");
-  await pressButton("Finish");
-};
 
 it.each([
   [true, "Verified agent"],
@@ -81,7 +73,7 @@ it("follows the agent after a guest upgrades", async () => {
   await renderProfile({ user: buildGuest() });
   await pressButton("Follow");
 
-  await completeUpgrade();
+  await completeAccountCreation();
 
   expect(await findButton("Following")).toBeOnTheScreen();
 });

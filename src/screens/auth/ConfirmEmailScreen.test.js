@@ -1,11 +1,12 @@
+import { submitConfirmationCode } from "../../../dev/jest/accountScreens";
 import { screen } from "@testing-library/react-native";
 
 import { refuseField, refuseWith } from "../../../dev/fakes/api/responses";
 import { buildBuyer, buildGuest } from "../../../dev/fakes/factories/accounts";
-import { fillField, pressButton } from "../../../dev/jest/interactions";
+import { pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const openScreen = (handlers) =>
+const renderConfirmEmail = (handlers) =>
   renderApp({
     user: buildGuest(),
     route: "ConfirmEmail",
@@ -19,16 +20,10 @@ const openScreen = (handlers) =>
     handlers,
   });
 
-const submitCode = async (code = "123456") => {
-  await fillField("Six-digit code", code);
-  await fillField("Choose a password", "correct-horse");
-  await pressButton("Finish");
-};
-
 it("accepts a code that is pasted with spaces", async () => {
-  const { fakeApi } = await openScreen();
+  const { fakeApi } = await renderConfirmEmail();
 
-  await submitCode(" 123 456 ");
+  await submitConfirmationCode(" 123 456 ");
 
   await screen.findByText("Your account is ready.");
   expect(fakeApi.getRequests("POST /auth/upgrade")[0].body.code).toBe("123456");
@@ -38,15 +33,17 @@ it.each([
   ["code", "code_incorrect", "That code isn't right. Check the latest email."],
   ["password", "password_too_common", "That password is too easy to guess."],
 ])("explains a refused %s", async (fieldName, errorCode, expectedMessage) => {
-  await openScreen({ "POST /auth/upgrade": refuseField(fieldName, errorCode) });
+  await renderConfirmEmail({
+    "POST /auth/upgrade": refuseField(fieldName, errorCode),
+  });
 
-  await submitCode();
+  await submitConfirmationCode();
 
   expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
 });
 
 it("resends the code", async () => {
-  const { fakeApi } = await openScreen();
+  const { fakeApi } = await renderConfirmEmail();
 
   await pressButton("Resend code");
 
@@ -58,7 +55,7 @@ it("resends the code", async () => {
 });
 
 it("finishes an upgrade whose first response was lost", async () => {
-  const { fakeApi } = await openScreen({
+  const { fakeApi } = await renderConfirmEmail({
     "POST /auth/upgrade": refuseWith(409, "already_upgraded"),
   });
   fakeApi.data.user = buildBuyer({
@@ -66,7 +63,7 @@ it("finishes an upgrade whose first response was lost", async () => {
     displayName: "Robin Ellis",
   });
 
-  await submitCode();
+  await submitConfirmationCode();
 
   expect(await screen.findByText("Robin Ellis")).toBeOnTheScreen();
 });

@@ -1,34 +1,25 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import {
+  completeAccountCreation,
+  submitAccountDetails,
+} from "../../../dev/jest/accountScreens";
+import { screen } from "@testing-library/react-native";
 
 import { buildGuest } from "../../../dev/fakes/factories/accounts";
-import { fillField, pressButton } from "../../../dev/jest/interactions";
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+} from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const openScreen = async () => {
+const renderCreateAccount = async () => {
   const app = await renderApp({ user: null });
   await pressButton("Create account");
   return app;
 };
 
-const submitDetails = async ({
-  name = "Robin Ellis",
-  email = "robin@example.com",
-} = {}) => {
-  await fillField("Name", name);
-  await fillField("Email", email);
-  await pressButton("Continue");
-};
-
-const completeAccountCreation = async () => {
-  await submitDetails();
-  await fillField("Six-digit code", "123456");
-  await fillField("Choose a password", "correct-horse");
-  await pressButton("Finish");
-  await screen.findByText("Your account is ready.");
-};
-
 it("takes a new buyer to the map", async () => {
-  await openScreen();
+  await renderCreateAccount();
 
   await completeAccountCreation();
 
@@ -41,8 +32,8 @@ it.each([
 ])(
   "registers %p with an agent profile and the role %p",
   async (choice, expectedRole) => {
-    const { fakeApi } = await openScreen();
-    await userEvent.press(screen.getByRole("radio", { name: choice }));
+    const { fakeApi } = await renderCreateAccount();
+    await pressRadio(choice);
     await fillField("License number", "201");
     await fillField("Brokerage", "Rose City");
     await pressButton("State: Choose a state");
@@ -67,9 +58,9 @@ it.each([
   [{ name: "Former user" }, "Choose a different name."],
   [{ email: "robin@example" }, "Enter an email like name@example.com."],
 ])("refuses %j", async (details, expectedMessage) => {
-  await openScreen();
+  await renderCreateAccount();
 
-  await submitDetails(details);
+  await submitAccountDetails(details);
 
   expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
 });

@@ -4,7 +4,7 @@ import { refuseWith } from "../../../dev/fakes/api/responses";
 import { fillField, pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const openScreen = async (handlers) => {
+const renderForgotPassword = async (handlers) => {
   const app = await renderApp({ user: null, handlers });
   await pressButton("Sign in");
   await fillField("Email", "alex@example.com");
@@ -13,7 +13,7 @@ const openScreen = async (handlers) => {
 };
 
 it("sends a code to the address that was typed for sign-in", async () => {
-  const { fakeApi } = await openScreen();
+  const { fakeApi } = await renderForgotPassword();
 
   await pressButton("Send code");
 
@@ -25,7 +25,7 @@ it("sends a code to the address that was typed for sign-in", async () => {
 });
 
 it("explains the daily limit of codes", async () => {
-  await openScreen({
+  await renderForgotPassword({
     "POST /auth/code": refuseWith(429, "code_request_limit"),
   });
 

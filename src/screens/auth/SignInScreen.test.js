@@ -5,7 +5,7 @@ import { buildGuest } from "../../../dev/fakes/factories/accounts";
 import { fillField, pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const openScreen = async (handlers) => {
+const renderSignIn = async (handlers) => {
   await renderApp({ user: null, handlers });
   await pressButton("Sign in");
 };
@@ -17,7 +17,7 @@ const submitLogin = async () => {
 };
 
 it("takes the user to the map", async () => {
-  await openScreen();
+  await renderSignIn();
 
   await submitLogin();
 
@@ -25,7 +25,7 @@ it("takes the user to the map", async () => {
 });
 
 it("shows a wrong password as a field error", async () => {
-  await openScreen({
+  await renderSignIn({
     "POST /auth/login": refuseField("password", "credentials_incorrect"),
   });
 
@@ -37,7 +37,7 @@ it("shows a wrong password as a field error", async () => {
 });
 
 it("reveals the password on request", async () => {
-  await openScreen();
+  await renderSignIn();
 
   await pressButton("Show password");
 

@@ -46,7 +46,7 @@ it("offers an unverified agent no claim", async () => {
   expect(
     await screen.findByText("We're checking your license"),
   ).toBeOnTheScreen();
-  expect(screen.queryByText("Claim as listing agent")).toBeNull();
+  expect(screen.queryByText("Claim as listing agent")).not.toBeOnTheScreen();
 });
 
 it("shows a buyer only who lists the home", async () => {
@@ -55,5 +55,5 @@ it("shows a buyer only who lists the home", async () => {
   });
 
   expect(await screen.findByText("Listed by Marcus Hale")).toBeOnTheScreen();
-  expect(screen.queryByText("Claim as listing agent")).toBeNull();
+  expect(screen.queryByText("Claim as listing agent")).not.toBeOnTheScreen();
 });

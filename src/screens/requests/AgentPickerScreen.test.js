@@ -1,11 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildAgent } from "../../../dev/fakes/factories/agents";
 import { buildProperty } from "../../../dev/fakes/factories/properties";
-import { pressButton } from "../../../dev/jest/interactions";
+import { pressButton, pressRadio } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const AGENT = buildAgent();
+const agent = buildAgent();
 
 const openPicker = async (agents) => {
   const app = await renderApp({
@@ -13,26 +13,24 @@ const openPicker = async (agents) => {
     params: { property: buildProperty(), question: "How old is the roof?" },
     data: { agents },
   });
-  await userEvent.press(screen.getByRole("radio", { name: /Choose an agent/ }));
+  await pressRadio(/Choose an agent/);
   return app;
 };
 
 it("addresses the question to the chosen agent", async () => {
-  const { fakeApi } = await openPicker([AGENT]);
+  const { fakeApi } = await openPicker([agent]);
 
   await pressButton("Choose Dana Reyes");
   await pressButton("Send question");
 
-  expect(fakeApi.getRequests("POST /requests")[0].body.agentId).toBe(AGENT.id);
+  expect(fakeApi.getRequests("POST /requests")[0].body.agentId).toBe(agent.id);
 });
 
 it("drops the chosen agent for any available agent", async () => {
-  const { fakeApi } = await openPicker([AGENT]);
+  const { fakeApi } = await openPicker([agent]);
   await pressButton("Choose Dana Reyes");
 
-  await userEvent.press(
-    screen.getByRole("radio", { name: /Any available agent/ }),
-  );
+  await pressRadio(/Any available agent/);
   await pressButton("Send question");
 
   expect(fakeApi.getRequests("POST /requests")[0].body.agentId).toBeNull();

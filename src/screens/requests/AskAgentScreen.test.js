@@ -7,10 +7,10 @@ import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { fillField } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
-const PROPERTY = buildProperty();
+const property = buildProperty();
 
 const renderAskAgent = (options) =>
-  renderApp({ route: "AskAgent", params: { property: PROPERTY }, ...options });
+  renderApp({ route: "AskAgent", params: { property: property }, ...options });
 
 const getSendButton = () =>
   screen.getByRole("button", { name: "Send question" });
@@ -26,7 +26,7 @@ it("sends the question to any available agent by default", async () => {
   await sendQuestion("How old is the roof?");
 
   expect(fakeApi.getRequests("POST /requests")[0].body).toEqual({
-    propertyId: PROPERTY.id,
+    propertyId: property.id,
     agentId: null,
     question: "How old is the roof?",
   });

@@ -1,11 +1,15 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildAgentAccount } from "../../../dev/fakes/factories/accounts";
 import {
   buildReceivedRequest,
   buildSentRequest,
 } from "../../../dev/fakes/factories/opinionRequests";
-import { pressButton } from "../../../dev/jest/interactions";
+import {
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
 const renderInbox = ({ profile, ...data } = {}) =>
@@ -36,7 +40,7 @@ it("lists the agent's answers", async () => {
     ],
   });
 
-  await userEvent.press(screen.getByRole("radio", { name: "Answered" }));
+  await pressRadio("Answered");
 
   expect(await screen.findByText("It is fair.")).toBeOnTheScreen();
 });
@@ -44,7 +48,7 @@ it("lists the agent's answers", async () => {
 it("opens the thread of the agent's own question", async () => {
   await renderInbox({ sentRequests: [buildSentRequest()] });
 
-  await userEvent.press(screen.getByRole("radio", { name: "You asked" }));
+  await pressRadio("You asked");
   await pressButton(/731 Ashbury St/);
 
   expect(await screen.findByText("Waiting for an answer")).toBeOnTheScreen();
@@ -53,9 +57,7 @@ it("opens the thread of the agent's own question", async () => {
 it("pauses requests", async () => {
   await renderInbox();
 
-  await userEvent.press(
-    screen.getByRole("switch", { name: "Available for requests" }),
-  );
+  await pressSwitch("Available for requests");
 
   expect(await screen.findByText("Requests are paused")).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { receiveEvent } from "../../../dev/fakes/adapters/webSocket";
+import { act, screen } from "@testing-library/react-native";
 
 import { refuseWith } from "../../../dev/fakes/api/responses";
 import {
@@ -47,6 +48,17 @@ it("withdraws an open request after confirmation", async () => {
   await pressButton("Withdraw");
 
   expect(await screen.findByText("No questions yet")).toBeOnTheScreen();
+});
+
+it("offers no action for a request that another device withdrew", async () => {
+  const { adapters, fakeApi } = await renderThread(buildSentRequest());
+  await screen.findByText("Withdraw request");
+  fakeApi.data.sentRequests = [];
+
+  await act(async () => receiveEvent(adapters, "requests"));
+  await screen.findByText("This is no longer available.");
+
+  expect(screen.queryByText("Withdraw request")).not.toBeOnTheScreen();
 });
 
 it("says when an answer arrived before the withdrawal", async () => {

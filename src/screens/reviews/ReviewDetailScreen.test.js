@@ -78,12 +78,17 @@ it.each([
   },
 );
 
-it("marks a hidden review and does not offer to share it", async () => {
+it("marks a hidden review", async () => {
   await renderReview(buildOwnReview({ status: "hidden" }));
 
   expect(
     screen.getByText("Hidden while a moderator takes a look"),
   ).toBeOnTheScreen();
+});
+
+it("does not offer to share a hidden review", async () => {
+  await renderReview(buildOwnReview({ status: "hidden" }));
+
   expect(countButtons("Share")).toBe(0);
 });
 

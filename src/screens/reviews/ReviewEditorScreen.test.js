@@ -45,13 +45,35 @@ it("publishes the scores, the text and the items that are not blank", async () =
   });
 });
 
-it("asks for every score and for 20 characters", async () => {
+it.each([
+  ["Choose a score.", 5],
+  ["Write at least 20 characters.", 1],
+])("refuses an empty review with %p", async (message, expectedCount) => {
   await renderEditor();
 
   await pressButton("Publish review");
 
-  expect(await screen.findAllByText("Choose a score.")).toHaveLength(5);
-  expect(screen.getByText("Write at least 20 characters.")).toBeOnTheScreen();
+  expect(await screen.findAllByText(message)).toHaveLength(expectedCount);
+});
+
+it("keeps Property open when publishing ends after the editor was closed", async () => {
+  const { fakeApi } = await renderApp({
+    route: "Property",
+    params: { propertyId: property.id },
+    data: { properties: [property] },
+  });
+  const releaseRequest = fakeApi.holdRequests("POST /reviews");
+  await pressButton("Write review");
+  await fillRequiredFields();
+  await pressButton("Publish review");
+  await pressButton("Close");
+
+  releaseRequest();
+  await screen.findByText("Review published");
+
+  expect(
+    screen.getByRole("button", { name: "Write review" }),
+  ).toBeOnTheScreen();
 });
 
 it("keeps the text when a guest is over the daily limit", async () => {
