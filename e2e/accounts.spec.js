@@ -1,13 +1,10 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer, PASSWORD } from "./support/accounts";
-import {
-  completeAccountCreation,
-  enterCode,
-  fillField,
-} from "./support/accountScreens";
+import { completeAccountCreation, enterCode } from "./support/accountScreens";
 import { callApi } from "./support/api";
-import { openTab, pressButton, test } from "./support/device";
+import { fillField, openTab, pressButton } from "./support/controls";
+import { test } from "./support/device";
 
 test("a new account stays signed in after a restart", async ({
   openDevice,

@@ -1,15 +1,18 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer } from "./support/accounts";
-import { pressButton, test } from "./support/device";
+import {
+  fillField,
+  getVisibleText,
+  pressButton,
+  pressRadio,
+} from "./support/controls";
+import { test } from "./support/device";
 import { createUniquePosition } from "./support/properties";
 import { listVisits, uploadPhoto } from "./support/visits";
 import {
   createVisitAt,
-  fillField,
-  getVisibleText,
   openVisit,
-  pressRadio,
   saveVisit,
   selectScores,
   startVisit,

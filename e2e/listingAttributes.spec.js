@@ -4,18 +4,17 @@ import { expect } from "@playwright/test";
 
 import { createBuyer } from "./support/accounts";
 import {
+  fillField,
   openTab,
   pressButton,
-  test,
-  updateDeviceSettings,
-} from "./support/device";
+  pressRadio,
+} from "./support/controls";
+import { test, updateDeviceSettings } from "./support/device";
 import { listVisits } from "./support/visits";
 import {
   createVisitAt,
-  fillField,
   getVisitRows,
   openVisit,
-  pressRadio,
   saveVisit,
 } from "./support/visitScreens";
 

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer, createGuest } from "./support/accounts";
-import { pressButton, test, updateDeviceSettings } from "./support/device";
+import { pressButton } from "./support/controls";
+import { test, updateDeviceSettings } from "./support/device";
 import { longPressMap, searchMap } from "./support/map";
 import { createProperty, createUniquePosition } from "./support/properties";
 import { publishReview } from "./support/reviews";

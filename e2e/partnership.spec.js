@@ -2,7 +2,8 @@ import { expect } from "@playwright/test";
 
 import { createBuyer } from "./support/accounts";
 import { callApi } from "./support/api";
-import { pressButton, test } from "./support/device";
+import { pressButton } from "./support/controls";
+import { test } from "./support/device";
 import {
   createInvitationCode,
   createPartner,

@@ -1,10 +1,11 @@
 import { expect } from "@playwright/test";
 
 import { createAgent, createBuyer, createGuest } from "./support/accounts";
-import { completeAccountCreation, fillField } from "./support/accountScreens";
+import { completeAccountCreation } from "./support/accountScreens";
 import { getModeratorState } from "./support/admin";
 import { callApi } from "./support/api";
-import { openTab, pressButton, test } from "./support/device";
+import { fillField, openTab, pressButton } from "./support/controls";
+import { test } from "./support/device";
 import { addPropertyByLongPress, pressPin } from "./support/map";
 import { createProperty, createUniquePosition } from "./support/properties";
 import {

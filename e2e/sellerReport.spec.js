@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { createAgent, createBuyer } from "./support/accounts";
-import { pressButton, test } from "./support/device";
+import { pressButton } from "./support/controls";
+import { test } from "./support/device";
 import { createProperty } from "./support/properties";
 import {
   answerConcern,

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer } from "./support/accounts";
-import { pressButton, test } from "./support/device";
+import { pressButton } from "./support/controls";
+import { test } from "./support/device";
 import {
   copyLinkFromSheet,
   createShareLink,

@@ -1,12 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer } from "./support/accounts";
-import {
-  openTab,
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "./support/device";
+import { openTab, pressButton } from "./support/controls";
+import { test, updateDeviceSettings } from "./support/device";
 import { uploadPhoto } from "./support/visits";
 import { createVisitAt, getVisitRows } from "./support/visitScreens";
 

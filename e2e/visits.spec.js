@@ -1,18 +1,13 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer } from "./support/accounts";
-import {
-  openTab,
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "./support/device";
+import { getVisibleText, openTab, pressButton } from "./support/controls";
+import { test, updateDeviceSettings } from "./support/device";
 import { createUniquePosition } from "./support/properties";
 import { listVisits } from "./support/visits";
 import {
   createVisitAt,
   dragVisitRow,
-  getVisibleText,
   getVisitRows,
   openVisit,
   saveVisit,

@@ -1,11 +1,11 @@
 import { createAgent, signInDemoUser } from "../../e2e/support/accounts";
-import { fillField } from "../../e2e/support/accountScreens";
-import { openTab, pressButton, test } from "../../e2e/support/device";
+import { fillField, openTab, pressButton } from "../../e2e/support/controls";
+import { test } from "../../e2e/support/device";
 import { openPropertyBySearch } from "../../e2e/support/map";
 import { openReview } from "../../e2e/support/reviewScreens";
 
 import { captureScreen, scrollToHeading } from "./capture";
-import { captureAfterText, captureLoadingAndError } from "./queryStates";
+import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 const openListings = async (openDevice, firstName) => {
   const page = await openDevice(await signInDemoUser(firstName));

@@ -1,14 +1,11 @@
 import { expect } from "@playwright/test";
 
 import { createBuyer, signInDemoUser } from "../../e2e/support/accounts";
-import {
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+import { pressButton } from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { getMap, longPressMap, searchMap } from "../../e2e/support/map";
 
-import { captureWhenVisible } from "./mapCapture";
+import { captureWhenVisible } from "./captureStates";
 
 // On the street map, but over a mile from the demo's homes.
 const EMPTY_AREA_POSITION = { lat: 37.7552, lng: -122.4337 };

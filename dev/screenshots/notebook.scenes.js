@@ -6,20 +6,19 @@ import {
   signInDemoUser,
 } from "../../e2e/support/accounts";
 import {
+  fillField,
+  getVisibleText,
   openTab,
   pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+  pressRadio,
+} from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { createVisit, uploadPhoto } from "../../e2e/support/visits";
 import {
   createVisitAt,
   dragVisitRow,
-  fillField,
-  getVisibleText,
   getVisitRow,
   openVisit,
-  pressRadio,
   saveVisit,
   selectScores,
   startVisit,
@@ -27,14 +26,13 @@ import {
 } from "../../e2e/support/visitScreens";
 
 import { captureScreen, scrollToHeading } from "./capture";
+import { captureWhenVisible } from "./captureStates";
 
 const LONG_ADDRESS = "12800 Doctor Martin Luther King Junior Memorial Pkwy";
 
 /** Captures the screen once `text` is showing. */
-const captureAt = async (page, text, name) => {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `notebook-${name}`);
-};
+const captureAfterExactText = (page, text, name) =>
+  captureWhenVisible(getVisibleText(page, text), `notebook-${name}`);
 
 /** Captures the sheet that `buttonName` opens, then closes it. */
 const captureSheet = async (page, buttonName, name) => {
@@ -58,55 +56,55 @@ const takeRoomPhotos = async (page, rooms) => {
 test("My homes", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));
   await openTab(page, "My homes");
-  await captureAt(page, "55 Downey St", "list");
+  await captureAfterExactText(page, "55 Downey St", "list");
   await captureSheet(page, "Move or delete 87 Delmar St", "list-row-menu");
   await captureSheet(page, "Share or export", "list-share-menu");
 
   await pressButton(page, "Search and filter");
   await pressRadio(page, "Shortlisted");
-  await captureAt(page, /^2 of \d visits$/, "list-filtered");
+  await captureAfterExactText(page, /^2 of \d visits$/, "list-filtered");
   await pressRadio(page, "Offer made");
-  await captureAt(page, "No homes match", "list-no-match");
+  await captureAfterExactText(page, "No homes match", "list-no-match");
   await pressButton(page, "Close search");
 
   await dragVisitRow(page, "87 Delmar St", "87 Delmar St");
-  await captureAt(page, "87 Delmar St", "list-dragging");
+  await captureAfterExactText(page, "87 Delmar St", "list-dragging");
 });
 
 test("My homes without visits", async ({ openDevice }) => {
   const guestPage = await openDevice(await createGuest());
   await openTab(guestPage, "My homes");
-  await captureAt(guestPage, "Create account", "list-guest");
+  await captureAfterExactText(guestPage, "Create account", "list-guest");
 
   const page = await openDevice(await createBuyer());
   await openTab(page, "My homes");
-  await captureAt(page, "No homes yet", "list-empty");
+  await captureAfterExactText(page, "No homes yet", "list-empty");
 });
 
 test("visit detail and photo viewer", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));
   await openVisit(page, "1428 Waller St");
-  await captureAt(page, "Edit visit", "detail");
+  await captureAfterExactText(page, "Edit visit", "detail");
 
   await page.getByRole("button", { name: /^Photo 1/ }).click();
   await page.getByRole("radio", { name: /^Photo 2/ }).click();
-  await captureAt(page, "2 of 5", "viewer");
+  await captureAfterExactText(page, "2 of 5", "viewer");
   await captureSheet(page, "Edit photo", "photo-details");
   await pressButton(page, "Close");
 
   await captureSheet(page, "Delete", "detail-delete");
   await scrollToHeading(page, "Notes");
-  await captureAt(page, "Delete", "detail-scrolled");
+  await captureAfterExactText(page, "Delete", "detail-scrolled");
 });
 
 test("visit editor", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer());
   await startVisit(page, "87 Delmar St");
-  await captureAt(page, "New visit", "editor-empty");
+  await captureAfterExactText(page, "New visit", "editor-empty");
   await captureSheet(page, "Add photo", "editor-photo-source");
 
   await takeRoomPhotos(page, ["Living", "Bedroom", "Dining"]);
-  await captureAt(page, "3 of 30 photos", "camera");
+  await captureAfterExactText(page, "3 of 30 photos", "camera");
   await pressButton(page, "Done");
   await selectScores(page, { Layout: 4, Condition: 3, Light: 5, Value: 4 });
   await fillField(
@@ -115,24 +113,24 @@ test("visit editor", async ({ openDevice }) => {
     "Morning sun in the kitchen. Damp smell under the stairs, ask about the foundation.",
   );
   await captureSheet(page, /^Today/, "editor-date");
-  await captureAt(page, "3 of 30", "editor");
+  await captureAfterExactText(page, "3 of 30", "editor");
   await captureSheet(page, "Set my own overall", "editor-overall");
   await captureSheet(page, "More", "editor-menu");
   await pressButton(page, "More");
   await pressButton(page, "Correct the address");
-  await captureAt(page, "Use this address", "editor-address");
+  await captureAfterExactText(page, "Use this address", "editor-address");
   await page.keyboard.press("Escape");
 
   await pressButton(page, "Add price and size");
   await fillField(page, "Asking price", "1.29m");
   await fillField(page, "Baths", "2.1");
   await fillField(page, "Square feet", "1600");
-  await captureAt(page, /half bath/, "editor-facts");
+  await captureAfterExactText(page, /half bath/, "editor-facts");
   await captureSheet(page, "Status: Visited", "editor-status");
 
   await pressButton(page, "Close");
   await openTab(page, "My homes");
-  await captureAt(page, /tap to finish/, "list-draft");
+  await captureAfterExactText(page, /tap to finish/, "list-draft");
   await captureSheet(page, "Discard the draft", "list-discard-draft");
 });
 
@@ -140,7 +138,11 @@ test("camera denied", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer(), { isCameraDenied: true });
   await startVisit(page, "87 Delmar St");
   await pressButton(page, "Add photo");
-  await captureAt(page, "Camera access is off", "editor-camera-denied");
+  await captureAfterExactText(
+    page,
+    "Camera access is off",
+    "editor-camera-denied",
+  );
 });
 
 test("sync states", async ({ openDevice }) => {
@@ -148,12 +150,12 @@ test("sync states", async ({ openDevice }) => {
   await startVisit(page, "87 Delmar St");
   await takeRoomPhotos(page, ["Living"]);
   await pressButton(page, "Done");
-  await captureAt(page, "1 of 30", "editor-offline");
+  await captureAfterExactText(page, "1 of 30", "editor-offline");
   await saveVisit(page);
-  await captureAt(page, "Only on this phone", "detail-offline");
+  await captureAfterExactText(page, "Only on this phone", "detail-offline");
   await pressButton(page, "Back");
   await openTab(page, "My homes");
-  await captureAt(page, "Only on this phone", "list-offline");
+  await captureAfterExactText(page, "Only on this phone", "list-offline");
 
   await page.route("**/photos", (route) =>
     route.fulfill({
@@ -162,9 +164,9 @@ test("sync states", async ({ openDevice }) => {
     }),
   );
   await updateDeviceSettings(page, { isOffline: false });
-  await captureAt(page, "Retry 1 photo", "list-failed");
+  await captureAfterExactText(page, "Retry 1 photo", "list-failed");
   await getVisitRow(page, "87 Delmar St").getByText("87 Delmar St").click();
-  await captureAt(page, "Edit visit", "detail-failed");
+  await captureAfterExactText(page, "Edit visit", "detail-failed");
 });
 
 test("combined notes", async ({ openDevice }) => {
@@ -180,7 +182,7 @@ test("combined notes", async ({ openDevice }) => {
     note: "Ask about the roof.",
   });
   await saveVisit(page);
-  await captureAt(page, "Notes combined", "detail-notes-combined");
+  await captureAfterExactText(page, "Notes combined", "detail-notes-combined");
 });
 
 test("longest content", async ({ openDevice }) => {
@@ -204,9 +206,9 @@ test("longest content", async ({ openDevice }) => {
   });
   const page = await openDevice(buyer);
   await openTab(page, "My homes");
-  await captureAt(page, "Offer made", "list-longest");
+  await captureAfterExactText(page, "Offer made", "list-longest");
   await getVisitRow(page, "12800").click();
-  await captureAt(page, "Edit visit", "detail-longest");
+  await captureAfterExactText(page, "Edit visit", "detail-longest");
   await page.getByRole("button", { name: /^Photo 1/ }).click();
-  await captureAt(page, /^Original trim/, "viewer-longest");
+  await captureAfterExactText(page, /^Original trim/, "viewer-longest");
 });

@@ -1,17 +1,17 @@
 import { createBuyer, signInDemoUser } from "../../e2e/support/accounts";
-import { openTab, pressButton, test } from "../../e2e/support/device";
+import { openTab, pressButton } from "../../e2e/support/controls";
+import { test } from "../../e2e/support/device";
 import {
   createInvitationCode,
   createPartner,
   enterInvitationCode,
   openCombinedRanking,
-  openPartnership,
 } from "../../e2e/support/partnership";
 import { createVisit } from "../../e2e/support/visits";
 import { createVisitAt, getVisitRows } from "../../e2e/support/visitScreens";
 
 import { captureScreen } from "./capture";
-import { captureAfterText, captureLoadingAndError } from "./queryStates";
+import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 const LONG_ADDRESS = "12845 Martin Luther King Junior Memorial Blvd";
 

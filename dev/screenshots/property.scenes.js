@@ -3,17 +3,14 @@ import {
   createBuyer,
   signInDemoUser,
 } from "../../e2e/support/accounts";
-import {
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+import { pressButton } from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { openPropertyBySearch, pressPin } from "../../e2e/support/map";
 import { createProperty } from "../../e2e/support/properties";
 import { publishReview } from "../../e2e/support/reviews";
 
 import { captureScreen } from "./capture";
-import { captureWhenVisible } from "./mapCapture";
+import { captureWhenVisible } from "./captureStates";
 
 const isPropertyDetail = ({ pathname }) =>
   /^\/properties\/[\da-f-]{36}$/.test(pathname);

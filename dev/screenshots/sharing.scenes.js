@@ -4,12 +4,8 @@ import {
   signInDemoUser,
 } from "../../e2e/support/accounts";
 import { callApi } from "../../e2e/support/api";
-import {
-  openTab,
-  pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+import { openTab, pressButton, pressRadio } from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { openPropertyBySearch } from "../../e2e/support/map";
 import { createProperty } from "../../e2e/support/properties";
 import { createApprovedClaim, publishReview } from "../../e2e/support/reviews";
@@ -20,14 +16,10 @@ import {
   openVisitShareSheet,
 } from "../../e2e/support/sharing";
 import { createVisit } from "../../e2e/support/visits";
-import {
-  openVisit,
-  pressRadio,
-  saveVisit,
-} from "../../e2e/support/visitScreens";
+import { openVisit, saveVisit } from "../../e2e/support/visitScreens";
 
 import { captureScreen, scrollToHeading } from "./capture";
-import { captureAfterText, captureLoadingAndError } from "./queryStates";
+import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 const LONG_ADDRESS = {
   address: "12840 Northwest Martin Luther King Junior Memorial Pkwy",

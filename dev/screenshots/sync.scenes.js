@@ -3,16 +3,15 @@ import { expect } from "@playwright/test";
 import { createBuyer } from "../../e2e/support/accounts";
 import { callApi } from "../../e2e/support/api";
 import {
+  fillField,
+  getVisibleText,
   openTab,
   pressButton,
-  test,
-  updateDeviceSettings,
-} from "../../e2e/support/device";
+} from "../../e2e/support/controls";
+import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { createVisit } from "../../e2e/support/visits";
 import {
   createVisitAt,
-  fillField,
-  getVisibleText,
   getVisitRows,
   openVisit,
   saveVisit,

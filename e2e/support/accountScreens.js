@@ -1,10 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { createEmail, PASSWORD, readCode } from "./accounts";
-import { pressButton } from "./device";
-
-export const fillField = (page, name, text) =>
-  page.getByRole("textbox", { name, exact: true }).fill(text);
+import { fillField, pressButton } from "./controls";
 
 /** Waits for the code screen, which opens only after the mail was sent, and enters the code. */
 export const enterCode = async (page, email) => {

@@ -65,8 +65,3 @@ export const updateDeviceSettings = (page, changes) =>
     },
     [DEVICE_SETTINGS_KEY, changes],
   );
-
-export const openTab = (page, name) => page.getByRole("tab", { name }).click();
-
-export const pressButton = (page, name) =>
-  page.getByRole("button", { name, exact: true }).click();

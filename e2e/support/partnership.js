@@ -1,6 +1,6 @@
 import { createBuyer } from "./accounts";
 import { callApi } from "./api";
-import { openTab, pressButton } from "./device";
+import { openTab, pressButton } from "./controls";
 
 export const createInvitationCode = async (inviter) =>
   (await callApi(inviter, "POST /partnership/invitation")).code;

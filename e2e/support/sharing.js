@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { callApi } from "./api";
-import { openTab, pressButton } from "./device";
+import { openTab, pressButton } from "./controls";
 import { openVisit } from "./visitScreens";
 
 /** `fields` may hold `targetId`, `visitIds` and the `shows…` options. */

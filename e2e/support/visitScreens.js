@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { openTab, pressButton } from "./device";
+import { fillField, openTab, pressButton, pressRadio } from "./controls";
 import { createProperty } from "./properties";
 import { createVisit } from "./visits";
 
@@ -17,19 +17,6 @@ export const getVisitRow = (page, address) =>
 
 /** Returns the rows of My homes. Each row's name starts with its rank. */
 export const getVisitRows = (page) => getVisitRow(page, "\\d+");
-
-export const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-
-/** Taps the field first, as a user has to. */
-export const fillField = async (page, name, text) => {
-  const field = page.getByRole("textbox", { name, exact: true });
-  await field.click();
-  await field.fill(text);
-};
-
-export const pressRadio = (page, name) =>
-  page.getByRole("radio", { name, exact: true }).click();
 
 export const openVisit = async (page, address) => {
   await openTab(page, "My homes");

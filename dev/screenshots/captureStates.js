@@ -1,10 +1,12 @@
 import { captureScreen } from "./capture";
 
-/** Waits until `text` is on screen, then captures. */
-export const captureAfterText = async (page, text, name) => {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, name);
+export const captureWhenVisible = async (locator, name) => {
+  await locator.filter({ visible: true }).first().waitFor();
+  await captureScreen(locator.page(), name);
 };
+
+export const captureAfterText = (page, text, name) =>
+  captureWhenVisible(page.getByText(text), name);
 
 /** Captures the screen that `openScreen` opens while requests to `apiPath` wait, then fail. */
 export const captureLoadingAndError = async (
