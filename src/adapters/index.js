@@ -8,13 +8,13 @@ import datePicker from "./datePicker";
 import directions from "./directions";
 import fileSharing from "./fileSharing";
 import haptics from "./haptics";
-import linkSharing from "./linkSharing";
 import location from "./location";
 import { createMapView } from "./map/createMapView";
 import { createNetwork } from "./network";
 import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
 import { createSplashScreen } from "./splashScreen";
+import textSharing from "./textSharing";
 import tokenStorage from "./tokenStorage";
 
 /** The phone's implementation of everything that a browser or a test cannot run. */
@@ -30,7 +30,7 @@ export default {
   network: createNetwork(),
   appState,
   haptics,
-  linkSharing,
+  textSharing,
   location,
   splashScreen: createSplashScreen(),
   tokenStorage,

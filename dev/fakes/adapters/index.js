@@ -19,7 +19,7 @@ export const createFakeAdapters = (overrides) => ({
   network: createFakeNetwork(),
   appState: createFakeAppState(),
   haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
-  linkSharing: { copyLink: jest.fn(), sendLink: jest.fn() },
+  textSharing: { copyText: jest.fn(), shareText: jest.fn() },
   location: createFakeLocation(),
   splashScreen: { hide: jest.fn() },
   tokenStorage: createFakeTokenStorage(),

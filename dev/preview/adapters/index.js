@@ -6,13 +6,13 @@ import Camera from "./Camera";
 import datePicker from "./datePicker";
 import directions from "./directions";
 import fileSharing from "./fileSharing";
-import linkSharing from "./linkSharing";
 import location from "./location";
 import MapView from "./map/MapView";
 import network from "./network";
 import photoFiles from "./photoFiles";
 import photoPicker from "./photoPicker";
 import SafeAreaProvider from "./SafeAreaProvider";
+import textSharing from "./textSharing";
 import tokenStorage from "./tokenStorage";
 
 /** The browser's stand-ins for src/adapters. */
@@ -29,7 +29,7 @@ export default {
   network,
   appState,
   haptics: { playSelection: () => {}, playImpact: () => {} },
-  linkSharing,
+  textSharing,
   location,
   splashScreen: { hide: () => {} },
   tokenStorage,

@@ -9,17 +9,17 @@ import Typography from "../display/Typography";
 import Card from "../layout/Card";
 
 const InvitationCard = ({ invitation }) => {
-  const { linkSharing } = useAdapters();
+  const { textSharing } = useAdapters();
   const cancellation = useCancelInvitation();
   const code = `${invitation.code.slice(0, 4)}-${invitation.code.slice(4)}`;
 
   const handleCopy = async () => {
-    await linkSharing.copyLink(code);
+    await textSharing.copyText(code);
     showToast("Code copied");
   };
 
   const handleSend = () =>
-    linkSharing.sendLink(
+    textSharing.shareText(
       `Let's rank homes together on Porchnote. Open Account, then Partner, and enter ${code}`,
     );
 

@@ -10,9 +10,9 @@ const COPIED_LABEL_DURATION_MS = 3000;
 
 /** Copies or sends the link that `linkRequest`, the body of POST /shares, describes. */
 const ShareButtons = ({ linkRequest, disabled }) => {
-  const { linkSharing } = useAdapters();
-  const copyLink = useDeliverShareLink(linkSharing.copyLink);
-  const sendLink = useDeliverShareLink(linkSharing.sendLink);
+  const { textSharing } = useAdapters();
+  const copyLink = useDeliverShareLink(textSharing.copyText);
+  const sendLink = useDeliverShareLink(textSharing.shareText);
   const [isCopied, setIsCopied] = useState(false);
   const scheduleLabelReset = useDebouncedCallback(
     () => setIsCopied(false),

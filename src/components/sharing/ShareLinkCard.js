@@ -14,11 +14,11 @@ import Card from "../layout/Card";
 import ShareTargetIcon from "./ShareTargetIcon";
 
 const ShareLinkCard = ({ link, onRevoke }) => {
-  const { linkSharing } = useAdapters();
+  const { textSharing } = useAdapters();
   const contents = describeLinkContents(link);
 
   const handleCopy = async () => {
-    await linkSharing.copyLink(link.url);
+    await textSharing.copyText(link.url);
     showToast("Link copied");
   };
 

@@ -53,14 +53,14 @@ it.each([
 });
 
 it.each([
-  ["Copy link", "copyLink"],
-  ["Send link", "sendLink"],
+  ["Copy link", "copyText"],
+  ["Send link", "shareText"],
 ])("passes the URL to the phone on %p", async (name, adapterMethod) => {
   const { adapters, fakeApi } = await openShareSheet();
 
   await pressButton(name);
 
-  expect(adapters.linkSharing[adapterMethod]).toHaveBeenCalledWith(
+  expect(adapters.textSharing[adapterMethod]).toHaveBeenCalledWith(
     fakeApi.data.shareLinks[0].url,
   );
 });

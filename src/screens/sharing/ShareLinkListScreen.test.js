@@ -33,7 +33,7 @@ it("copies a link", async () => {
 
   await pressButton("Copy link to 1428 Waller St");
 
-  expect(adapters.linkSharing.copyLink).toHaveBeenCalledWith(link.url);
+  expect(adapters.textSharing.copyText).toHaveBeenCalledWith(link.url);
 });
 
 it("removes a link after the revocation is confirmed", async () => {

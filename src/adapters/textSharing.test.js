@@ -1,22 +1,22 @@
 import { setStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
 
-import linkSharing from "./linkSharing";
+import textSharing from "./textSharing";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 const LINK_URL = "https://porchnote.test/share/abc";
 
-it("copies the URL to the clipboard", async () => {
-  await linkSharing.copyLink(LINK_URL);
+it("copies text to the clipboard", async () => {
+  await textSharing.copyText(LINK_URL);
 
   expect(setStringAsync).toHaveBeenCalledWith(LINK_URL);
 });
 
-it("sends the URL as the message of the system share sheet", async () => {
+it("sends text as the message of the system share sheet", async () => {
   jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
 
-  await linkSharing.sendLink(LINK_URL);
+  await textSharing.shareText(LINK_URL);
 
   expect(Share.share).toHaveBeenCalledWith({ message: LINK_URL });
 });
