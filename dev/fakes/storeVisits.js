@@ -1,4 +1,4 @@
-import { createSyncedRecord } from "../../src/services/sync/serverAnswers";
+import { createSyncedRecord } from "../../src/services/sync/serverResponses";
 import { createUserStorage } from "../../src/services/userStorage";
 import {
   getPhotoDirectory,

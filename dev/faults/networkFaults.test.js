@@ -29,7 +29,7 @@ const answerWithSignInPage = ({ config }) => {
   return { status: 200, data, config };
 };
 
-const repairNetwork = () => {
+const restoreNetwork = () => {
   device.interceptRequest = ({ send }) => send();
 };
 
@@ -102,7 +102,7 @@ it("syncs when the server becomes reachable without any change of connection", a
   const visitId = await device.createVisit({ note: "Retried." });
   await device.sync();
 
-  repairNetwork();
+  restoreNetwork();
   jest.advanceTimersByTime(1000);
   await waitUntilSynced(visitId);
 
@@ -117,7 +117,7 @@ describe("when a Wi-Fi sign-in page answers 200 with HTML", () => {
     await device.editVisit(visitId, { note: "Written in a café." });
     await device.sync();
 
-    repairNetwork();
+    restoreNetwork();
     await device.sync();
 
     expect(await listVisits(buyer)).toMatchObject([
@@ -132,7 +132,7 @@ describe("when a Wi-Fi sign-in page answers 200 with HTML", () => {
     await device.actions.deleteVisit(visitId);
     await device.sync();
 
-    repairNetwork();
+    restoreNetwork();
     await device.sync();
 
     expect(await listVisits(buyer)).toEqual([]);

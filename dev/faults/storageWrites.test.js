@@ -5,7 +5,7 @@ import { neverRespond } from "../fakes/api/responses";
 import { connectDevice, registerBuyer } from "./support/server";
 
 // Six photo files, the order and the record make the visit "Saved". Sync then stores the new
-// property, the mutation, its answer, three uploads and the fetched visit.
+// property, the mutation, its response, three uploads and the fetched visit.
 const WRITES_BEFORE_SAVED = [1, 2, 3, 4, 5, 6, 7, 8];
 const WRITES_AFTER_SAVED = [9, 10, 11, 12, 13, 14, 15];
 
@@ -44,7 +44,7 @@ const killAtWrite = (writeNumber) =>
 const fillDiskAtWrite = (writeNumber) =>
   failWritesFrom(writeNumber, () => Promise.reject(new Error("ENOSPC")));
 
-const repairDisk = () => failWritesFrom(Infinity);
+const restoreStorage = () => failWritesFrom(Infinity);
 
 const expectOneCompleteVisit = async () => {
   const serverVisits = await listVisits(buyer);
@@ -71,7 +71,7 @@ it.each(WRITES_BEFORE_SAVED)(
   async (writeNumber) => {
     await Promise.race([killAtWrite(writeNumber), saveVisit()]);
 
-    repairDisk();
+    restoreStorage();
     await device.restart();
     await device.sync();
 
@@ -85,7 +85,7 @@ it.each(WRITES_AFTER_SAVED)(
   async (writeNumber) => {
     await Promise.all([killAtWrite(writeNumber), saveVisit()]);
 
-    repairDisk();
+    restoreStorage();
     await device.restart();
     await device.sync();
 
@@ -113,7 +113,7 @@ it.each(WRITES_AFTER_SAVED)(
     await saveVisit();
     await device.sync();
 
-    repairDisk();
+    restoreStorage();
     await device.sync();
 
     await expectOneCompleteVisit();

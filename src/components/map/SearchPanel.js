@@ -77,7 +77,7 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
           tone="accent"
           title={`Add “${text}”`}
           subtitle="Not listed? Put it on the map yourself"
-          onPress={() => actions.placeTypedAddress(area)}
+          onPress={() => actions.addTypedAddress(area)}
         />
       ) : null}
       {text || hasRows ? null : (

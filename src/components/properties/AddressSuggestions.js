@@ -1,7 +1,10 @@
 import { View } from "react-native";
 
 import { extractHouseNumber } from "../../utils/addresses";
-import { computeDistanceMeters, METERS_PER_MILE } from "../../utils/map/geometry";
+import {
+  computeDistanceMeters,
+  METERS_PER_MILE,
+} from "../../utils/map/geometry";
 import Chip from "../controls/Chip";
 import Typography from "../display/Typography";
 
@@ -15,10 +18,10 @@ const formatSuggestion = (result, { location, values }) => {
   const { address, city } = result;
   if (computeDistanceMeters(result, location) > METERS_PER_MILE)
     return `${address}, ${city}`;
-  const isNeighbour =
+  const isOnSameStreet =
     address !== values.address &&
     getStreetName(address) === getStreetName(values.address);
-  return isNeighbour ? extractHouseNumber(address) : address;
+  return isOnSameStreet ? extractHouseNumber(address) : address;
 };
 
 /** Chips for the other addresses that the user of a `useAddressForm` may mean. */

@@ -3,7 +3,7 @@ import { formatFullAddress } from "../../utils/addresses";
 import { showErrorToast } from "../../utils/toast";
 import Button from "../controls/Button";
 
-// A home added offline has no city yet, and its street name alone could be in any city.
+// A property added offline has no city yet, and its street name alone could be in any city.
 const getDestination = (property) =>
   property.city
     ? formatFullAddress(property)

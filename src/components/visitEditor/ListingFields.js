@@ -44,7 +44,7 @@ const ListingField = ({ form, attribute, ...fieldProps }) => {
   );
 };
 
-/** The optional facts of a listing. `attributes` holds what has been read from them so far. */
+/** The optional attributes of a listing. `attributes` holds what has been read from them so far. */
 const ListingFields = ({ form, attributes }) => (
   <View className="flex-row flex-wrap gap-3 rounded-photo bg-surface-subtle p-3">
     <ListingField

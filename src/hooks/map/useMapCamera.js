@@ -23,7 +23,7 @@ export const useMapCamera = () => {
   const [requestedCamera, setRequestedCamera] = useState(null);
   const [idleCamera, setIdleCamera] = useState(null);
 
-  const { userPosition, locate } = positionState;
+  const { userPosition, requestPosition } = positionState;
   const target = requestedCamera ?? lastSearchPosition ?? COUNTRY_CAMERA;
   const viewport = idleCamera ?? target;
   const isUserInView =
@@ -39,10 +39,10 @@ export const useMapCamera = () => {
   const handleFirstPosition = useEffectEvent((position) => {
     if (!requestedCamera) moveTo(position, ZOOM_LEVELS.street);
   });
-  const locateOnMount = useEffectEvent(() =>
-    locate({ onSuccess: (position) => handleFirstPosition(position) }),
+  const requestFirstPosition = useEffectEvent(() =>
+    requestPosition({ onSuccess: (position) => handleFirstPosition(position) }),
   );
-  useEffect(() => locateOnMount(), []);
+  useEffect(() => requestFirstPosition(), []);
 
   return {
     ...positionState,

@@ -4,18 +4,19 @@ import { useOpenEntry } from "../properties/useOpenEntry";
 import { useApiMutation } from "../useApiMutation";
 import { useServices } from "../useServices";
 
-// Two different indexed addresses are never one home, however close they are.
+// Two different indexed addresses are never one property, however close they are.
 const isPossibleDuplicate = (property, result) =>
   property.address === result.address || property.placeRef === null;
 
 /** Resolves to null if the user could mean another property, such as a unit in that building. */
 const resolveProperty = async (api, result) => {
-  const { results: neighbours } = await api.listDuplicateProperties(result);
-  const existingProperty = neighbours.find((property) =>
+  const { results: nearbyProperties } =
+    await api.listDuplicateProperties(result);
+  const existingProperty = nearbyProperties.find((property) =>
     isSameAddress(property, result),
   );
   if (existingProperty) return existingProperty;
-  const isAmbiguous = neighbours.some((property) =>
+  const isAmbiguous = nearbyProperties.some((property) =>
     isPossibleDuplicate(property, result),
   );
   return isAmbiguous ? null : api.createProperty(result);
@@ -34,7 +35,7 @@ export const useSearchActions = ({
     mutationFn: (result) => resolveProperty(api, result),
   });
 
-  const closeAt = (point, zoom) => {
+  const closeSearchAt = (point, zoom) => {
     camera.moveToSearchResult(point, zoom);
     onClose();
   };
@@ -42,17 +43,17 @@ export const useSearchActions = ({
   const selectAddress = (result) =>
     resolution.mutate(result, {
       onSuccess: (property) => {
-        closeAt(result, ZOOM_LEVELS.address);
+        closeSearchAt(result, ZOOM_LEVELS.address);
         if (property) openEntry({ property });
         else propertyCreation.openForm(result);
       },
     });
 
   const selectArea = (result) => {
-    closeAt(result, ZOOM_LEVELS[result.resultType]);
+    closeSearchAt(result, ZOOM_LEVELS[result.resultType]);
     const houseNumber = extractHouseNumber(searchText);
     if (result.resultType === "street" && houseNumber) {
-      propertyCreation.startPlacing(`${houseNumber} ${result.address}`);
+      propertyCreation.startPositioning(`${houseNumber} ${result.address}`);
     }
   };
 
@@ -63,14 +64,14 @@ export const useSearchActions = ({
         ? selectAddress(result)
         : selectArea(result),
     selectEntry: (entry) => {
-      closeAt(entry.property, ZOOM_LEVELS.address);
+      closeSearchAt(entry.property, ZOOM_LEVELS.address);
       openEntry(entry);
     },
     /** `area` is the city or ZIP code that the search found, if any. */
-    placeTypedAddress: (area) => {
-      if (area) closeAt(area, ZOOM_LEVELS[area.resultType]);
+    addTypedAddress: (area) => {
+      if (area) closeSearchAt(area, ZOOM_LEVELS[area.resultType]);
       else onClose();
-      propertyCreation.startPlacing(searchText);
+      propertyCreation.startPositioning(searchText);
     },
   };
 };

@@ -7,7 +7,7 @@ import { useAdapters } from "../useServices";
 const createLocationError = (code) =>
   Object.assign(new Error(`No position: ${code}.`), { code });
 
-/** Follows the phone's position while the screen is focused, once `locate` has found it. */
+/** Follows the phone's position while the screen is focused, once `requestPosition` has found it. */
 export const useUserPosition = () => {
   const { location } = useAdapters();
   const [userPosition, setUserPosition] = useState(null);
@@ -33,6 +33,6 @@ export const useUserPosition = () => {
     userPosition,
     locationError: error,
     /** Only the latest call's `onSuccess(position)` or `onError(error)` runs. */
-    locate: (callbacks) => mutate(undefined, callbacks),
+    requestPosition: (callbacks) => mutate(undefined, callbacks),
   };
 };

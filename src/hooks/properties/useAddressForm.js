@@ -81,7 +81,7 @@ export const useAddressForm = ({ initialLocation, onSelect }) => {
       setValue("address", proposedAddress);
   }, [proposedAddress, getFieldState, setValue]);
 
-  // The index can place the address up to 50 m from the point that the user chose.
+  // The index can position the address up to 50 m from the point that the user chose.
   const indexedPoints = nearbyResults.filter(
     (result) =>
       result.address === values.address &&

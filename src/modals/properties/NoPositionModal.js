@@ -1,7 +1,7 @@
 import { useAdapters } from "../../hooks/useServices";
 import ActionMenuModal from "../ActionMenuModal";
 
-/** Offers the other ways to reach a home when the phone's position is denied or unavailable. */
+/** Offers the other ways to reach a property when the phone's position is denied or unavailable. */
 const NoPositionModal = ({ error, onSearchPress, onAddPress, onClose }) => {
   const { location } = useAdapters();
   const isDenied = error.code === "location_denied";

@@ -21,14 +21,14 @@ const LocationButtons = ({
   const [locationError, setLocationError] = useState(null);
 
   const handleLocatePress = () =>
-    camera.locate({
+    camera.requestPosition({
       onSuccess: (position) => camera.moveTo(position, ZOOM_LEVELS.street),
       onError: setLocationError,
     });
 
   const handleVisitPress = () => {
     setIsStartingVisit(true);
-    camera.locate({
+    camera.requestPosition({
       onSuccess: (position) => {
         camera.moveAboveSheet(position);
         setVisitPosition(position);

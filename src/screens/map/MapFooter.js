@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import MapSummaryCard from "../../components/map/MapSummaryCard";
-import PlacementCard from "../../components/map/PlacementCard";
+import PinPositionCard from "../../components/map/PinPositionCard";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
 import { useVisitStart } from "../../hooks/properties/useVisitStart";
 import AddPropertyModal from "../../modals/properties/AddPropertyModal";
@@ -21,13 +21,16 @@ const MapFooter = ({
 }) => {
   const openEntry = useOpenEntry();
   const { startVisit, visitedEntry, clearVisitedEntry } = useVisitStart();
-  const { step, address, location, startPlacing, openForm, cancel } =
+  const { step, address, location, startPositioning, openForm, endCreation } =
     propertyCreation;
-  const fallbackActions = { onSearchPress, onAddPress: () => startPlacing() };
-  const placedPoint = isListShown ? camera.origin : camera.viewport;
+  const fallbackActions = {
+    onSearchPress,
+    onAddPress: () => startPositioning(),
+  };
+  const pinPosition = isListShown ? camera.origin : camera.viewport;
 
   const handlePropertySelect = (property) => {
-    cancel();
+    endCreation();
     // A property that was added offline is kept only as part of a visit.
     if (property.id) openEntry({ property });
     else startVisit(property);
@@ -50,12 +53,12 @@ const MapFooter = ({
           onCardHeightChange(nativeEvent.layout.height)
         }
       >
-        {step === "placing" ? (
-          <PlacementCard
+        {step === "positioning" ? (
+          <PinPositionCard
             address={address}
             hasMap={!isListShown}
-            onConfirm={() => openForm({ ...placedPoint, address })}
-            onCancel={cancel}
+            onConfirm={() => openForm({ ...pinPosition, address })}
+            onCancel={endCreation}
           />
         ) : null}
         {step === "idle" && !isListShown ? (
@@ -71,7 +74,7 @@ const MapFooter = ({
         <AddPropertyModal
           location={location}
           onSelect={handlePropertySelect}
-          onClose={cancel}
+          onClose={endCreation}
         />
       ) : null}
       {visitedEntry ? (

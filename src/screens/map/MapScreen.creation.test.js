@@ -28,7 +28,7 @@ describe("Add home here", () => {
     ).toBeOnTheScreen();
   });
 
-  it("offers the neighbouring addresses", async () => {
+  it("offers the nearby addresses", async () => {
     const geoResults = [
       buildGeoResult(),
       buildGeoResult({ address: "712 Ashbury St" }),
@@ -43,20 +43,20 @@ describe("Add home here", () => {
     );
   });
 
-  it("keeps what was typed before the lookup answers", async () => {
-    let answerLookup;
-    const lookup = new Promise((resolve) => (answerLookup = resolve));
+  it("keeps what was typed before the lookup resolves", async () => {
+    let resolveLookup;
+    const lookup = new Promise((resolve) => (resolveLookup = resolve));
     await renderMapScreen({ handlers: { "GET /geo/reverse": () => lookup } });
     longPressMap();
     await fillField("Address", "12 Oak St");
 
-    answerLookup({ results: [buildGeoResult()] });
+    resolveLookup({ results: [buildGeoResult()] });
     await screen.findByText("San Francisco, CA 94117");
 
     expect(screen.getByLabelText("Address")).toHaveDisplayValue("12 Oak St");
   });
 
-  it("opens the existing home when it is the same one", async () => {
+  it("opens the existing property when it is the same one", async () => {
     const properties = [buildReviewedProperty(POINT)];
     await renderMapScreen({
       data: { properties, duplicateProperties: properties },

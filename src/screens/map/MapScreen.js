@@ -83,7 +83,7 @@ const MapScreen = () => {
                 origin={camera.origin}
                 filter={filter}
                 hasMapFailed={hasMapFailed}
-                onAddPress={() => propertyCreation.startPlacing()}
+                onAddPress={() => propertyCreation.startPositioning()}
               />
             </BottomInsetContext>
           ) : null}

@@ -24,7 +24,7 @@ const searchFor = async (text) => {
   await act(() => jest.advanceTimersByTimeAsync(200));
 };
 
-it("opens the home at a chosen address", async () => {
+it("opens the property at a chosen address", async () => {
   await renderMapScreen({ data: { geoResults: [buildGeoResult()] } });
 
   await searchFor("710 ashb");
@@ -76,7 +76,7 @@ it("cancels the request for text that has since changed", async () => {
   expect(requests.map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });
 
-it("finds the user's own homes offline", async () => {
+it("finds the user's own properties offline", async () => {
   const visits = ["87 Delmar St", "55 Downey St"].map((address) =>
     buildVisit({ property: buildProperty({ address }) }),
   );
@@ -87,7 +87,7 @@ it("finds the user's own homes offline", async () => {
   expect(screen.getByText(/^\d+ \w+ St$/)).toHaveTextContent("87 Delmar St");
 });
 
-it("lets the user place an address that the index lacks", async () => {
+it("lets the user position an address that the index lacks", async () => {
   const { fakeApi } = await renderMapScreen({
     data: { geoResults: [CITY_RESULT] },
   });

@@ -54,7 +54,7 @@ describe("pins", () => {
     expect(getPinLabels()).toEqual(expectedLabels);
   });
 
-  it("show the user's own homes offline", async () => {
+  it("show the user's own properties offline", async () => {
     await renderMapScreen({ data: DATA, isOnline: false });
 
     expect(getPinLabels()).toEqual([SHARED_PIN, VISITED_PIN]);
@@ -84,7 +84,7 @@ describe("pins", () => {
     ).toBeOnTheScreen();
   });
 
-  it("list their homes when they overlap", async () => {
+  it("list their properties when they overlap", async () => {
     const properties = ["2", "4"].map((unit) =>
       buildReviewedProperty({ unit }),
     );
@@ -109,7 +109,7 @@ it("zooms in on a pressed cluster", async () => {
   });
 });
 
-it("shows the nearest home on a card", async () => {
+it("shows the nearest property on a card", async () => {
   await renderMapScreen({ data: DATA });
 
   expect(
@@ -118,7 +118,7 @@ it("shows the nearest home on a card", async () => {
 });
 
 describe("the list", () => {
-  it("sorts reviewed and visited homes by distance", async () => {
+  it("sorts reviewed and visited properties by distance", async () => {
     await renderMapScreen({ data: DATA });
 
     await pressButton("Show list");

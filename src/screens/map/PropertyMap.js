@@ -65,7 +65,7 @@ const PropertyMap = ({
         onFailure={onFailure}
       />
       <StatusBarScrim />
-      {propertyCreation.step === "placing" ? <CenterPin /> : null}
+      {propertyCreation.step === "positioning" ? <CenterPin /> : null}
       {listedEntries ? (
         <EntryListModal
           entries={listedEntries}

@@ -9,7 +9,7 @@ import HiddenScoresCard from "../../components/partnership/HiddenScoresCard";
 import PartnerScoreTable from "../../components/partnership/PartnerScoreTable";
 import HouseDrawing from "../../components/photos/HouseDrawing";
 import PhotoCarousel from "../../components/photos/PhotoCarousel";
-import ListingFacts from "../../components/visitDetail/ListingFacts";
+import ListingAttributeSummary from "../../components/visits/ListingAttributeSummary";
 import VisitStatusBadge from "../../components/visits/VisitStatusBadge";
 import { usePartnership } from "../../hooks/partnership/usePartnership";
 import { useVisits } from "../../hooks/visits/useVisits";
@@ -19,7 +19,7 @@ import {
   selectRepresentativeVisit,
 } from "../../utils/visits/combinedRanking";
 import { describeVisitDate } from "../../utils/visits/visitLabels";
-import DeletedContentScreen from "../visits/DeletedContentScreen";
+import MissingContent from "../../components/visits/MissingContent";
 
 const PartnerPhotos = ({ photos }) =>
   photos.length > 0 ? (
@@ -56,7 +56,7 @@ const PartnerVisitScreen = ({ navigation, route }) => {
   const partnerVisit = selectRepresentativeVisit(partnerVisits);
   if (!partnerVisit)
     return (
-      <DeletedContentScreen message="This visit is no longer shared with you." />
+      <MissingContent message="This visit is no longer shared with you." />
     );
 
   const { property } = partnerVisit;
@@ -111,7 +111,7 @@ const PartnerVisitScreen = ({ navigation, route }) => {
           </Typography>
         </Section>
       ))}
-      <ListingFacts attributes={partnerVisit.listingAttributes} />
+      <ListingAttributeSummary attributes={partnerVisit.listingAttributes} />
     </HeroScreen>
   );
 };

@@ -66,7 +66,7 @@ it("loads the next page of reviews", async () => {
   ).toBeOnTheScreen();
 });
 
-it("shows the user's own photos in place of the map", async () => {
+it("shows the user's own photos instead of the map", async () => {
   const visits = [buildVisit({ property: PROPERTY, photos: [buildPhoto()] })];
 
   await renderProperty({ data: { visits } });
@@ -75,7 +75,7 @@ it("shows the user's own photos in place of the map", async () => {
   expect(screen.queryByLabelText("Street map")).toBeNull();
 });
 
-it("shows a visited home offline", async () => {
+it("shows a visited property offline", async () => {
   await renderProperty({
     data: { visits: [buildVisit({ property: PROPERTY })] },
     isOnline: false,
@@ -84,7 +84,7 @@ it("shows a visited home offline", async () => {
   expect(screen.getByText("#1 in My homes")).toBeOnTheScreen();
 });
 
-it("says when the home does not exist", async () => {
+it("says when the property does not exist", async () => {
   await renderApp({ route: "Property", params: { propertyId: PROPERTY.id } });
 
   expect(

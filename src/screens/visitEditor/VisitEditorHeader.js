@@ -5,7 +5,7 @@ import { useWatch } from "react-hook-form";
 import IconButton from "../../components/controls/IconButton";
 import StackHeader from "../../components/layout/StackHeader";
 import ActionMenuModal from "../../modals/ActionMenuModal";
-import AddressModal from "../../modals/properties/AddressModal";
+import AddressCorrectionModal from "../../modals/properties/AddressCorrectionModal";
 import DiscardDraftModal from "../../modals/visits/DiscardDraftModal";
 import { formatLocality, formatStreetLine } from "../../utils/addresses";
 
@@ -64,7 +64,7 @@ const VisitEditorHeader = ({ form }) => {
         />
       ) : null}
       {modalName === "address" ? (
-        <AddressModal
+        <AddressCorrectionModal
           property={property}
           onSelect={handleAddressSelect}
           onClose={closeModal}

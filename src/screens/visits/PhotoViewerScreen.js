@@ -16,7 +16,7 @@ import {
 } from "../../utils/visits/photos";
 import { showErrorToast } from "../../utils/toast";
 
-import DeletedContentScreen from "./DeletedContentScreen";
+import MissingContent from "../../components/visits/MissingContent";
 
 const PhotoViewerScreen = ({ navigation, route }) => {
   const visit = useVisit(route.params.visitId);
@@ -25,7 +25,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
   const [photoId, setPhotoId] = useState(route.params.photoId);
   const [isEditing, setIsEditing] = useState(false);
   if (!visit?.photos.length)
-    return <DeletedContentScreen message="This photo was deleted." />;
+    return <MissingContent message="This photo was deleted." />;
 
   const photos = orderCoverFirst(visit);
   const photo = photos.find(({ id }) => id === photoId) ?? photos[0];

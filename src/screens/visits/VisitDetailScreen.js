@@ -9,7 +9,7 @@ import Section from "../../components/layout/Section";
 import AskAgentNotice from "../../components/requests/AskAgentNotice";
 import ScoreSummary from "../../components/scores/ScoreSummary";
 import DirectionsButton from "../../components/visitDetail/DirectionsButton";
-import ListingFacts from "../../components/visitDetail/ListingFacts";
+import ListingAttributeSummary from "../../components/visits/ListingAttributeSummary";
 import VisitAlerts from "../../components/visitDetail/VisitAlerts";
 import VisitHeading from "../../components/visitDetail/VisitHeading";
 import VisitLinks from "../../components/visitDetail/VisitLinks";
@@ -21,7 +21,7 @@ import DeleteVisitModal from "../../modals/visits/DeleteVisitModal";
 import { formatStreetLine } from "../../utils/addresses";
 import { showErrorToast } from "../../utils/toast";
 
-import DeletedContentScreen from "./DeletedContentScreen";
+import MissingContent from "../../components/visits/MissingContent";
 
 const describeScoreSource = ({ computedScore, overallOverride }) => {
   if (computedScore === null) return "Unscored";
@@ -33,7 +33,7 @@ const VisitDetailScreen = ({ navigation, route }) => {
   const visit = useVisit(visitId);
   const { updateVisit, retrySync } = useVisitActions();
   const [modalName, setModalName] = useState(null);
-  if (!visit) return <DeletedContentScreen message="This visit was deleted." />;
+  if (!visit) return <MissingContent message="This visit was deleted." />;
 
   const closeModal = () => setModalName(null);
   const openEditor = () => navigation.navigate("VisitEditor", { visitId });
@@ -65,7 +65,7 @@ const VisitDetailScreen = ({ navigation, route }) => {
     >
       <VisitHeading visit={visit} />
       <VisitAlerts visit={visit} onDraftPress={openEditor} />
-      <ListingFacts attributes={visit.listingAttributes} />
+      <ListingAttributeSummary attributes={visit.listingAttributes} />
       <Section title="Scores" detail={describeScoreSource(visit)}>
         <ScoreSummary
           scores={visit.scores}

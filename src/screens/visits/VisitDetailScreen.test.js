@@ -10,7 +10,7 @@ import { renderVisitRoute } from "../../../dev/jest/visitScreens";
 const renderDetail = (overrides) =>
   renderVisitRoute("VisitDetail", buildVisit(overrides));
 
-it("shows only the facts that are known", async () => {
+it("shows only the listing attributes that are known", async () => {
   await renderDetail({
     listingAttributes: { price: 1_290_000, squareFeet: 1600 },
   });

@@ -30,7 +30,7 @@ const renderList = (options) => {
 const listAddresses = () =>
   screen.queryAllByText(/^\d+ \w+ St$/).map((text) => text.props.children);
 
-it("points a buyer without visits to the map", async () => {
+it("offers the map to a buyer without visits", async () => {
   await renderList({ data: { visits: [] } });
 
   expect(

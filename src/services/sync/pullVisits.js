@@ -6,7 +6,7 @@ import {
   applyServerVisit,
   applyVisitTombstone,
   createSyncedRecord,
-} from "./serverAnswers";
+} from "./serverResponses";
 
 const PAGE_SIZE = 50;
 

@@ -8,7 +8,7 @@ import {
   removePhotos,
 } from "../visits/visitRecord";
 
-import { applyPhotoTombstones, applyUploadedPhoto } from "./serverAnswers";
+import { applyPhotoTombstones, applyUploadedPhoto } from "./serverResponses";
 import { isRefusal } from "./syncErrors";
 
 const UPLOAD_CONCURRENCY = 2;

@@ -2,7 +2,7 @@ import { isDeleted, needsMutation } from "../visits/visitRecord";
 
 import { deleteRemovedPhotos, uploadPendingPhotos } from "./pushPhotos";
 import { sendMutation } from "./sendMutation";
-import { applyVisitTombstone } from "./serverAnswers";
+import { applyVisitTombstone } from "./serverResponses";
 
 // A conflict or an edit during the request needs another mutation. The rest waits for a retry.
 const MAX_MUTATIONS_PER_PASS = 3;

@@ -6,7 +6,7 @@ import {
   isSameProperty,
 } from "../visits/visitRecord";
 
-import { applyAcceptedMutation, applyServerVisit } from "./serverAnswers";
+import { applyAcceptedMutation, applyServerVisit } from "./serverResponses";
 import { isRefusal } from "./syncErrors";
 
 const getRank = (visitStore, visitId) =>
@@ -50,7 +50,7 @@ const buildRequestBody = ({ id, base, mutation }) => ({
   rank: mutation.rank,
 });
 
-const storeAnswer = async (
+const storeResponse = async (
   { visitStore, createId },
   { id, mutation },
   { visit, isConflict },
@@ -89,10 +89,10 @@ export const sendMutation = async (context, visitId) => {
   if (!record.mutation) return;
 
   try {
-    const answer = await context.api.sendVisitMutation(
+    const response = await context.api.sendVisitMutation(
       buildRequestBody(record),
     );
-    await storeAnswer(context, record, answer);
+    await storeResponse(context, record, response);
   } catch (error) {
     if (isRefusal(error)) await storeRefusal(context, record, error);
     if (error.code !== "property_not_found") throw error;

@@ -14,18 +14,20 @@ const pushOrder = async ({ api, visitStore }) => {
 
 /** Pushes this phone's changes and pulls the server's. Resolves with true if no retry is needed. */
 export const runSyncPass = async (context) => {
-  const { visitStore, progress } = context;
+  const { visitStore, syncProgress } = context;
   const listQueuedIds = () =>
     listIds(visitStore.listRecords().filter(hasUnsentChanges));
 
   for (const visitId of listQueuedIds()) {
-    await progress.trackPush(visitId, () => pushVisit(context, visitId));
+    await syncProgress.trackPush(visitId, () => pushVisit(context, visitId));
   }
   await pushOrder(context);
   await pullVisits(context);
   // A pull can settle a visit whose push failed, as when the refused photo has a tombstone.
-  progress.clearFailures({ exceptIds: listQueuedIds() });
+  syncProgress.clearFailures({ exceptIds: listQueuedIds() });
   await downloadThumbnails(context);
 
-  return listQueuedIds().every((visitId) => progress.get(visitId).isRefused);
+  return listQueuedIds().every(
+    (visitId) => syncProgress.getProgress(visitId).isRefused,
+  );
 };

@@ -3,7 +3,7 @@ import { isRefusal } from "./syncErrors";
 const FAILURE_COUNT_FOR_BADGE = 3;
 
 // `errorCode` is set only once the failure deserves the retry badge.
-const IDLE = {
+const IDLE_PROGRESS = {
   isSyncing: false,
   isRefused: false,
   failureCount: 0,
@@ -15,7 +15,7 @@ const countFailure = (progress, error) => {
   const isRefused = isRefusal(error);
   const hasBadge = isRefused || failureCount >= FAILURE_COUNT_FOR_BADGE;
   return {
-    ...IDLE,
+    ...IDLE_PROGRESS,
     isRefused,
     failureCount,
     errorCode: hasBadge ? (error.code ?? "unknown") : null,
@@ -26,27 +26,30 @@ const countFailure = (progress, error) => {
 export const createSyncProgress = ({ network, onChange }) => {
   const progressByVisitId = new Map();
 
-  const get = (visitId) => progressByVisitId.get(visitId) ?? IDLE;
+  const getProgress = (visitId) =>
+    progressByVisitId.get(visitId) ?? IDLE_PROGRESS;
 
-  const set = (visitId, progress) => {
+  const setProgress = (visitId, progress) => {
     progressByVisitId.set(visitId, progress);
     onChange();
   };
 
   return {
-    get,
+    getProgress,
 
     /** Runs `push` and records its outcome, so that one visit's failure blocks no other. */
     trackPush: async (visitId, push) => {
-      set(visitId, { ...get(visitId), isSyncing: true });
+      setProgress(visitId, { ...get(visitId), isSyncing: true });
       try {
         await push();
-        set(visitId, IDLE);
+        setProgress(visitId, IDLE_PROGRESS);
       } catch (error) {
         // Losing the connection is no failure: the visit simply waits on this phone.
-        set(
+        setProgress(
           visitId,
-          network.isOnline() ? countFailure(get(visitId), error) : IDLE,
+          network.isOnline()
+            ? countFailure(getProgress(visitId), error)
+            : IDLE_PROGRESS,
         );
       }
     },
@@ -54,7 +57,7 @@ export const createSyncProgress = ({ network, onChange }) => {
     clearFailures: ({ exceptIds = [] } = {}) =>
       progressByVisitId.forEach(({ isSyncing, failureCount }, visitId) => {
         if (failureCount > 0 && !exceptIds.includes(visitId))
-          set(visitId, { ...IDLE, isSyncing });
+          setProgress(visitId, { ...IDLE_PROGRESS, isSyncing });
       }),
   };
 };

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 
-import DeviceError from "./DeviceError";
+import DeviceError from "../DeviceError";
 
 const MAX_EDGE_PIXELS = { full: 1600, thumbnail: 480 };
 

@@ -18,7 +18,7 @@ const OptionalNumber = z.number().nullable().default(null);
 /** Everything about a visit that the user can change. */
 export const VisitContent = z.object({
   property: z.object({
-    // Null until a home that was added offline reaches the server.
+    // Null until a property that was added offline reaches the server.
     id: OptionalId,
     address: Text,
     unit: OptionalText,

@@ -1,7 +1,7 @@
 import { MAX_VISIT_COUNT } from "../../constants/visits";
 import { listIds, subtractById } from "../../utils/lists";
 
-import DeviceError from "./DeviceError";
+import DeviceError from "../DeviceError";
 import { mergeVisit } from "./mergeVisit";
 import { insertByScore, sortByScore } from "./ranking";
 import { VisitContent } from "./storedFormat";
@@ -36,12 +36,10 @@ export const createVisitActions = ({
   const mergeEdit = (record, base, content) => {
     const remote = record.content;
     // The editor still lists these photos, but sync has since deleted them or moved them away.
-    const departedIds = listIds(
-      subtractById(base?.photos ?? [], remote.photos),
-    );
+    const missingIds = listIds(subtractById(base?.photos ?? [], remote.photos));
     const sides = {
-      base: base && removePhotos(base, departedIds),
-      local: removePhotos(content, departedIds),
+      base: base && removePhotos(base, missingIds),
+      local: removePhotos(content, missingIds),
       remote,
     };
     return mergeVisit(record, sides, createId);

@@ -77,7 +77,7 @@ export const listReferencedPhotoIds = (record) =>
     listIds(content?.photos ?? []),
   );
 
-/** Adds a second visit to the same home for `overflow`, a note or photos past a visit's limits. */
+/** Adds a second visit to the same property for `overflow`, a note or photos past a visit's limits. */
 export const splitOverflow = (record, overflow, secondVisitId) => ({
   ...record,
   splitVisit: {

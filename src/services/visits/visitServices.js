@@ -29,7 +29,7 @@ export const startVisitServices = async ({
     const visits = visitStore
       .listRankedRecords()
       .map((record, index) =>
-        getVisitView(record, index + 1, progress.get(record.id)),
+        getVisitView(record, index + 1, syncProgress.getProgress(record.id)),
       );
     store.dispatch(visitsChanged(visits));
   };
@@ -38,7 +38,7 @@ export const startVisitServices = async ({
   const hasFullAccount = () =>
     !user.isAnonymous || selectUser(store.getState())?.isAnonymous === false;
 
-  const progress = createSyncProgress({ network, onChange: publishVisits });
+  const syncProgress = createSyncProgress({ network, onChange: publishVisits });
   const scheduler = createSyncScheduler({
     adapters,
     isEnabled: hasFullAccount,
@@ -47,7 +47,7 @@ export const startVisitServices = async ({
         api,
         visitStore,
         photoStore,
-        progress,
+        syncProgress,
         createId,
         isPassRequested,
       }),
@@ -72,7 +72,7 @@ export const startVisitServices = async ({
     actions: {
       ...createVisitActions({ visitStore, photoStore, createId, requestSync }),
       retrySync: () => {
-        progress.clearFailures();
+        syncProgress.clearFailures();
         return requestSync();
       },
     },

@@ -1,4 +1,4 @@
-import DeviceError from "./DeviceError";
+import DeviceError from "../DeviceError";
 import { FORMAT_VERSION, VisitOrder, VisitRecord } from "./storedFormat";
 
 const RECORD_KEY_PREFIX = "visits/";

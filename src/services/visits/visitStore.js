@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 
 import { insertAt, listIds } from "../../utils/lists";
 
-import DeviceError from "./DeviceError";
+import DeviceError from "../DeviceError";
 import { createRecord, isDeleted } from "./visitRecord";
 import { openVisitStorage } from "./visitStorage";
 

@@ -42,7 +42,7 @@ it.each([
   expect(markers.map(({ text }) => text)).toEqual(expectedTexts);
 });
 
-it("adds only the user's unreviewed homes to a cluster's count", () => {
+it("adds only the user's unreviewed properties to a cluster's count", () => {
   const entries = [
     buildVisitedEntry(buildProperty(), 4),
     buildVisitedEntry(buildReviewedProperty(), 4),

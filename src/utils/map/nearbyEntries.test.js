@@ -22,7 +22,7 @@ const listAddresses = (overrides) =>
     ...overrides,
   }).map(({ property }) => property.address);
 
-it("lists a reviewed and visited home once", () => {
+it("lists a reviewed and visited property once", () => {
   const visits = [
     FAR_VISIT,
     { property: NEAR_PROPERTY },
@@ -32,17 +32,17 @@ it("lists a reviewed and visited home once", () => {
   expect(listAddresses({ visits })).toEqual(["1 Near St", "2 Far St"]);
 });
 
-it("holds back a visited home until the pages before it have loaded", () => {
+it("omits a visited property until the pages before it have loaded", () => {
   expect(listAddresses({ hasNextPage: true })).toEqual(["1 Near St"]);
 });
 
-it("lists every visited home at once when only those are shown", () => {
+it("lists every visited property at once when only those are shown", () => {
   expect(listAddresses({ hasNextPage: true, filter: "visited" })).toEqual([
     "2 Far St",
   ]);
 });
 
-it("leaves homes beyond a mile out of the order by score", () => {
+it("leaves properties beyond a mile out of the order by score", () => {
   expect(listAddresses({ order: "score" })).toEqual(["1 Near St"]);
 });
 

@@ -7,21 +7,25 @@ import { formatNumber } from "../text";
 
 const createAttributeReader = (key) => (visit) => visit.listingAttributes[key];
 
-const COST = {
+const COST_DEFAULTS = {
   formatValue: formatPrice,
   selectBest: Math.min,
   missingText: "Not noted",
 };
-const SIZE = {
+const SIZE_DEFAULTS = {
   formatValue: formatNumber,
   selectBest: Math.max,
   missingText: "Not noted",
 };
 
 const CRITERIA = [
-  { ...COST, label: "Price", getValue: createAttributeReader("price") },
   {
-    ...COST,
+    ...COST_DEFAULTS,
+    label: "Price",
+    getValue: createAttributeReader("price"),
+  },
+  {
+    ...COST_DEFAULTS,
     label: "Per sq ft",
     getValue: (visit) => computePricePerSquareFoot(visit.listingAttributes),
   },
@@ -40,15 +44,23 @@ const CRITERIA = [
     selectBest: Math.max,
     missingText: "No reviews",
   },
-  { ...SIZE, label: "Beds", getValue: createAttributeReader("bedroomCount") },
-  { ...SIZE, label: "Baths", getValue: createAttributeReader("bathroomCount") },
   {
-    ...SIZE,
+    ...SIZE_DEFAULTS,
+    label: "Beds",
+    getValue: createAttributeReader("bedroomCount"),
+  },
+  {
+    ...SIZE_DEFAULTS,
+    label: "Baths",
+    getValue: createAttributeReader("bathroomCount"),
+  },
+  {
+    ...SIZE_DEFAULTS,
     label: "Square feet",
     getValue: createAttributeReader("squareFeet"),
   },
   {
-    ...COST,
+    ...COST_DEFAULTS,
     label: "HOA per month",
     getValue: createAttributeReader("monthlyHoaDues"),
   },

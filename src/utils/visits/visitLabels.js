@@ -15,7 +15,7 @@ export const formatVisitDate = (visitedOn) =>
     .filter(Boolean)
     .join(", ");
 
-/** Returns "Visited today", "Planned for Jan 12" or, for a home still to see, "Added Jan 3". */
+/** Returns "Visited today", "Planned for Jan 12" or, for the status "to_see", "Added Jan 3". */
 export const describeVisitDate = ({ visitedOn, status }) => {
   const dayOffset = getDayOffset(visitedOn);
   const day =

@@ -1,7 +1,7 @@
 import AddressFormModal from "./AddressFormModal";
 
 /** Corrects the address of a visit's `property`. */
-const AddressModal = ({ property, onSelect, onClose }) => (
+const AddressCorrectionModal = ({ property, onSelect, onClose }) => (
   <AddressFormModal
     title="Correct the address"
     subtitle="Your notes, photos and scores stay with this visit."
@@ -12,4 +12,4 @@ const AddressModal = ({ property, onSelect, onClose }) => (
   />
 );
 
-export default AddressModal;
+export default AddressCorrectionModal;

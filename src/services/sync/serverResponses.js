@@ -1,4 +1,4 @@
-// Pure functions that return a record as it is after each answer from the server.
+// Pure functions that return a record as it is after each response from the server.
 import { findById } from "../../utils/lists";
 import { mergeVisit } from "../visits/mergeVisit";
 import { VisitContent } from "../visits/storedFormat";

@@ -8,7 +8,7 @@ import { formatNumber } from "../../utils/text";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
 
-const FACTS = [
+const ATTRIBUTES = [
   { key: "bedroomCount", label: "Beds", icon: "moon", format: formatNumber },
   {
     key: "bathroomCount",
@@ -25,7 +25,7 @@ const FACTS = [
   },
 ];
 
-const Fact = ({ icon, label, value }) => (
+const AttributeCell = ({ icon, label, value }) => (
   <View
     accessible
     role="group"
@@ -42,11 +42,13 @@ const Fact = ({ icon, label, value }) => (
   </View>
 );
 
-/** The asking price and a row of the facts that are known. Renders nothing if none is. */
-const ListingFacts = ({ attributes }) => {
+/** The asking price and a row of the attributes that are known. Renders nothing if none is. */
+const ListingAttributeSummary = ({ attributes }) => {
   const pricePerSquareFoot = computePricePerSquareFoot(attributes);
-  const knownFacts = FACTS.filter(({ key }) => attributes[key] !== null);
-  if (attributes.price === null && knownFacts.length === 0) return null;
+  const knownAttributes = ATTRIBUTES.filter(
+    ({ key }) => attributes[key] !== null,
+  );
+  if (attributes.price === null && knownAttributes.length === 0) return null;
   return (
     <View className="gap-3">
       {attributes.price === null ? null : (
@@ -61,10 +63,10 @@ const ListingFacts = ({ attributes }) => {
           </Typography>
         </View>
       )}
-      {knownFacts.length === 0 ? null : (
+      {knownAttributes.length === 0 ? null : (
         <View className="flex-row flex-wrap gap-y-3 rounded-photo border border-stroke py-3">
-          {knownFacts.map(({ key, label, icon, format }) => (
-            <Fact
+          {knownAttributes.map(({ key, label, icon, format }) => (
+            <AttributeCell
               key={key}
               icon={icon}
               label={label}
@@ -77,4 +79,4 @@ const ListingFacts = ({ attributes }) => {
   );
 };
 
-export default ListingFacts;
+export default ListingAttributeSummary;

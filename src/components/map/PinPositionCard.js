@@ -5,7 +5,7 @@ import Button from "../controls/Button";
 import Typography from "../display/Typography";
 import Card from "../layout/Card";
 
-const PlacementCard = ({ address, hasMap, onConfirm, onCancel }) => {
+const PinPositionCard = ({ address, hasMap, onConfirm, onCancel }) => {
   useBackButton(onCancel);
 
   return (
@@ -31,4 +31,4 @@ const PlacementCard = ({ address, hasMap, onConfirm, onCancel }) => {
   );
 };
 
-export default PlacementCard;
+export default PinPositionCard;
