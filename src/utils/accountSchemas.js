@@ -1,10 +1,10 @@
+import * as z from "zod";
+
 import {
   MAX_BROKERAGE_LENGTH,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_LICENCE_NUMBER_LENGTH,
 } from "../constants/accounts";
-import * as z from "zod";
-
 import { ERROR_MESSAGES } from "../constants/errorMessages";
 
 import { createTextSchema } from "./validation";

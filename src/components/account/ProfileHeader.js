@@ -1,6 +1,6 @@
-import VerificationBadge from "../agents/VerificationBadge";
 import { View } from "react-native";
 
+import VerificationBadge from "../agents/VerificationBadge";
 import Avatar from "../display/Avatar";
 import Badge from "../display/Badge";
 import Typography from "../display/Typography";

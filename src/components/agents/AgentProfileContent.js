@@ -1,13 +1,13 @@
-import NoAgentReviewsState from "./NoAgentReviewsState";
-import ReviewListSkeleton from "../reviews/ReviewListSkeleton";
 import { View } from "react-native";
 
 import Notice from "../display/Notice";
 import PagedList from "../layout/PagedList";
 import Section from "../layout/Section";
 import ReviewCard from "../reviews/ReviewCard";
+import ReviewListSkeleton from "../reviews/ReviewListSkeleton";
 
 import AgentSummary from "./AgentSummary";
+import NoAgentReviewsState from "./NoAgentReviewsState";
 
 const AgentProfileContent = ({
   agent,

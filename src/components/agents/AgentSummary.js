@@ -1,10 +1,11 @@
-import VerificationBadge from "./VerificationBadge";
 import { View } from "react-native";
 
 import { REGION_NAMES } from "../../constants/regions";
 import { formatNumber, joinDetails } from "../../utils/text";
 import Avatar from "../display/Avatar";
 import Typography from "../display/Typography";
+
+import VerificationBadge from "./VerificationBadge";
 
 const Fact = ({ label, value }) => (
   <View accessible className="max-w-full grow items-center">

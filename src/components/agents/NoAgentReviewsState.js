@@ -1,6 +1,6 @@
-import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useNavigation } from "@react-navigation/native";
 
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import EmptyState from "../feedback/EmptyState";
 
 const NoAgentReviewsState = ({ agent, isOwner }) => {

@@ -1,4 +1,3 @@
-import ScalingTouchable from "./ScalingTouchable";
 import { clsx } from "clsx";
 import { LinearGradient } from "expo-linear-gradient";
 import {
@@ -10,6 +9,8 @@ import {
 import { COLORS, TONE_COLORS } from "../../constants/theme";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
+
+import ScalingTouchable from "./ScalingTouchable";
 
 const VARIANTS = {
   primary: { className: "bg-accent", tone: "inverse" },

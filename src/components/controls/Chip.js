@@ -1,8 +1,9 @@
-import ScalingTouchable from "./ScalingTouchable";
 import { clsx } from "clsx";
 
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
+
+import ScalingTouchable from "./ScalingTouchable";
 
 /** A small action or, when `isSelected` is given, one option of a choice. */
 const Chip = ({

@@ -1,10 +1,11 @@
 import { clsx } from "clsx";
-import { useIsShortScreen } from "../../hooks/useIsShortScreen";
-import IconCards from "./IconCards";
 import { View } from "react-native";
 
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import Button from "../controls/Button";
 import Typography from "../display/Typography";
+
+import IconCards from "./IconCards";
 
 /** Says what belongs here and offers one `action`, a `{ label, onPress }`. `icon` is optional. */
 const EmptyState = ({

@@ -1,4 +1,5 @@
 import { getAvailableData } from "../../utils/queries";
+
 import CardListSkeleton from "./CardListSkeleton";
 import ErrorState from "./ErrorState";
 

@@ -1,9 +1,9 @@
-import AnswerBubble from "../display/AnswerBubble";
 import { View } from "react-native";
 
 import { formatRequestDate, formatTimeLeft } from "../../utils/opinionRequests";
 import { joinDetails } from "../../utils/text";
 import Button from "../controls/Button";
+import AnswerBubble from "../display/AnswerBubble";
 import Typography from "../display/Typography";
 import Card from "../layout/Card";
 

@@ -1,10 +1,10 @@
-import AnimatedScore from "../scores/AnimatedScore";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { SCORE_CATEGORIES } from "../../constants/scores";
 import { computeScore, formatScore } from "../../utils/scores";
 import Typography from "../display/Typography";
+import AnimatedScore from "../scores/AnimatedScore";
 
 const LiveReviewScore = ({ control }) => {
   const scores = useWatch({ control, name: "scores" });

@@ -1,9 +1,9 @@
-import AnswerBubble from "../display/AnswerBubble";
 import { View } from "react-native";
 
 import { formatDate } from "../../utils/dates";
 import { joinDetails } from "../../utils/text";
 import Button from "../controls/Button";
+import AnswerBubble from "../display/AnswerBubble";
 import Typography from "../display/Typography";
 
 import ReviewItem from "./ReviewItem";

@@ -1,9 +1,9 @@
-import ScalingTouchable from "../controls/ScalingTouchable";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { SCORE_VALUES } from "../../constants/scores";
 import { useAdapters } from "../../hooks/useServices";
+import ScalingTouchable from "../controls/ScalingTouchable";
 import Typography from "../display/Typography";
 
 const getOptionAppearance = (option, value) => {

@@ -1,5 +1,5 @@
-import { showToast } from "../../utils/toast";
 import { useWithdrawRequest } from "../../hooks/requests/useRequestMutations";
+import { showToast } from "../../utils/toast";
 import ConfirmationModal from "../ConfirmationModal";
 
 const WithdrawRequestModal = ({ requestId, onWithdrawn, onClose }) => {

@@ -1,8 +1,8 @@
-import SelectableRow from "../../components/controls/SelectableRow";
 import { useState } from "react";
 import { View } from "react-native";
 
 import Button from "../../components/controls/Button";
+import SelectableRow from "../../components/controls/SelectableRow";
 import Sheet from "../../components/layout/Sheet";
 import { REPORT_REASONS } from "../../constants/reviews";
 import { useReportReview } from "../../hooks/reviews/useModeration";

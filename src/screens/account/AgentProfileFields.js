@@ -1,10 +1,10 @@
+import Notice from "../../components/display/Notice";
+import FormTextField from "../../components/forms/FormTextField";
+import Section from "../../components/layout/Section";
 import {
   MAX_BROKERAGE_LENGTH,
   MAX_LICENCE_NUMBER_LENGTH,
 } from "../../constants/accounts";
-import Notice from "../../components/display/Notice";
-import FormTextField from "../../components/forms/FormTextField";
-import Section from "../../components/layout/Section";
 import { getNextFieldProps } from "../../utils/fieldFocus";
 
 import RegionField from "./RegionField";

@@ -1,5 +1,3 @@
-import { EMPTY_AGENT_PROFILE } from "../../constants/accounts";
-import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 
@@ -8,7 +6,9 @@ import Button from "../../components/controls/Button";
 import Screen from "../../components/layout/Screen";
 import ScrollContent from "../../components/layout/ScrollContent";
 import StackHeader from "../../components/layout/StackHeader";
+import { EMPTY_AGENT_PROFILE } from "../../constants/accounts";
 import { useUpdateAccount } from "../../hooks/account/useUpdateAccount";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useUser } from "../../hooks/useUser";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import ConfirmationModal from "../../modals/ConfirmationModal";

@@ -1,6 +1,6 @@
-import AgentList from "../../components/agents/AgentList";
 import { useState } from "react";
 
+import AgentList from "../../components/agents/AgentList";
 import AgentSearchField from "../../components/agents/AgentSearchField";
 import FollowButton from "../../components/agents/FollowButton";
 import Chip from "../../components/controls/Chip";

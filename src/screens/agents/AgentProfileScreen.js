@@ -1,4 +1,3 @@
-import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import AgentProfileContent from "../../components/agents/AgentProfileContent";
@@ -11,6 +10,7 @@ import StackHeader from "../../components/layout/StackHeader";
 import { useAgent, useAgentReviews } from "../../hooks/agents/useAgents";
 import { useUser } from "../../hooks/useUser";
 import ShareModal from "../../modals/sharing/ShareModal";
+import { getAvailableData } from "../../utils/queries";
 
 const AgentProfileScreen = ({ navigation, route }) => {
   const { agentId } = route.params;

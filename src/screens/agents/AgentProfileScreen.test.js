@@ -1,4 +1,3 @@
-import { completeAccountCreation } from "../../../dev/jest/accountScreens";
 import { act, screen } from "@testing-library/react-native";
 
 import {
@@ -7,6 +6,7 @@ import {
 } from "../../../dev/fakes/factories/accounts";
 import { buildAgent } from "../../../dev/fakes/factories/agents";
 import { buildReview } from "../../../dev/fakes/factories/reviews";
+import { completeAccountCreation } from "../../../dev/jest/accountScreens";
 import { pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 

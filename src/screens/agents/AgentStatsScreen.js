@@ -1,4 +1,3 @@
-import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { View } from "react-native";
 
 import ReviewStatsRow from "../../components/agents/ReviewStatsRow";
@@ -12,6 +11,7 @@ import Section from "../../components/layout/Section";
 import StackHeader from "../../components/layout/StackHeader";
 import { QUERY_SCOPES } from "../../constants/queryScopes";
 import { useAgentStats, useReviewStats } from "../../hooks/agents/useAgents";
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useScopeRefresh } from "../../hooks/useScopeRefresh";
 
 const StatsContent = ({ stats }) => {

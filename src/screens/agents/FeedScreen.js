@@ -1,4 +1,3 @@
-import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import EmptyFeed from "../../components/agents/EmptyFeed";
 import IconButton from "../../components/controls/IconButton";
 import AccountRequiredState from "../../components/feedback/AccountRequiredState";
@@ -6,6 +5,7 @@ import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
 import TabHeader from "../../components/layout/TabHeader";
 import ReviewCard from "../../components/reviews/ReviewCard";
+import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import { QUERY_SCOPES } from "../../constants/queryScopes";
 import { useFeedReviews } from "../../hooks/agents/useAgents";
 import { useFollowedAgentIds } from "../../hooks/agents/useFollows";

@@ -1,8 +1,8 @@
-import { submitConfirmationCode } from "../../../dev/jest/accountScreens";
 import { screen } from "@testing-library/react-native";
 
 import { refuseField, refuseWith } from "../../../dev/fakes/api/responses";
 import { buildBuyer, buildGuest } from "../../../dev/fakes/factories/accounts";
+import { submitConfirmationCode } from "../../../dev/jest/accountScreens";
 import { pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 

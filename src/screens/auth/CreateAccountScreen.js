@@ -1,4 +1,3 @@
-import { EMPTY_AGENT_PROFILE } from "../../constants/accounts";
 import { useState } from "react";
 
 import DisplayNameField from "../../components/account/DisplayNameField";
@@ -6,6 +5,7 @@ import AuthLayout from "../../components/auth/AuthLayout";
 import EmailField from "../../components/auth/EmailField";
 import RoleChoice from "../../components/auth/RoleChoice";
 import Button from "../../components/controls/Button";
+import { EMPTY_AGENT_PROFILE } from "../../constants/accounts";
 import { useRequestCode } from "../../hooks/account/useRequestCode";
 import { useUser } from "../../hooks/useUser";
 import { useValidatedForm } from "../../hooks/useValidatedForm";

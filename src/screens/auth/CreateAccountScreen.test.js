@@ -1,10 +1,10 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildGuest } from "../../../dev/fakes/factories/accounts";
 import {
   completeAccountCreation,
   submitAccountDetails,
 } from "../../../dev/jest/accountScreens";
-import { screen } from "@testing-library/react-native";
-
-import { buildGuest } from "../../../dev/fakes/factories/accounts";
 import {
   fillField,
   pressButton,

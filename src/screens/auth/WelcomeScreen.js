@@ -1,4 +1,3 @@
-import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { clsx } from "clsx";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +7,7 @@ import WelcomeHeadline from "../../components/auth/WelcomeHeadline";
 import WelcomeIllustration from "../../components/auth/WelcomeIllustration";
 import Button from "../../components/controls/Button";
 import { useApiMutation } from "../../hooks/useApiMutation";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { useServices } from "../../hooks/useServices";
 
 const WelcomeScreen = ({ navigation }) => {

@@ -1,10 +1,10 @@
-import Section from "../../components/layout/Section";
 import * as z from "zod";
 
 import Button from "../../components/controls/Button";
 import FormTextField from "../../components/forms/FormTextField";
 import Screen from "../../components/layout/Screen";
 import ScrollContent from "../../components/layout/ScrollContent";
+import Section from "../../components/layout/Section";
 import StackHeader from "../../components/layout/StackHeader";
 import ConcernQuote from "../../components/listings/ConcernQuote";
 import { MAX_CONCERN_ANSWER_LENGTH } from "../../constants/reviews";

@@ -1,6 +1,3 @@
-import { QUERY_SCOPES } from "../../constants/queryScopes";
-import { useScopeRefresh } from "../../hooks/useScopeRefresh";
-import ListingListHeader from "../../components/listings/ListingListHeader";
 import { useState } from "react";
 
 import EmptyState from "../../components/feedback/EmptyState";
@@ -8,10 +5,13 @@ import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
 import TabHeader from "../../components/layout/TabHeader";
 import ListingCard from "../../components/listings/ListingCard";
+import ListingListHeader from "../../components/listings/ListingListHeader";
+import { QUERY_SCOPES } from "../../constants/queryScopes";
 import {
   useListings,
   useUnansweredConcerns,
 } from "../../hooks/listings/useListings";
+import { useScopeRefresh } from "../../hooks/useScopeRefresh";
 import { useUser } from "../../hooks/useUser";
 import ListingMenuModal from "../../modals/listings/ListingMenuModal";
 import ReleaseClaimModal from "../../modals/listings/ReleaseClaimModal";

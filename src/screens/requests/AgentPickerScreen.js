@@ -1,6 +1,6 @@
-import AgentList from "../../components/agents/AgentList";
 import { useState } from "react";
 
+import AgentList from "../../components/agents/AgentList";
 import AgentSearchField from "../../components/agents/AgentSearchField";
 import Button from "../../components/controls/Button";
 import EmptyState from "../../components/feedback/EmptyState";

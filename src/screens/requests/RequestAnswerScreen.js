@@ -1,4 +1,3 @@
-import { useCloseScreen } from "../../hooks/useCloseScreen";
 import * as z from "zod";
 
 import Button from "../../components/controls/Button";
@@ -12,6 +11,7 @@ import PrivacyNote from "../../components/requests/PrivacyNote";
 import RequestPropertyRow from "../../components/requests/RequestPropertyRow";
 import { MAX_REQUEST_TEXT_LENGTH } from "../../constants/opinionRequests";
 import { useAnswerRequest } from "../../hooks/requests/useRequestMutations";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { formatTimeLeft } from "../../utils/opinionRequests";
 import { showToast } from "../../utils/toast";

@@ -1,4 +1,3 @@
-import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import CardListSkeleton from "../../components/feedback/CardListSkeleton";
@@ -11,6 +10,7 @@ import RequestThreadActions from "../../components/requests/RequestThreadActions
 import { useMarkReplyRead } from "../../hooks/requests/useRequestMutations";
 import { useSentRequest } from "../../hooks/requests/useRequests";
 import WithdrawRequestModal from "../../modals/requests/WithdrawRequestModal";
+import { getAvailableData } from "../../utils/queries";
 
 const RequestThreadScreen = ({ navigation, route }) => {
   const { requestId } = route.params;

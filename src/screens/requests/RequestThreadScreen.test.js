@@ -1,6 +1,6 @@
-import { receiveEvent } from "../../../dev/fakes/adapters/webSocket";
 import { act, screen } from "@testing-library/react-native";
 
+import { receiveEvent } from "../../../dev/fakes/adapters/webSocket";
 import { refuseWith } from "../../../dev/fakes/api/responses";
 import {
   buildAnsweredRequest,

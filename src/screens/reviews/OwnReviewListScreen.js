@@ -1,11 +1,11 @@
-import { useOpenMapAction } from "../../hooks/useOpenMapAction";
-import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import EmptyState from "../../components/feedback/EmptyState";
 import PagedList from "../../components/layout/PagedList";
 import Screen from "../../components/layout/Screen";
 import StackHeader from "../../components/layout/StackHeader";
 import ReviewCard from "../../components/reviews/ReviewCard";
+import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import { useOwnReviews } from "../../hooks/reviews/useReviews";
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 
 const OwnReviewListScreen = () => {
   const openMapAction = useOpenMapAction();

@@ -1,5 +1,3 @@
-import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
-import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import Button from "../../components/controls/Button";
@@ -8,10 +6,12 @@ import Screen from "../../components/layout/Screen";
 import ScrollContent from "../../components/layout/ScrollContent";
 import StackHeader from "../../components/layout/StackHeader";
 import ReviewDetails from "../../components/reviews/ReviewDetails";
+import ReviewListSkeleton from "../../components/reviews/ReviewListSkeleton";
 import { useRecordRead } from "../../hooks/reviews/useReviewMutations";
 import { useReview } from "../../hooks/reviews/useReviews";
 import ShareModal from "../../modals/sharing/ShareModal";
 import { formatStreetLine } from "../../utils/addresses";
+import { getAvailableData } from "../../utils/queries";
 
 import ReviewMenu from "./ReviewMenu";
 

@@ -1,4 +1,3 @@
-import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 
@@ -12,6 +11,7 @@ import LiveReviewScore from "../../components/reviewEditor/LiveReviewScore";
 import MlsReminder from "../../components/reviewEditor/MlsReminder";
 import ReviewFields from "../../components/reviewEditor/ReviewFields";
 import { useReviewForm } from "../../hooks/reviews/useReviewForm";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useUser } from "../../hooks/useUser";
 import ConfirmationModal from "../../modals/ConfirmationModal";
 import { formatStreetLine } from "../../utils/addresses";

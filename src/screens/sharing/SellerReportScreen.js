@@ -1,4 +1,3 @@
-import { getAvailableData } from "../../utils/queries";
 import { useState } from "react";
 
 import Button from "../../components/controls/Button";
@@ -12,6 +11,7 @@ import SellerReportSkeleton from "../../components/sellerReports/SellerReportSke
 import { useSellerReport } from "../../hooks/sharing/useSellerReport";
 import ShareModal from "../../modals/sharing/ShareModal";
 import { formatStreetLine } from "../../utils/addresses";
+import { getAvailableData } from "../../utils/queries";
 
 const SellerReportScreen = ({ route }) => {
   const { propertyId } = route.params;

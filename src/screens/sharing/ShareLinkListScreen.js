@@ -1,4 +1,3 @@
-import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useState } from "react";
 
 import Typography from "../../components/display/Typography";
@@ -8,6 +7,7 @@ import Screen from "../../components/layout/Screen";
 import StackHeader from "../../components/layout/StackHeader";
 import ShareLinkCard from "../../components/sharing/ShareLinkCard";
 import { useShareLinks } from "../../hooks/sharing/useShareLinks";
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import RevokeLinkModal from "../../modals/sharing/RevokeLinkModal";
 
 const getLinkToken = (link) => link.token;
