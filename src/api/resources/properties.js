@@ -7,11 +7,12 @@ import {
 } from "../generated/schemas";
 
 export const createPropertiesApi = (sendRequest) => ({
-  createProperty: ({ address, unit, lat, lng }) =>
+  createProperty: ({ address, unit, lat, lng }, timeoutMs) =>
     sendRequest({
       method: "POST",
       url: "/properties",
       data: { address, unit, lat, lng },
+      timeout: timeoutMs,
       schema: Property,
     }),
 

@@ -2,10 +2,17 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+import DeviceError from "../../services/DeviceError";
 import { useAdapters } from "../useServices";
 
-const createLocationError = (code) =>
-  Object.assign(new Error(`No position: ${code}.`), { code });
+const readPosition = async (location) => {
+  if (!(await location.requestPermission()))
+    throw new DeviceError("location_denied", "Location permission is denied.");
+  const position = await location.getPosition();
+  if (!position)
+    throw new DeviceError("location_unavailable", "No position is available.");
+  return position;
+};
 
 /** Follows the phone's position while the screen is focused, once `requestPosition` has found it. */
 export const useUserPosition = () => {
@@ -14,13 +21,7 @@ export const useUserPosition = () => {
   const isWatching = useIsFocused() && userPosition !== null;
 
   const { mutate, error } = useMutation({
-    mutationFn: async () => {
-      if (!(await location.requestPermission()))
-        throw createLocationError("location_denied");
-      const position = await location.getPosition();
-      if (!position) throw createLocationError("location_unavailable");
-      return position;
-    },
+    mutationFn: () => readPosition(location),
     onSettled: (position) => setUserPosition(position ?? null),
   });
 

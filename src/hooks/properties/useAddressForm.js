@@ -1,14 +1,15 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
-import * as z from "zod";
 
 import { ERROR_MESSAGES } from "../../constants/errorMessages";
 import {
   MAX_ADDRESS_LENGTH,
   MAX_UNIT_LENGTH,
 } from "../../constants/properties";
+import { isRefusal } from "../../services/sync/syncErrors";
 import { formatLocality } from "../../utils/addresses";
 import { computeDistanceMeters } from "../../utils/map/geometry";
+import { getPropertyKey } from "../../utils/map/propertyIdentity";
 import { createTextSchema } from "../../utils/validation";
 import { useServices } from "../useServices";
 import { useUser } from "../useUser";
@@ -41,20 +42,22 @@ const isAddressResult = ({ resultType }) => resultType === "address";
 
 /**
  * The form for an address at `initialLocation`, a point with an optional `address` and `unit`.
- * `onSelect` receives the property, with a null `id` if the server could not be reached.
+ * `onSelect` receives the property, with a null `id` if the server fails or does not respond
+ * within `timeoutMs`.
  */
-export const useAddressForm = ({ initialLocation, onSelect }) => {
+export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
   const { api } = useServices();
   const { isAnonymous } = useUser();
   const [location, setLocation] = useState(initialLocation);
 
   const saveProperty = async (values) => {
     const input = { ...values, lat: location.lat, lng: location.lng };
+    // An unsynced property exists only in a visit, which a guest cannot record.
+    if (isAnonymous) return api.createProperty(input);
     try {
-      return await api.createProperty(input);
+      return await api.createProperty(input, timeoutMs);
     } catch (error) {
-      // An unsynced property exists only in a visit, which a guest cannot record.
-      if (error.status || isAnonymous) throw error;
+      if (isRefusal(error)) throw error;
       return { ...UNSYNCED_PROPERTY_FIELDS, ...input };
     }
   };
@@ -87,7 +90,9 @@ export const useAddressForm = ({ initialLocation, onSelect }) => {
       result.address === values.address &&
       computeDistanceMeters(result, location) > 0,
   );
-  const duplicates = useDuplicateEntries([location, ...indexedPoints]);
+  const duplicates = useDuplicateEntries([location, ...indexedPoints]).filter(
+    ({ key }) => key !== getPropertyKey(initialLocation),
+  );
 
   return {
     control,

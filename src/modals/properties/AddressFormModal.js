@@ -9,12 +9,13 @@ const AddressFormModal = ({
   title,
   subtitle,
   initialLocation,
+  timeoutMs,
   duplicateLabel = "Yes, this one",
   getSubmitLabel,
   onSelect,
   onClose,
 }) => {
-  const form = useAddressForm({ initialLocation, onSelect });
+  const form = useAddressForm({ initialLocation, timeoutMs, onSelect });
 
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>

@@ -5,8 +5,8 @@ import Button from "../../components/controls/Button";
 import IconButton from "../../components/controls/IconButton";
 import { ZOOM_LEVELS } from "../../constants/map";
 import { SHADOW_STYLE } from "../../constants/theme";
-import AddressFormModal from "../../modals/properties/AddressFormModal";
 import NoPositionModal from "../../modals/properties/NoPositionModal";
+import StartVisitModal from "../../modals/properties/StartVisitModal";
 
 /** The locate button, and "I'm here", which leads from the phone's position to the visit editor. */
 const LocationButtons = ({
@@ -63,10 +63,8 @@ const LocationButtons = ({
         onPress={handleVisitPress}
       />
       {visitPosition ? (
-        <AddressFormModal
-          title="Which home are you at?"
-          initialLocation={visitPosition}
-          getSubmitLabel={() => "Start visit"}
+        <StartVisitModal
+          position={visitPosition}
           onSelect={handleSelect}
           onClose={() => setVisitPosition(null)}
         />

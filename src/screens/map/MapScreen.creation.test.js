@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
-import { refuseField } from "../../../dev/fakes/api/responses";
+import { refuseField, refuseWith } from "../../../dev/fakes/api/responses";
 import { buildGuest } from "../../../dev/fakes/factories/accounts";
 import {
   buildGeoResult,
@@ -101,6 +101,12 @@ describe("Add home here", () => {
 });
 
 describe("I'm here", () => {
+  const startVisitAt = async (address) => {
+    await pressButton("I'm here");
+    await fillField("Address", address);
+    await pressButton("Start visit");
+  };
+
   it("reaches the visit editor in two taps", async () => {
     await renderMapScreen({ data: { geoResults: [buildGeoResult()] } });
 
@@ -116,13 +122,35 @@ describe("I'm here", () => {
   it("takes a typed address offline", async () => {
     await renderMapScreen({ isOnline: false });
 
-    await pressButton("I'm here");
-    await fillField("Address", "12 Oak St");
-    await pressButton("Start visit");
+    await startVisitAt("12 Oak St");
 
     expect(
       await screen.findByRole("heading", { name: "12 Oak St" }),
     ).toBeOnTheScreen();
+  });
+
+  it("opens the editor when the server fails", async () => {
+    await renderMapScreen({
+      handlers: { "POST /properties": refuseWith(500, "server_error") },
+    });
+
+    await startVisitAt("12 Oak St");
+
+    expect(
+      await screen.findByRole("button", { name: "Save visit" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("offers the existing visit to a typed address although the position has drifted", async () => {
+    const property = buildProperty({ ...POINT, lat: POINT.lat + 0.0005 });
+    await renderMapScreen({
+      data: { visits: [buildVisit({ property })] },
+      isOnline: false,
+    });
+
+    await startVisitAt("731 ashbury st");
+
+    expect(await screen.findByText("Already in My homes")).toBeOnTheScreen();
   });
 
   it("offers the existing visit offline", async () => {
@@ -139,9 +167,7 @@ describe("I'm here", () => {
     const { adapters } = await renderMapScreen({ isLocationDenied: true });
 
     await pressButton("I'm here");
-    await userEvent.press(
-      await screen.findByText("Allow location in Settings"),
-    );
+    await pressButton("Allow location in Settings");
 
     expect(adapters.location.openSettings).toHaveBeenCalledTimes(1);
   });

@@ -2,6 +2,7 @@
 import isEqual from "fast-deep-equal";
 
 import { findById, listIds, omitIds, subtractById } from "../../utils/lists";
+import { getPropertyKey } from "../../utils/map/propertyIdentity";
 
 import { FORMAT_VERSION } from "./storedFormat";
 
@@ -23,9 +24,6 @@ export const isDeleted = (record) => !record?.content;
 /** True while the user has yet to keep or discard edits to a visit that another device deleted. */
 export const isDeletedElsewhere = (record) =>
   record.notice === "deleted_elsewhere";
-
-const getPropertyKey = ({ id, address, unit, lat, lng }) =>
-  id ?? JSON.stringify([address, unit, lat, lng]);
 
 export const isSameProperty = (property, otherProperty) =>
   getPropertyKey(property) === getPropertyKey(otherProperty);

@@ -1,11 +1,8 @@
 // An entry is `{ key, property, visits }`: a property with the user's visits to it, in rank order.
 import { computeDistanceMeters } from "./geometry";
+import { getPropertyKey, isEquivalentProperty } from "./propertyIdentity";
 
 const NO_REVIEWS = { reviewCount: 0, avgScore: null };
-
-/** A property that was added offline has no id yet. */
-const getPropertyKey = ({ id, address, unit, lat, lng }) =>
-  id ?? [address, unit, lat, lng].join("|");
 
 export const isVisited = (entry) => entry.visits.length > 0;
 
@@ -13,14 +10,13 @@ export const isReviewed = (entry) => entry.property.reviewCount > 0;
 
 export const getOwnScore = (entry) => entry.visits[0]?.computedScore ?? null;
 
-export const buildEntry = (property, visits) => {
-  const key = getPropertyKey(property);
-  return {
-    key,
-    property,
-    visits: visits.filter((visit) => getPropertyKey(visit.property) === key),
-  };
-};
+export const buildEntry = (property, visits) => ({
+  key: getPropertyKey(property),
+  property,
+  visits: visits.filter((visit) =>
+    isEquivalentProperty(visit.property, property),
+  ),
+});
 
 /**
  * Returns one entry per property in `publicProperties` or `visits`. A visit's copy of its property

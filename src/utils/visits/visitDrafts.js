@@ -1,7 +1,7 @@
 import { EMPTY_VISIT_CONTENT } from "../../constants/visits";
-
-import { formatStreetLine } from "../addresses";
 import { formatIsoDate } from "../dates";
+import { isEquivalentProperty } from "../map/propertyIdentity";
+
 import { formatListingFields } from "./listingFields";
 
 export const VISIT_DRAFT_PREFIX = "visits/";
@@ -27,13 +27,8 @@ export const buildVisitDraft = ({ id, base, property }) => {
   };
 };
 
-// A property that was added offline has no id yet.
-const isSameProperty = (first, second) =>
-  first.id && second.id
-    ? first.id === second.id
-    : formatStreetLine(first) === formatStreetLine(second);
-
 export const findNewVisitDraft = (drafts, property) =>
   drafts.find(
-    (draft) => draft.base === null && isSameProperty(draft.property, property),
+    (draft) =>
+      draft.base === null && isEquivalentProperty(draft.property, property),
   );
