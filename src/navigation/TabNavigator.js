@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useAccountRefresh } from "../hooks/account/useAccountRefresh";
+import { usePartnerPhotoCleanup } from "../hooks/partnership/usePartnerPhotoCleanup";
 import { useRequestCounts } from "../hooks/requests/useRequests";
 import { useUser } from "../hooks/useUser";
 import { useInterruptedDraft } from "../hooks/visits/useInterruptedDraft";
@@ -42,6 +43,7 @@ const AGENT_TAB_NAMES = ["Map", "ListingList", "Inbox", "Feed", "Account"];
 
 const TabNavigator = () => {
   useInterruptedDraft();
+  usePartnerPhotoCleanup();
   useAccountRefresh();
   const tabNames =
     useUser().role === "agent" ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;

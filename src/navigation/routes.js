@@ -9,9 +9,10 @@ import ForgotPasswordScreen from "../screens/auth/ForgotPasswordScreen";
 import ResetPasswordScreen from "../screens/auth/ResetPasswordScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
-import ConcernAnswerScreen from "../screens/listings/ConcernAnswerScreen";
 import VisitComparisonScreen from "../screens/comparison/VisitComparisonScreen";
+import ConcernAnswerScreen from "../screens/listings/ConcernAnswerScreen";
 import CombinedRankingScreen from "../screens/partnership/CombinedRankingScreen";
+import PartnerPhotoViewerScreen from "../screens/partnership/PartnerPhotoViewerScreen";
 import PartnershipScreen from "../screens/partnership/PartnershipScreen";
 import PartnerVisitScreen from "../screens/partnership/PartnerVisitScreen";
 import PropertyScreen from "../screens/properties/PropertyScreen";
@@ -23,11 +24,11 @@ import BlockedAuthorListScreen from "../screens/reviews/BlockedAuthorListScreen"
 import OwnReviewListScreen from "../screens/reviews/OwnReviewListScreen";
 import ReviewDetailScreen from "../screens/reviews/ReviewDetailScreen";
 import ReviewEditorScreen from "../screens/reviews/ReviewEditorScreen";
+import SellerReportScreen from "../screens/sharing/SellerReportScreen";
+import ShareLinkListScreen from "../screens/sharing/ShareLinkListScreen";
 import VisitEditorScreen from "../screens/visitEditor/VisitEditorScreen";
 import PhotoViewerScreen from "../screens/visits/PhotoViewerScreen";
 import VisitDetailScreen from "../screens/visits/VisitDetailScreen";
-import SellerReportScreen from "../screens/sharing/SellerReportScreen";
-import ShareLinkListScreen from "../screens/sharing/ShareLinkListScreen";
 
 import TabNavigator from "./TabNavigator";
 
@@ -85,6 +86,11 @@ export const SIGNED_IN_ROUTES = [
   { name: "CombinedRanking", component: CombinedRankingScreen },
   { name: "Partnership", component: PartnershipScreen },
   { name: "PartnerVisit", component: PartnerVisitScreen },
+  {
+    name: "PartnerPhotoViewer",
+    component: PartnerPhotoViewerScreen,
+    isModal: true,
+  },
   { name: "SellerReport", component: SellerReportScreen },
   { name: "ShareLinkList", component: ShareLinkListScreen },
 ];

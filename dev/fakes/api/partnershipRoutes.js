@@ -1,3 +1,5 @@
+import { JPEG_BYTES } from "../adapters/photoFiles";
+
 import { buildPage } from "./responses";
 
 const INVITER = { displayName: "Sam Okafor" };
@@ -22,5 +24,6 @@ export const createPartnershipRoutes = (data) => ({
     data.partner = INVITER;
   },
   "GET /partnership/visits": () => buildPage(data.partnerVisits),
+  "GET /partnership/photos/:id": () => JPEG_BYTES,
   "POST /partnership/reveals": () => {},
 });

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
+import { formatScore } from "../../utils/scores";
 import {
   describePersonScore,
   findDisagreements,
 } from "../../utils/visits/combinedRanking";
-import { formatScore } from "../../utils/scores";
-import { getCoverPhoto } from "../../utils/visits/visits";
+import { getCoverPhoto } from "../../utils/visits/photos";
 import Touchable from "../controls/Touchable";
 import Typography from "../display/Typography";
 import HouseDrawing from "../photos/HouseDrawing";

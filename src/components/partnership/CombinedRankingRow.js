@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { useThumbnailSize } from "../../hooks/properties/useThumbnailSize";
 import { formatStreetLine } from "../../utils/addresses";
+import { formatScore } from "../../utils/scores";
+import { joinDetails } from "../../utils/text";
 import {
   describePersonScore,
   findDisagreements,
   formatCategoryList,
 } from "../../utils/visits/combinedRanking";
-import { formatScore } from "../../utils/scores";
-import { joinDetails } from "../../utils/text";
 import Touchable from "../controls/Touchable";
 import Badge from "../display/Badge";
 import Typography from "../display/Typography";
@@ -33,6 +34,7 @@ const EntryBadge = ({ ownVisit, partnerVisit, partnerName }) => {
 /** One entry of `buildCombinedRanking`. */
 const CombinedRankingRow = ({ entry, partnerName }) => {
   const navigation = useNavigation();
+  const thumbnailSize = useThumbnailSize();
   const { property, ownVisit, partnerVisit, meanScore, rank } = entry;
   const scoreLine = joinDetails(
     describePersonScore("You", ownVisit),
@@ -53,7 +55,7 @@ const CombinedRankingRow = ({ entry, partnerName }) => {
       <RankedThumbnail
         visit={ownVisit?.photos.length ? ownVisit : (partnerVisit ?? ownVisit)}
         rank={rank}
-        size={76}
+        size={thumbnailSize}
       />
       <View className="flex-1 items-start gap-0.5">
         <Typography weight="semibold" numberOfLines={2}>

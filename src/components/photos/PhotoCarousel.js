@@ -7,9 +7,12 @@ import { describePhoto } from "../../utils/visits/photos";
 import PhotoImage from "./PhotoImage";
 import PhotoLabel from "./PhotoLabel";
 
+const WINDOW_HEIGHT_FRACTION = 0.38;
+
 /** A full-width header that pages through `photos`, of which there is at least one. */
-const PhotoCarousel = ({ photos, height, onPhotoPress }) => {
-  const { width } = useWindowDimensions();
+const PhotoCarousel = ({ photos, onPhotoPress }) => {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const height = Math.round(windowHeight * WINDOW_HEIGHT_FRACTION);
   const [pageIndex, setPageIndex] = useState(0);
   // `photos` can shrink while its last page is showing.
   const photoIndex = Math.min(pageIndex, photos.length - 1);
@@ -34,9 +37,9 @@ const PhotoCarousel = ({ photos, height, onPhotoPress }) => {
         })}
         renderItem={({ item: photo, index }) => (
           <Pressable
-            role={onPhotoPress ? "button" : "img"}
+            role="button"
             aria-label={describePhoto(photo, index)}
-            onPress={() => onPhotoPress?.(photo)}
+            onPress={() => onPhotoPress(photo)}
           >
             <PhotoImage photo={photo} size="full" style={{ width, height }} />
           </Pressable>
@@ -45,10 +48,12 @@ const PhotoCarousel = ({ photos, height, onPhotoPress }) => {
       />
       <View className="pointer-events-none absolute inset-x-gutter bottom-9 flex-row">
         {roomLabel ? <PhotoLabel text={roomLabel} /> : null}
-        <PhotoLabel
-          text={`${photoIndex + 1} of ${photos.length}`}
-          className="ml-auto"
-        />
+        {photos.length > 1 ? (
+          <PhotoLabel
+            text={`${photoIndex + 1} of ${photos.length}`}
+            className="ml-auto"
+          />
+        ) : null}
       </View>
     </View>
   );

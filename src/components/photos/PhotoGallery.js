@@ -16,6 +16,7 @@ const PhotoGallery = ({ photos, onSwipeDown, ...galleryProps }) => {
     <PhotoImage
       photo={photo}
       size="full"
+      isOnMedia
       label={describePhoto(photo, index)}
       style={fitContainer(photo.width / photo.height, containerSize)}
     />

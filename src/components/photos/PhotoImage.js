@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { usePhotoUri } from "../../hooks/visits/usePhotoUri";
 import Icon from "../display/Icon";
@@ -13,13 +14,14 @@ const FADE_DURATION_MS = 180;
  */
 const PhotoImage = ({
   photo,
-  size = "full",
-  contentFit = "cover",
+  size,
+  isOnMedia = false,
   label,
   className,
   style,
 }) => {
   const { uri, isUnavailable } = usePhotoUri(photo, size);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <View
@@ -28,7 +30,7 @@ const PhotoImage = ({
       aria-label={label}
       className={clsx(
         "items-center justify-center overflow-hidden",
-        contentFit === "cover" && "bg-surface-muted",
+        isOnMedia ? "bg-surface-inverse" : "bg-surface-muted",
         className,
       )}
       style={style}
@@ -38,8 +40,7 @@ const PhotoImage = ({
         <Image
           source={{ uri }}
           accessibilityLabel=""
-          contentFit={contentFit}
-          transition={FADE_DURATION_MS}
+          transition={isMotionReduced ? 0 : FADE_DURATION_MS}
           recyclingKey={photo.id}
           // The library's disk cache is shared by every user of this phone.
           cachePolicy="memory"

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { getCoverPhoto } from "../../utils/visits/visits";
+import { getCoverPhoto } from "../../utils/visits/photos";
 
 import HouseDrawing from "./HouseDrawing";
 import PhotoImage from "./PhotoImage";
@@ -15,12 +15,7 @@ const VisitThumbnail = ({ visit, size = 72 }) => {
       style={{ width: size, height: size }}
     >
       {photo ? (
-        <PhotoImage
-          photo={photo}
-          size="thumbnail"
-
-          className="flex-1"
-        />
+        <PhotoImage photo={photo} size="thumbnail" className="flex-1" />
       ) : (
         <HouseDrawing size={size} />
       )}

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { COLORS } from "../../constants/theme";
+import { useThumbnailSize } from "../../hooks/properties/useThumbnailSize";
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { formatStreetLine } from "../../utils/addresses";
 import { isVisited } from "../../utils/map/propertyEntries";
@@ -24,12 +25,13 @@ const EntryThumbnail = ({ entry, size }) =>
 /** A property with the user's own score and the public one. */
 const EntryRow = ({ entry, detail, onPress }) => {
   const isNarrowScreen = useIsNarrowScreen();
+  const thumbnailSize = useThumbnailSize();
   return (
     <Touchable
       className="flex-row items-center gap-3.5 py-3"
       onPress={() => onPress(entry)}
     >
-      <EntryThumbnail entry={entry} size={isNarrowScreen ? 60 : 76} />
+      <EntryThumbnail entry={entry} size={thumbnailSize} />
       <View className="flex-1">
         <Typography weight="semibold" numberOfLines={2}>
           {formatStreetLine(entry.property)}

@@ -5,8 +5,8 @@ import { ZOOM_LEVELS } from "../../constants/map";
 import { CARD_RADIUS } from "../../constants/theme";
 import { useAdapters } from "../../hooks/useServices";
 import { buildPinMarker } from "../../utils/map/mapMarkers";
-import Icon from "../display/Icon";
 import StatusBarScrim from "../map/StatusBarScrim";
+import HeroPlaceholder from "../photos/HeroPlaceholder";
 
 const ATTRIBUTION_INSET = CARD_RADIUS + 4;
 
@@ -19,19 +19,16 @@ const PropertyMapHeader = ({ entry }) => {
     [lat, lng],
   );
 
+  if (hasMapFailed) return <HeroPlaceholder />;
   return (
-    <View className="h-56 items-center justify-center bg-surface-muted">
-      {hasMapFailed ? (
-        <Icon name="home" size={48} tone="accent" />
-      ) : (
-        <MapView
-          camera={camera}
-          markers={[buildPinMarker(entry)]}
-          isInteractive={false}
-          bottomInset={ATTRIBUTION_INSET}
-          onFailure={() => setHasMapFailed(true)}
-        />
-      )}
+    <View className="h-56 bg-surface-muted">
+      <MapView
+        camera={camera}
+        markers={[buildPinMarker(entry)]}
+        isInteractive={false}
+        bottomInset={ATTRIBUTION_INSET}
+        onFailure={() => setHasMapFailed(true)}
+      />
       <StatusBarScrim />
     </View>
   );

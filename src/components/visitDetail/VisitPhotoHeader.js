@@ -1,16 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { orderCoverFirst } from "../../utils/visits/photos";
 import Button from "../controls/Button";
 import Icon from "../display/Icon";
 import PhotoCarousel from "../photos/PhotoCarousel";
 
-const WINDOW_HEIGHT_FRACTION = 0.4;
-
 const VisitPhotoHeader = ({ visit, onAddPress }) => {
   const navigation = useNavigation();
-  const window = useWindowDimensions();
 
   if (visit.photos.length === 0) {
     return (
@@ -23,7 +20,7 @@ const VisitPhotoHeader = ({ visit, onAddPress }) => {
   return (
     <PhotoCarousel
       photos={orderCoverFirst(visit)}
-      height={Math.round(window.height * WINDOW_HEIGHT_FRACTION)}
+
       onPhotoPress={({ id }) =>
         navigation.navigate("PhotoViewer", { visitId: visit.id, photoId: id })
       }

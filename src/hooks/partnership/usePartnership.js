@@ -25,7 +25,7 @@ const fetchPartnerVisits = async (api, signal) => {
 };
 
 /** Queries `{ partner, invitation, partnerVisits }`. `partner` also has a `firstName`. */
-export const usePartnership = () => {
+export const usePartnership = (queryOptions) => {
   const { api } = useServices();
   return useQuery({
     queryKey: [QUERY_SCOPES.partnership],
@@ -38,6 +38,7 @@ export const usePartnership = () => {
         partnerVisits: await fetchPartnerVisits(api, signal),
       };
     },
+    ...queryOptions,
   });
 };
 

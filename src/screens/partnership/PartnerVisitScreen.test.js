@@ -1,18 +1,8 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { receiveEvent } from "../../../dev/fakes/adapters/webSocket";
-import {
-  buildPartnerData,
-  buildPartnerVisit,
-} from "../../../dev/fakes/factories/partnership";
-import { renderApp } from "../../../dev/jest/renderApp";
-
-const renderPartnerVisit = (partnerVisit) =>
-  renderApp({
-    route: "PartnerVisit",
-    params: { propertyId: partnerVisit.property.id },
-    data: buildPartnerData([partnerVisit]),
-  });
+import { buildPartnerVisit } from "../../../dev/fakes/factories/partnership";
+import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
+import { pressButton } from "../../../dev/jest/interactions";
 
 it("shows the partner's category scores", async () => {
   await renderPartnerVisit(buildPartnerVisit({ scores: { light: 4 } }));
@@ -24,25 +14,51 @@ it("asks the server to reveal hidden scores", async () => {
   const partnerVisit = buildPartnerVisit({ isScoreHidden: true });
   const { fakeApi } = await renderPartnerVisit(partnerVisit);
 
-  await userEvent.press(
-    await screen.findByRole("button", { name: "Look anyway" }),
-  );
+  await pressButton("Look anyway");
 
   expect(fakeApi.getRequests("POST /partnership/reveals")).toMatchObject([
     { body: { propertyId: partnerVisit.property.id } },
   ]);
 });
 
+it("opens the editor of the user's own unscored visit", async () => {
+  const partnerVisit = buildPartnerVisit({ isScoreHidden: true });
+  const visits = [buildVisit({ property: partnerVisit.property })];
+  await renderPartnerVisit(partnerVisit, { visits });
+
+  await pressButton("Score my visit");
+
+  expect(screen.getByText("Edit visit")).toBeOnTheScreen();
+});
+
+it("says that it needs a connection", async () => {
+  await renderPartnerVisit(buildPartnerVisit(), { isOnline: false });
+
+  expect(await screen.findByText("No connection")).toBeOnTheScreen();
+});
+
 it("removes the note when the partner unlinks", async () => {
-  const { adapters, fakeApi } = await renderPartnerVisit(
+  const app = await renderPartnerVisit(
     buildPartnerVisit({ note: "Loved the porch" }),
   );
   await screen.findByText("Loved the porch");
-  fakeApi.data.partner = null;
 
-  await act(async () => receiveEvent(adapters, "partnership"));
+  await endPartnership(app);
 
   expect(
     await screen.findByText("This visit is no longer shared with you."),
   ).toBeOnTheScreen();
+});
+
+it("removes the downloaded photos when the partner unlinks after the screen has closed", async () => {
+  const app = await renderPartnerVisit(
+    buildPartnerVisit({ photos: [buildPhoto()] }),
+  );
+  const { paths } = app.adapters.photoFiles;
+  await waitFor(() => expect(paths.size).toBe(1));
+  await pressButton("Back");
+
+  await endPartnership(app);
+
+  await waitFor(() => expect(paths.size).toBe(0));
 });

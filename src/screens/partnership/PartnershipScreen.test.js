@@ -1,15 +1,13 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { refuseField } from "../../../dev/fakes/api/responses";
 import { buildPartnerData } from "../../../dev/fakes/factories/partnership";
+import { fillField, pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 const enterCode = async () => {
   await pressButton("Enter a code");
-  await userEvent.paste(screen.getByLabelText("Invitation code"), "K7MP-X3QA");
+  await fillField("Invitation code", "K7MP-X3QA");
   await pressButton("Continue");
 };
 
@@ -29,6 +27,20 @@ it("shows the code of a new invitation", async () => {
   expect(await screen.findByText("K7MP-X3QA")).toBeOnTheScreen();
 });
 
+it.each([
+  ["Copy", "copyText"],
+  ["Send", "shareText"],
+])("passes the code from %p to %s", async (buttonName, adapterMethod) => {
+  const { adapters } = await renderApp({ route: "Partnership" });
+  await pressButton("Invite");
+
+  await pressButton(buttonName);
+
+  expect(adapters.textSharing[adapterMethod]).toHaveBeenCalledWith(
+    expect.stringContaining("K7MP-X3QA"),
+  );
+});
+
 it("names the inviter before anything is accepted", async () => {
   const { fakeApi } = await renderApp({ route: "Partnership" });
 
@@ -38,6 +50,15 @@ it("names the inviter before anything is accepted", async () => {
   expect(fakeApi.getRequests("POST /partnership/invitation/accept")).toEqual(
     [],
   );
+});
+
+it("links the buyers once the invitation is accepted", async () => {
+  await renderApp({ route: "Partnership" });
+  await enterCode();
+
+  await pressButton("Accept and link");
+
+  expect(await screen.findByText("You and Sam Okafor")).toBeOnTheScreen();
 });
 
 it("shows a wrong code beside the field", async () => {

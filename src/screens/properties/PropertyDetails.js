@@ -19,7 +19,12 @@ import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
 import ShareModal from "../../modals/sharing/ShareModal";
 import { formatStreetLine } from "../../utils/addresses";
 import { isReviewed, isVisited } from "../../utils/map/propertyEntries";
+import { formatNumber } from "../../utils/text";
 import ClaimSection from "../listings/ClaimSection";
+
+const describePublicRank = ({ publicRank }) =>
+  publicRank &&
+  `#${formatNumber(publicRank.rank)} of ${formatNumber(publicRank.propertyCount)} reviewed nearby`;
 
 const PropertyDetails = ({ entry }) => {
   const { property, visits } = entry;
@@ -61,7 +66,10 @@ const PropertyDetails = ({ entry }) => {
       }
       onRefresh={refreshProperty}
     >
-      <PropertyHeading property={property} />
+      <PropertyHeading
+        property={property}
+        detail={describePublicRank(property)}
+      />
       <OfflineBanner />
       {isReviewed(entry) ? (
         <PublicScoreSummary

@@ -1,8 +1,4 @@
-import ErrorState from "../../components/feedback/ErrorState";
-import Screen from "../../components/layout/Screen";
-import ScrollContent from "../../components/layout/ScrollContent";
-import StackHeader from "../../components/layout/StackHeader";
-import PropertySkeleton from "../../components/properties/PropertySkeleton";
+import PropertyFallback from "../../components/properties/PropertyFallback";
 import { useProperty } from "../../hooks/properties/useProperty";
 import { useVisits } from "../../hooks/visits/useVisits";
 import { buildEntry } from "../../utils/map/propertyEntries";
@@ -18,15 +14,8 @@ const PropertyScreen = ({ route }) => {
     query.data ??
     visits.find((visit) => visit.property.id === propertyId)?.property;
 
-  if (property) return <PropertyDetails entry={buildEntry(property, visits)} />;
-  if (!query.isError) return <PropertySkeleton />;
-  return (
-    <Screen header={<StackHeader />} offlineMessage={null}>
-      <ScrollContent className="grow px-gutter">
-        <ErrorState error={query.error} onRetry={() => query.refetch()} />
-      </ScrollContent>
-    </Screen>
-  );
+  if (!property) return <PropertyFallback query={query} />;
+  return <PropertyDetails entry={buildEntry(property, visits)} />;
 };
 
 export default PropertyScreen;

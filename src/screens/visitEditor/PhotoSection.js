@@ -9,8 +9,8 @@ import { useAdapters } from "../../hooks/useServices";
 import { usePhotoPicker } from "../../hooks/visits/usePhotoPicker";
 import PhotoDetailsModal from "../../modals/visits/PhotoDetailsModal";
 import PhotoSourceModal from "../../modals/visits/PhotoSourceModal";
-import { applyPhotoDetails, omitPhoto } from "../../utils/visits/photos";
-import { getCoverPhoto } from "../../utils/visits/visits";
+import { omitIds } from "../../utils/lists";
+import { applyPhotoDetails, getCoverPhoto } from "../../utils/visits/photos";
 
 const PhotoSection = ({ form, importer, onWalkthroughStart }) => {
   const { photoPicker } = useAdapters();
@@ -68,7 +68,7 @@ const PhotoSection = ({ form, importer, onWalkthroughStart }) => {
             )
           }
           onRemove={() =>
-            applyChanges({ photos: omitPhoto(photos, selectedPhoto.id) })
+            applyChanges({ photos: omitIds(photos, [selectedPhoto.id]) })
           }
         />
       ) : null}

@@ -3,25 +3,24 @@ import { useState } from "react";
 import Button from "../../components/controls/Button";
 import ChipGroup from "../../components/controls/ChipGroup";
 import IconButton from "../../components/controls/IconButton";
-import Typography from "../../components/display/Typography";
 import HeroScreen from "../../components/layout/HeroScreen";
 import Section from "../../components/layout/Section";
 import AskAgentNotice from "../../components/requests/AskAgentNotice";
 import ScoreSummary from "../../components/scores/ScoreSummary";
 import DirectionsButton from "../../components/visitDetail/DirectionsButton";
-import ListingAttributeSummary from "../../components/visits/ListingAttributeSummary";
 import VisitAlerts from "../../components/visitDetail/VisitAlerts";
 import VisitHeading from "../../components/visitDetail/VisitHeading";
 import VisitLinks from "../../components/visitDetail/VisitLinks";
 import VisitPhotoHeader from "../../components/visitDetail/VisitPhotoHeader";
+import ListingAttributeSummary from "../../components/visits/ListingAttributeSummary";
+import MissingContent from "../../components/visits/MissingContent";
+import NoteSection from "../../components/visits/NoteSection";
 import VisitStatusChips from "../../components/visits/VisitStatusChips";
 import { useVisit, useVisitActions } from "../../hooks/visits/useVisits";
 import ShareModal from "../../modals/sharing/ShareModal";
 import DeleteVisitModal from "../../modals/visits/DeleteVisitModal";
 import { formatStreetLine } from "../../utils/addresses";
 import { showErrorToast } from "../../utils/toast";
-
-import MissingContent from "../../components/visits/MissingContent";
 
 const describeScoreSource = ({ computedScore, overallOverride }) => {
   if (computedScore === null) return "Unscored";
@@ -72,11 +71,11 @@ const VisitDetailScreen = ({ navigation, route }) => {
           overallScore={visit.computedScore}
         />
       </Section>
-      <Section title="Notes">
-        <Typography selectable tone={visit.note ? "body" : "secondary"}>
-          {visit.note || "No notes yet. Add a few while you remember."}
-        </Typography>
-      </Section>
+      <NoteSection
+        title="Notes"
+        note={visit.note}
+        emptyMessage="No notes yet. Add a few while you remember."
+      />
       <Section title="Status">
         <ChipGroup label="Status">
           <VisitStatusChips

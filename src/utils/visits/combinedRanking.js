@@ -1,6 +1,6 @@
 import { SCORE_CATEGORIES } from "../../constants/scores";
-
 import { formatScore } from "../scores";
+import { formatCount } from "../text";
 
 const MIN_DISAGREEMENT = 2;
 
@@ -79,10 +79,8 @@ export const describePersonScore = (name, visit) => {
     : null;
 };
 
-/** Returns "layout", "layout and light" or "layout, light and value". */
-export const formatCategoryList = (categories) => {
-  const names = categories.map(({ label }) => label.toLowerCase());
-  return [names.slice(0, -1).join(", "), names.at(-1)]
-    .filter(Boolean)
-    .join(" and ");
-};
+/** Returns "layout", "layout and light" or "3 scores". */
+export const formatCategoryList = (categories) =>
+  categories.length > 2
+    ? formatCount(categories.length, "score")
+    : categories.map(({ label }) => label.toLowerCase()).join(" and ");

@@ -2,7 +2,11 @@ import { buildPartnerVisit } from "../../../dev/fakes/factories/partnership";
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildVisit } from "../../../dev/fakes/factories/visits";
 
-import { buildCombinedRanking, findDisagreements } from "./combinedRanking";
+import {
+  buildCombinedRanking,
+  findDisagreements,
+  formatCategoryList,
+} from "./combinedRanking";
 
 describe("buildCombinedRanking", () => {
   const property = buildProperty();
@@ -70,4 +74,12 @@ describe("findDisagreements", () => {
       expect(categories.map(({ key }) => key)).toEqual(expectedKeys);
     },
   );
+});
+
+it.each([
+  [["Layout"], "layout"],
+  [["Layout", "Light"], "layout and light"],
+  [["Layout", "Light", "Value"], "3 scores"],
+])("formats the categories %p as %p", (labels, expected) => {
+  expect(formatCategoryList(labels.map((label) => ({ label })))).toBe(expected);
 });

@@ -1,12 +1,21 @@
 import { ROOM_LABELS } from "../../constants/rooms";
+import { findById, omitIds } from "../lists";
 
-import { getCoverPhoto } from "./visits";
+/** Returns the chosen cover if the visit still has it, else its first photo, if any. */
+export const getCoverPhoto = ({ photos, coverPhotoId }) =>
+  findById(photos, coverPhotoId) ?? photos[0];
 
 export const orderCoverFirst = (visit) => {
   const coverPhoto = getCoverPhoto(visit);
   if (!coverPhoto) return [];
-  return [coverPhoto, ...visit.photos.filter(({ id }) => id !== coverPhoto.id)];
+  return [coverPhoto, ...omitIds(visit.photos, [coverPhoto.id])];
 };
+
+/** Returns the photos of all `visits`, each visit's cover first, each with its `visitId`. */
+export const listPhotos = (visits) =>
+  visits.flatMap((visit) =>
+    orderCoverFirst(visit).map((photo) => ({ ...photo, visitId: visit.id })),
+  );
 
 /** Returns an accessibility label such as "Photo 2, Kitchen, New range". */
 export const describePhoto = ({ room, caption }, index) =>
@@ -23,6 +32,3 @@ export const applyPhotoDetails = (
   ),
   coverPhotoId: isCover ? photoId : visit.coverPhotoId,
 });
-
-export const omitPhoto = (photos, photoId) =>
-  photos.filter(({ id }) => id !== photoId);
