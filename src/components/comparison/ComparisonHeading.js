@@ -3,28 +3,24 @@ import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
 import { formatScore } from "../../utils/scores";
-import {
-  describePersonScore,
-  findDisagreements,
-} from "../../utils/visits/combinedRanking";
 import { getCoverPhoto } from "../../utils/visits/photos";
 import Touchable from "../controls/Touchable";
 import Typography from "../display/Typography";
 import HouseDrawing from "../photos/HouseDrawing";
 import PhotoImage from "../photos/PhotoImage";
 
-/** The top of one visit's column. `partnerVisit` is the partner's visit to the same property. */
-const ComparisonHeading = ({ visit, partnerName, partnerVisit }) => {
+/** The top of one visit's column. */
+const ComparisonHeading = ({ visit }) => {
   const navigation = useNavigation();
   const photo = getCoverPhoto(visit);
-  const hasDisagreement = findDisagreements(visit, partnerVisit).length > 0;
+  const isScored = visit.computedScore !== null;
 
   return (
     <Touchable
       className="flex-1"
       onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
     >
-      <View className="h-24 items-center justify-end overflow-hidden rounded-photo bg-accent-subtle">
+      <View className="h-24 overflow-hidden rounded-photo">
         {photo ? (
           <PhotoImage
             photo={photo}
@@ -32,7 +28,7 @@ const ComparisonHeading = ({ visit, partnerName, partnerVisit }) => {
             className="h-full w-full"
           />
         ) : (
-          <HouseDrawing size={96} />
+          <HouseDrawing size={96} width="100%" />
         )}
       </View>
       <Typography
@@ -43,20 +39,12 @@ const ComparisonHeading = ({ visit, partnerName, partnerVisit }) => {
       >
         {formatStreetLine(visit.property)}
       </Typography>
-      <View className="min-h-7 flex-row flex-wrap items-baseline gap-x-1.5">
+      <View className="min-h-7 justify-center">
         <Typography
-          variant={visit.computedScore ? "subtitle" : "small"}
-          tone={visit.computedScore ? "default" : "secondary"}
+          variant={isScored ? "subtitle" : "small"}
+          tone={isScored ? "default" : "secondary"}
         >
           {formatScore(visit.computedScore)}
-        </Typography>
-        <Typography
-          variant="caption"
-          tone={hasDisagreement ? "rating" : "secondary"}
-          weight={hasDisagreement ? "semibold" : "regular"}
-          className="shrink"
-        >
-          {describePersonScore(partnerName, partnerVisit)}
         </Typography>
       </View>
     </Touchable>

@@ -17,6 +17,7 @@ import DisagreementNotice from "../partnership/DisagreementNotice";
 
 import ComparisonHeading from "./ComparisonHeading";
 import ComparisonRow from "./ComparisonRow";
+import PartnerScoreCell from "./PartnerScoreCell";
 import RoomPhotoRow from "./RoomPhotoRow";
 
 // The scroll offset at which the headings' addresses leave the screen.
@@ -65,12 +66,23 @@ const ComparisonTable = ({ visits }) => {
         }
       >
         <View className="flex-row gap-2">
-          {columns.map((column) => (
-            <ComparisonHeading key={column.visit.id} {...column} />
+          {visits.map((visit) => (
+            <ComparisonHeading key={visit.id} visit={visit} />
           ))}
         </View>
+        {columns.some(({ partnerVisit }) => partnerVisit) ? (
+          <View className="-mt-2 mb-1 flex-row gap-2">
+            {columns.map((column) => (
+              <PartnerScoreCell key={column.visit.id} {...column} />
+            ))}
+          </View>
+        ) : null}
         {columns.map((column) => (
-          <DisagreementNotice key={column.visit.id} {...column} />
+          <DisagreementNotice
+            key={column.visit.id}
+            isAddressShown
+            {...column}
+          />
         ))}
         <View>
           {rows.map((row) => (

@@ -1,3 +1,5 @@
+import clsx from "clsx";
+
 import Icon from "../display/Icon";
 
 import ListRow from "./ListRow";
@@ -16,6 +18,7 @@ const SelectableRow = ({
     aria-label={rowProps.title}
     aria-checked={isSelected}
     disabled={disabled}
+    className={clsx(disabled && "opacity-40")}
     onPress={onPress}
   >
     <ListRow

@@ -3,13 +3,13 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { QUERY_SCOPES } from "../../constants/queryScopes";
 import { useServices } from "../useServices";
 
-export const useProperty = (propertyId) => {
-  const { api } = useServices();
-  return useQuery({
-    queryKey: [QUERY_SCOPES.properties, "detail", propertyId],
-    queryFn: ({ signal }) => api.getProperty(propertyId, signal),
-  });
-};
+export const buildPropertyQuery = (api, propertyId) => ({
+  queryKey: [QUERY_SCOPES.properties, "detail", propertyId],
+  queryFn: ({ signal }) => api.getProperty(propertyId, signal),
+});
+
+export const useProperty = (propertyId) =>
+  useQuery(buildPropertyQuery(useServices().api, propertyId));
 
 /** Returns a function that refetches the property, its reviews and its listing. */
 export const usePropertyRefresh = (propertyId) => {

@@ -1,6 +1,6 @@
 import { useQueries } from "@tanstack/react-query";
 
-import { QUERY_SCOPES } from "../../constants/queryScopes";
+import { buildPropertyQuery } from "../properties/useProperty";
 import { useServices } from "../useServices";
 
 import { useVisits } from "./useVisits";
@@ -13,10 +13,7 @@ export const useComparedVisits = (visitIds) => {
     ...new Set(visits.map(({ property }) => property.id)),
   ].filter(Boolean);
   const queries = useQueries({
-    queries: propertyIds.map((propertyId) => ({
-      queryKey: [QUERY_SCOPES.properties, "detail", propertyId],
-      queryFn: ({ signal }) => api.getProperty(propertyId, signal),
-    })),
+    queries: propertyIds.map((id) => buildPropertyQuery(api, id)),
   });
 
   return visits.map((visit) => ({

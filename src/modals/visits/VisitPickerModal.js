@@ -2,9 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import Button from "../../components/controls/Button";
-import ListRow from "../../components/controls/ListRow";
-import Touchable from "../../components/controls/Touchable";
-import Icon from "../../components/display/Icon";
+import SelectableRow from "../../components/controls/SelectableRow";
 import Sheet from "../../components/layout/Sheet";
 import VisitThumbnail from "../../components/photos/VisitThumbnail";
 import { formatStreetLine } from "../../utils/addresses";
@@ -12,28 +10,6 @@ import { summarizeVisit } from "../../utils/sharing";
 
 // A sheet does not virtualize its rows, and a user can have 1,000 visits.
 const PAGE_SIZE = 30;
-
-const VisitCheckbox = ({ visit, isSelected, ...touchableProps }) => (
-  <Touchable
-    role="checkbox"
-    aria-label={formatStreetLine(visit.property)}
-    aria-checked={isSelected}
-    {...touchableProps}
-  >
-    <ListRow
-      leading={<VisitThumbnail visit={visit} size={48} />}
-      title={formatStreetLine(visit.property)}
-      subtitle={summarizeVisit(visit)}
-      trailing={
-        <Icon
-          name={isSelected ? "check-circle" : "circle"}
-          size={24}
-          tone={isSelected ? "accent" : "secondary"}
-        />
-      }
-    />
-  </Touchable>
-);
 
 const VisitPickerModal = ({
   visits,
@@ -62,12 +38,16 @@ const VisitPickerModal = ({
       <View className="-my-2">
         {visits.slice(0, rowCount).map((visit) => {
           const isSelected = selectedIds.includes(visit.id);
+          const isDisabled = isFull && !isSelected;
           return (
-            <VisitCheckbox
+            <SelectableRow
               key={visit.id}
-              visit={visit}
+              role="checkbox"
+              leading={<VisitThumbnail visit={visit} size={48} />}
+              title={formatStreetLine(visit.property)}
+              subtitle={summarizeVisit(visit)}
               isSelected={isSelected}
-              disabled={isSelected ? false : isFull}
+              disabled={isDisabled}
               onPress={() => toggleVisit(visit.id)}
             />
           );

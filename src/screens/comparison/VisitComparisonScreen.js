@@ -7,24 +7,28 @@ import EmptyState from "../../components/feedback/EmptyState";
 import Screen from "../../components/layout/Screen";
 import ScrollContent from "../../components/layout/ScrollContent";
 import StackHeader from "../../components/layout/StackHeader";
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useComparedVisits } from "../../hooks/visits/useComparedVisits";
 import { useVisits } from "../../hooks/visits/useVisits";
 import ShareModal from "../../modals/sharing/ShareModal";
 import VisitPickerModal from "../../modals/visits/VisitPickerModal";
+import { listIds } from "../../utils/lists";
 
-const MIN_VISIT_COUNT = 2;
-const MAX_VISIT_COUNT = 3;
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 3;
 
 const VisitComparisonScreen = () => {
   const allVisits = useVisits();
   const [selectedIds, setSelectedIds] = useState(() =>
-    allVisits.slice(0, MAX_VISIT_COUNT).map(({ id }) => id),
+    listIds(allVisits.slice(0, MAX_COLUMN_COUNT)),
   );
   const [modalName, setModalName] = useState(null);
   const visits = useComparedVisits(selectedIds);
+  const openMapAction = useOpenMapAction();
 
-  const visitIds = visits.map(({ id }) => id);
-  const hasEnoughVisits = visits.length >= MIN_VISIT_COUNT;
+  const visitIds = listIds(visits);
+  const canChoose = allVisits.length >= MIN_COLUMN_COUNT;
+  const hasEnoughVisits = visits.length >= MIN_COLUMN_COUNT;
   const closeModal = () => setModalName(null);
   const shareButton = (
     <IconButton
@@ -44,13 +48,15 @@ const VisitComparisonScreen = () => {
       }
       offlineMessage={null}
       actions={
-        <Button
-          label="Choose homes"
-          icon="columns"
-          variant="secondary"
-          className="grow"
-          onPress={() => setModalName("picker")}
-        />
+        canChoose ? (
+          <Button
+            label="Choose homes"
+            icon="columns"
+            variant={hasEnoughVisits ? "secondary" : "primary"}
+            className="grow"
+            onPress={() => setModalName("picker")}
+          />
+        ) : null
       }
     >
       {hasEnoughVisits ? (
@@ -60,7 +66,12 @@ const VisitComparisonScreen = () => {
           <EmptyState
             icon="columns"
             title="It takes two to compare"
-            message="Choose two or three of your visits to see them side by side."
+            message={
+              canChoose
+                ? "Choose two or three of your visits to see them side by side."
+                : "Once you have two visits, you can see them side by side."
+            }
+            action={canChoose ? null : openMapAction}
           />
         </ScrollContent>
       )}
@@ -68,8 +79,8 @@ const VisitComparisonScreen = () => {
         <VisitPickerModal
           visits={allVisits}
           selectedIds={visitIds}
-          minCount={MIN_VISIT_COUNT}
-          maxCount={MAX_VISIT_COUNT}
+          minCount={MIN_COLUMN_COUNT}
+          maxCount={MAX_COLUMN_COUNT}
           onChange={setSelectedIds}
           onClose={closeModal}
         />

@@ -6,6 +6,7 @@ import {
 } from "../../../dev/fakes/factories/partnership";
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildVisit } from "../../../dev/fakes/factories/visits";
+import { pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
 const VISITS = ["1 Oak St", "2 Elm St", "3 Ash St", "4 Fir St"].map(
@@ -39,10 +40,10 @@ it("marks the best value while offline", async () => {
 it("compares the visits that the user chooses", async () => {
   await renderComparison();
 
-  await userEvent.press(screen.getByRole("button", { name: "Choose homes" }));
+  await pressButton("Choose homes");
   await userEvent.press(screen.getByRole("checkbox", { name: "1 Oak St" }));
   await userEvent.press(screen.getByRole("checkbox", { name: "4 Fir St" }));
-  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await pressButton("Done");
 
   expect(screen.getByLabelText("Layout, 4 Fir St: 2")).toBeOnTheScreen();
 });
@@ -60,8 +61,10 @@ it("says where the partner differs", async () => {
   ).toBeOnTheScreen();
 });
 
-it("asks for a second visit", async () => {
+it("offers the map to a buyer with one visit", async () => {
   await renderComparison({ visits: [VISITS[0]] });
 
-  expect(screen.getByText("It takes two to compare")).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: "Open the map" }),
+  ).toBeOnTheScreen();
 });
