@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-/** Returns the EmptyState `action` that leads from a pushed screen to the Map tab. */
+/** Returns the EmptyState `action` that leads to the Map tab. */
 export const useOpenMapAction = () => {
   const navigation = useNavigation();
 

@@ -29,6 +29,7 @@ import ShareLinkListScreen from "../screens/sharing/ShareLinkListScreen";
 import VisitEditorScreen from "../screens/visitEditor/VisitEditorScreen";
 import PhotoViewerScreen from "../screens/visits/PhotoViewerScreen";
 import VisitDetailScreen from "../screens/visits/VisitDetailScreen";
+import VisitListScreen from "../screens/visits/VisitListScreen";
 
 import TabNavigator from "./TabNavigator";
 
@@ -59,6 +60,7 @@ export const SIGNED_IN_ROUTES = [
   { name: "Property", component: PropertyScreen },
 
   // Visits
+  { name: "OwnVisitList", component: VisitListScreen },
   { name: "VisitEditor", component: VisitEditorScreen, isModal: true },
   { name: "VisitDetail", component: VisitDetailScreen },
   { name: "PhotoViewer", component: PhotoViewerScreen, isModal: true },

@@ -5,9 +5,9 @@ import {
 } from "../constants/sharing";
 
 import { formatDate } from "./dates";
-import { getErrorMessage } from "./errors";
 import { formatScore } from "./scores";
 import { formatCount, joinDetails } from "./text";
+import { describeSyncError } from "./visits/visitLabels";
 
 const VISIT_TARGET_TYPES = ["visit", "shortlist"];
 const SHORTLIST_STATUSES = ["shortlisted", "offer_made"];
@@ -37,8 +37,7 @@ export const summarizeVisit = ({ photos, computedScore }) =>
 /** Says what an unsynced `visit` needs before the server can show it. */
 export const describePendingSync = (visit, isOnline) => {
   if (!isOnline) return "Waiting for a connection.";
-  if (visit.syncState === "failed")
-    return getErrorMessage({ code: visit.syncErrorCode });
+  if (visit.syncState === "failed") return describeSyncError(visit);
   const pendingPhotos = visit.photos.filter(
     ({ uploadState }) => uploadState !== "uploaded",
   );

@@ -24,6 +24,9 @@ const ActivitySection = ({ user }) => (
         <RouteRow icon="bar-chart-2" title="Stats" route="AgentStats" />
       </>
     ) : null}
+    {user.role === "agent" ? (
+      <RouteRow icon="home" title="My homes" route="OwnVisitList" />
+    ) : null}
     <RouteRow icon="star" title="My reviews" route="OwnReviewList" />
     {user.isAnonymous ? null : (
       <RouteRow icon="users" title="Partner" route="Partnership" />

@@ -2,11 +2,14 @@ import { useState } from "react";
 
 import { useNearbyEntries } from "../../hooks/map/useNearbyEntries";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
-import { computeDistanceMeters, formatDistance } from "../../utils/map/geometry";
+import {
+  computeDistanceMeters,
+  formatDistance,
+} from "../../utils/map/geometry";
 import { joinDetails } from "../../utils/text";
 import EmptyState from "../feedback/EmptyState";
-import RowListSkeleton from "../feedback/RowListSkeleton";
 import PagedList from "../layout/PagedList";
+import ThumbnailListSkeleton from "../photos/ThumbnailListSkeleton";
 import EntryRow from "../properties/EntryRow";
 
 import NearbyListHeader from "./NearbyListHeader";
@@ -51,7 +54,7 @@ const NearbyList = ({ origin, filter, hasMapFailed, onAddPress }) => {
           onRetry={isIncomplete ? () => query.refetch() : undefined}
         />
       }
-      skeleton={<RowListSkeleton />}
+      skeleton={<ThumbnailListSkeleton />}
       emptyState={
         <EmptyState
           icon="map-pin"

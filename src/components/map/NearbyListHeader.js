@@ -41,7 +41,7 @@ const NearbyListHeader = ({ order, hasMapFailed, onOrderChange, onRetry }) => {
         />
       ) : null}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Typography role="heading" variant="heading">
+        <Typography role="heading" variant="heading" className="grow basis-24">
           {title}
         </Typography>
         <Chip

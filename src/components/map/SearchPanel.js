@@ -6,7 +6,6 @@ import { useBackButton } from "../../hooks/useBackButton";
 import { useVisits } from "../../hooks/visits/useVisits";
 import {
   extractHouseNumber,
-  formatLocality,
   formatStreetLine,
   isSameAddress,
   matchesAddress,
@@ -57,7 +56,7 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
             icon="home"
             tone="accent"
             title={formatStreetLine(entry.property)}
-            subtitle={joinDetails("My homes", formatLocality(entry.property))}
+            subtitle={joinDetails("My homes", entry.property.city)}
             onPress={() => actions.selectEntry(entry)}
           />
         ))}
@@ -76,7 +75,7 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
           icon="plus"
           tone="accent"
           title={`Add “${text}”`}
-          subtitle="Not listed? Put it on the map yourself"
+          subtitle="Not listed? Put it on the map"
           onPress={() => actions.addTypedAddress(area)}
         />
       ) : null}

@@ -1,7 +1,9 @@
 import { useHasVisitDraft } from "../../hooks/visits/useVisitDrafts";
 import { useVisitActions } from "../../hooks/visits/useVisits";
-import { getErrorMessage } from "../../utils/errors";
-import { describeSyncState } from "../../utils/visits/visitLabels";
+import {
+  describeSyncError,
+  describeSyncState,
+} from "../../utils/visits/visitLabels";
 import Notice from "../display/Notice";
 import OfflineBanner from "../feedback/OfflineBanner";
 import VisitSyncNotice from "../visits/VisitSyncNotice";
@@ -19,7 +21,7 @@ const VisitAlerts = ({ visit, onDraftPress }) => {
           icon="refresh-cw"
           tone="danger"
           title={describeSyncState(visit).label}
-          message={getErrorMessage({ code: visit.syncErrorCode })}
+          message={describeSyncError(visit)}
           onPress={() => retrySync()}
         />
       ) : null}

@@ -1,18 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 
-import { showErrorToast } from "../../utils/toast";
+import { openExternalLink } from "../../utils/externalLinks";
 import ListRow from "../controls/ListRow";
 
 const getHost = (url) => url.split(/[/?#]/)[2];
-
-const openListing = async (url) => {
-  try {
-    await Linking.openURL(url);
-  } catch {
-    showErrorToast({ code: "link_unavailable" });
-  }
-};
 
 const VisitLinks = ({
   visit: { property, listingAttributes },
@@ -43,7 +35,7 @@ const VisitLinks = ({
           title="Open the listing"
           subtitle={getHost(url)}
           hasDivider
-          onPress={() => openListing(url)}
+          onPress={() => openExternalLink(url)}
         />
       ) : null}
       <ListRow

@@ -23,7 +23,11 @@ const WalkthroughCamera = ({ title, importer, onClose }) => {
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [room, setRoom] = useState("");
   const isFull = importer.remainingCount === 0;
-  useBackButton(onClose);
+
+  // Unmounting the camera would discard the photo that it is taking.
+  useBackButton(() => {
+    if (!isCapturing) onClose();
+  });
 
   const handleShutterPress = async () => {
     haptics.playImpact();

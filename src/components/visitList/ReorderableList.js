@@ -1,4 +1,10 @@
-import { startTransition, useOptimistic, useRef, useState } from "react";
+import {
+  startTransition,
+  useContext,
+  useOptimistic,
+  useRef,
+  useState,
+} from "react";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { RefreshControl } from "react-native-gesture-handler";
 
@@ -7,6 +13,7 @@ import { useAdapters } from "../../hooks/useServices";
 
 // Larger than the distance at which scrolling starts, so the drag gesture never blocks a scroll.
 const IDLE_ACTIVATION_DISTANCE = 14;
+const VERTICAL_PADDING = 8;
 const DROP_SPRING = { damping: 30, mass: 0.5, stiffness: 450 };
 
 /**
@@ -23,6 +30,7 @@ const ReorderableList = ({
   ...listProps
 }) => {
   const { haptics } = useAdapters();
+  const bottomInset = useContext(BottomInsetContext);
   const refreshProps = usePullToRefresh(onRefresh);
   // A dropped row stays where it is while `onReorder` runs, and returns if that fails.
   const [orderedIds, setOrderedIds] = useOptimistic(ids);
@@ -91,7 +99,11 @@ const ReorderableList = ({
       renderItem={renderItem}
       containerStyle={{ flex: 1 }}
       style={{ height: "100%" }}
-      contentContainerStyle={{ flexGrow: 1, paddingVertical: 8 }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingTop: VERTICAL_PADDING,
+        paddingBottom: VERTICAL_PADDING + bottomInset,
+      }}
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

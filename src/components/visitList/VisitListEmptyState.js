@@ -1,9 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
-
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import EmptyState from "../feedback/EmptyState";
 
 const VisitListEmptyState = ({ hasVisits, onShowAllPress }) => {
-  const navigation = useNavigation();
+  const openMapAction = useOpenMapAction();
 
   if (hasVisits) {
     return (
@@ -25,10 +24,7 @@ const VisitListEmptyState = ({ hasVisits, onShowAllPress }) => {
       secondaryIcon="camera"
       title="No homes yet"
       message="Record your first visit from the map."
-      action={{
-        label: "Open the map",
-        onPress: () => navigation.navigate("Map"),
-      }}
+      action={openMapAction}
     />
   );
 };

@@ -1,6 +1,5 @@
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
-import { SHADOW_STYLE } from "../../constants/theme";
 import { useVisit, useVisitActions } from "../../hooks/visits/useVisits";
 import { formatStreetLine } from "../../utils/addresses";
 import { describeSyncState } from "../../utils/visits/visitLabels";
@@ -8,9 +7,9 @@ import Touchable from "../controls/Touchable";
 import Badge from "../display/Badge";
 import Icon from "../display/Icon";
 
+import LiftableRow from "./LiftableRow";
 import VisitRowContent from "./VisitRowContent";
 
-const LIFTED_STYLE = { ...SHADOW_STYLE, transform: [{ scale: 1.01 }] };
 const MIN_REGULAR_WIDTH = 375;
 
 /**
@@ -37,10 +36,7 @@ const VisitRow = ({
     actions.find(({ title }) => title === actionName).onPress();
 
   return (
-    <View
-      className="mx-2 flex-row rounded-card bg-surface pl-3"
-      style={isLifted ? LIFTED_STYLE : undefined}
-    >
+    <LiftableRow isLifted={isLifted}>
       <Touchable
         accessibilityActions={actions.map(({ title }) => ({
           name: title,
@@ -74,7 +70,7 @@ const VisitRow = ({
       >
         <Icon name={onDragStart ? "menu" : "more-vertical"} tone="secondary" />
       </Touchable>
-    </View>
+    </LiftableRow>
   );
 };
 

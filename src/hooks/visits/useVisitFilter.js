@@ -2,6 +2,7 @@ import { useCallback, useState } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { selectVisits } from "../../redux/visitsSlice";
+import { listIds } from "../../utils/lists";
 import { filterVisits } from "../../utils/visits/visitFilters";
 
 const EMPTY_FILTER = { status: null, searchText: "" };
@@ -12,9 +13,7 @@ export const useVisitFilter = () => {
 
   const selectMatchingIds = useCallback(
     (state) =>
-      filterVisits(selectVisits(state), filter ?? EMPTY_FILTER).map(
-        ({ id }) => id,
-      ),
+      listIds(filterVisits(selectVisits(state), filter ?? EMPTY_FILTER)),
     [filter],
   );
 

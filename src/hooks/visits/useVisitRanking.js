@@ -1,3 +1,4 @@
+import { insertAt } from "../../utils/lists";
 import { showErrorToast, showToast } from "../../utils/toast";
 
 import { useVisitActions, useVisitIds } from "./useVisits";
@@ -10,9 +11,8 @@ export const useVisitRanking = () => {
   const saveOrder = (visitIds) => reorderVisits(visitIds).catch(showErrorToast);
 
   const moveVisit = (visitId, rank) => {
-    const visitIds = rankedIds.filter((id) => id !== visitId);
-    visitIds.splice(rank - 1, 0, visitId);
-    return reorderVisits(visitIds).then(
+    const otherIds = rankedIds.filter((id) => id !== visitId);
+    return reorderVisits(insertAt(otherIds, rank - 1, visitId)).then(
       () => showToast(`Moved to #${rank}`),
       showErrorToast,
     );

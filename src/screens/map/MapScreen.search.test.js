@@ -7,6 +7,7 @@ import {
   buildReviewedProperty,
 } from "../../../dev/fakes/factories/properties";
 import { buildVisit } from "../../../dev/fakes/factories/visits";
+import { pressButton } from "../../../dev/jest/interactions";
 import { getMapView, renderMapScreen } from "../../../dev/jest/mapScreen";
 
 const CITY_RESULT = buildGeoResult({
@@ -95,10 +96,8 @@ it("lets the user position an address that the index lacks", async () => {
   await searchFor("12 Oak St, Lawrence");
   await screen.findByText("Lawrence, KS");
   await userEvent.press(screen.getByText("Add “12 Oak St, Lawrence”"));
-  await userEvent.press(screen.getByRole("button", { name: "Add home here" }));
-  await userEvent.press(
-    screen.getByRole("button", { name: "Add 12 Oak St, Lawrence" }),
-  );
+  await pressButton("Add home here");
+  await pressButton("Add 12 Oak St, Lawrence");
 
   expect(fakeApi.getRequests("POST /properties")).toMatchObject([
     { body: { address: "12 Oak St, Lawrence", lat: 38.97, lng: -95.24 } },

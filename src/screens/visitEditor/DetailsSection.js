@@ -15,13 +15,14 @@ import {
 } from "../../utils/visits/listingFields";
 import { formatVisitDate } from "../../utils/visits/visitLabels";
 
-/** The date, listing facts and status of a visit, each behind one chip. */
+/** The date, status and listing attributes of a visit, each behind one chip. */
 const DetailsSection = ({ form }) => {
   const [visitedOn, status, listingFields] = useWatch({
     control: form.control,
     name: ["visitedOn", "status", "listingAttributes"],
   });
   const attributes = parseValidListingFields(listingFields);
+  const listingSummary = formatListingSummary(attributes);
   // An invalid field blocks saving, so it is never collapsed.
   const hasInvalidField = !listingFieldsSchema.safeParse(listingFields).success;
   const [isExpanded, setIsExpanded] = useState(hasInvalidField);
@@ -37,16 +38,17 @@ const DetailsSection = ({ form }) => {
           onPress={() => setModalName("date")}
         />
         <Chip
-          icon={isExpanded ? "chevron-up" : "tag"}
-          label={formatListingSummary(attributes) || "Add price and size"}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded || hasInvalidField)}
-        />
-        <Chip
           icon={VISIT_STATUSES[status].icon}
           label={VISIT_STATUSES[status].label}
           aria-label={`Status: ${VISIT_STATUSES[status].label}`}
           onPress={() => setModalName("status")}
+        />
+        <Chip
+          icon={isExpanded ? "chevron-up" : "tag"}
+          label={listingSummary || "Price and size"}
+          aria-label={listingSummary || "Add price and size"}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded || hasInvalidField)}
         />
       </ChipRow>
       {isExpanded ? (

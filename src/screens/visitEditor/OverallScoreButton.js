@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import Touchable from "../../components/controls/Touchable";
 import Typography from "../../components/display/Typography";
+import AnimatedScore from "../../components/scores/AnimatedScore";
 import OverallScoreModal from "../../modals/visits/OverallScoreModal";
 import { computeScore, formatScore } from "../../utils/scores";
 
@@ -21,13 +22,14 @@ const OverallScoreButton = ({ form }) => {
         className="min-h-button grow basis-28 justify-center"
         onPress={() => setIsModalOpen(true)}
       >
-        <Typography
+        <AnimatedScore
+          score={score}
           aria-live="polite"
           variant={score === null ? "heading" : "title"}
           tone={score === null ? "muted" : "default"}
         >
           {formatScore(score)}
-        </Typography>
+        </AnimatedScore>
         <Typography variant="caption" weight="semibold" tone="accent">
           {overallOverride === null
             ? "Set my own overall"

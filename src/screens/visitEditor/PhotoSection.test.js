@@ -1,10 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
 import {
   fillField,
   pressButton,
   pressRadio,
+  pressSwitch,
 } from "../../../dev/jest/interactions";
 import {
   renderNewVisit,
@@ -154,7 +155,7 @@ describe("photo details", () => {
     await renderEditorWithPhotos(2);
     await pressButton("Photo 2");
 
-    await userEvent.press(screen.getByRole("switch", { name: "Use as cover" }));
+    await pressSwitch("Use as cover");
     await pressButton("Done");
 
     expect(screen.getByRole("button", { name: "Photo 2" })).toHaveTextContent(

@@ -1,7 +1,11 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
-import { pressButton, pressRadio } from "../../../dev/jest/interactions";
+import {
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from "../../../dev/jest/interactions";
 import { renderVisitRoute } from "../../../dev/jest/visitScreens";
 
 const LIVING_PHOTO = buildPhoto({ room: "living" });
@@ -41,7 +45,7 @@ it("saves the photo as the cover and stays on it", async () => {
   const { fakeApi } = await renderViewer([LIVING_PHOTO, KITCHEN_PHOTO]);
   await pressButton("Edit photo");
 
-  await userEvent.press(screen.getByRole("switch", { name: "Use as cover" }));
+  await pressSwitch("Use as cover");
   await pressButton("Done");
 
   await waitFor(() =>

@@ -6,12 +6,12 @@ import IconButton from "../../components/controls/IconButton";
 import HeroScreen from "../../components/layout/HeroScreen";
 import Section from "../../components/layout/Section";
 import AskAgentNotice from "../../components/requests/AskAgentNotice";
-import ScoreSummary from "../../components/scores/ScoreSummary";
 import DirectionsButton from "../../components/visitDetail/DirectionsButton";
 import VisitAlerts from "../../components/visitDetail/VisitAlerts";
 import VisitHeading from "../../components/visitDetail/VisitHeading";
 import VisitLinks from "../../components/visitDetail/VisitLinks";
 import VisitPhotoHeader from "../../components/visitDetail/VisitPhotoHeader";
+import VisitScoreSection from "../../components/visitDetail/VisitScoreSection";
 import ListingAttributeSummary from "../../components/visits/ListingAttributeSummary";
 import MissingContent from "../../components/visits/MissingContent";
 import NoteSection from "../../components/visits/NoteSection";
@@ -21,11 +21,6 @@ import ShareModal from "../../modals/sharing/ShareModal";
 import DeleteVisitModal from "../../modals/visits/DeleteVisitModal";
 import { formatStreetLine } from "../../utils/addresses";
 import { showErrorToast } from "../../utils/toast";
-
-const describeScoreSource = ({ computedScore, overallOverride }) => {
-  if (computedScore === null) return "Unscored";
-  return overallOverride === null ? null : "Overall set by you";
-};
 
 const VisitDetailScreen = ({ navigation, route }) => {
   const { visitId } = route.params;
@@ -65,12 +60,7 @@ const VisitDetailScreen = ({ navigation, route }) => {
       <VisitHeading visit={visit} />
       <VisitAlerts visit={visit} onDraftPress={openEditor} />
       <ListingAttributeSummary attributes={visit.listingAttributes} />
-      <Section title="Scores" detail={describeScoreSource(visit)}>
-        <ScoreSummary
-          scores={visit.scores}
-          overallScore={visit.computedScore}
-        />
-      </Section>
+      <VisitScoreSection visit={visit} onScorePress={openEditor} />
       <NoteSection
         title="Notes"
         note={visit.note}

@@ -20,6 +20,14 @@ it("shows only the listing attributes that are known", async () => {
   expect(screen.queryByText("Beds")).toBeNull();
 });
 
+it("offers to score an unscored visit", async () => {
+  await renderDetail();
+
+  await pressButton(/Score this home/);
+
+  expect(screen.getByRole("radio", { name: "Layout 4" })).toBeOnTheScreen();
+});
+
 it("changes the status in one step", async () => {
   const { fakeApi } = await renderDetail();
 

@@ -1,6 +1,7 @@
 import IconButton from "../../components/controls/IconButton";
 import AccountRequiredState from "../../components/feedback/AccountRequiredState";
 import Screen from "../../components/layout/Screen";
+import StackHeader from "../../components/layout/StackHeader";
 import TabHeader from "../../components/layout/TabHeader";
 import VisitFilterBar from "../../components/visitList/VisitFilterBar";
 import VisitListChips from "../../components/visitList/VisitListChips";
@@ -23,7 +24,8 @@ const describeList = (matchCount, visitCount) => {
     : joinDetails(total, visitCount > 1 && "drag to rank");
 };
 
-const VisitListScreen = () => {
+/** A tab for a buyer. An agent, who has no such tab, opens it from Account as "OwnVisitList". */
+const VisitListScreen = ({ route }) => {
   const { isAnonymous } = useUser();
   const { visitCount, sortByScore } = useVisitRanking();
   const { filter, visitIds, updateFilter, openFilter, closeFilter } =
@@ -58,13 +60,16 @@ const VisitListScreen = () => {
   return (
     <Screen
       header={
-        <TabHeader
-          title={TITLE}
-          subtitle={
-            hasVisits ? describeList(visitIds.length, visitCount) : null
-          }
-          trailing={hasVisits ? headerButtons : null}
-        />
+        <>
+          {route.name === "OwnVisitList" ? <StackHeader /> : null}
+          <TabHeader
+            title={TITLE}
+            subtitle={
+              hasVisits ? describeList(visitIds.length, visitCount) : null
+            }
+            trailing={hasVisits ? headerButtons : null}
+          />
+        </>
       }
       offlineMessage="Offline. Your changes will sync when you reconnect."
     >

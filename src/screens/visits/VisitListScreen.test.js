@@ -1,7 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { refuseField } from "../../../dev/fakes/api/responses";
-import { buildGuest } from "../../../dev/fakes/factories/accounts";
+import {
+  buildAgentAccount,
+  buildGuest,
+} from "../../../dev/fakes/factories/accounts";
 import { buildProperty } from "../../../dev/fakes/factories/properties";
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
 import {
@@ -38,12 +41,41 @@ it("offers the map to a buyer without visits", async () => {
   ).toBeOnTheScreen();
 });
 
+it("opens the map from the empty state", async () => {
+  await renderList({ data: { visits: [] } });
+
+  await pressButton("Open the map");
+
+  expect(await screen.findByText("Add the first home here")).toBeOnTheScreen();
+});
+
 it("offers a guest an account", async () => {
   await renderApp({ tab: "VisitList", user: buildGuest() });
 
   expect(
     screen.getByRole("button", { name: "Create account" }),
   ).toBeOnTheScreen();
+});
+
+describe("for an agent, who has no My homes tab", () => {
+  const openFromAccount = async () => {
+    await renderList({ user: buildAgentAccount(), tab: "Account" });
+    await pressButton("My homes");
+  };
+
+  it("opens from Account", async () => {
+    await openFromAccount();
+
+    expect(listAddresses()).toHaveLength(3);
+  });
+
+  it("returns to Account", async () => {
+    await openFromAccount();
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: "Account" })).toBeOnTheScreen();
+  });
 });
 
 describe("ranking", () => {

@@ -1,3 +1,5 @@
+import { listIds } from "../lists";
+
 import { computeDistanceMeters, METERS_PER_MILE } from "./geometry";
 import {
   filterEntries,
@@ -47,7 +49,7 @@ export const listNearbyEntries = ({
     origin,
     order,
   });
-  const publicIds = new Set(publicProperties.map(({ id }) => id));
+  const publicIds = new Set(listIds(publicProperties));
   const isListed = ({ property }) =>
     filter === "visited" || publicIds.has(property.id) || isCovered(property);
   const entries = mergeEntries({ publicProperties, visits, isCovered });

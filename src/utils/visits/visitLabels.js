@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
 import { formatDate } from "../dates";
+import { getErrorMessage } from "../errors";
 import { formatCount } from "../text";
 
 const DAY_NAMES_BY_OFFSET = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
@@ -9,11 +10,9 @@ const DAY_NAMES_BY_OFFSET = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 const getDayOffset = (isoDate) =>
   differenceInCalendarDays(parseISO(isoDate), new Date());
 
-/** Returns "Today, Jan 9" or "Jan 3". */
+/** Returns "Today" or "Jan 3". */
 export const formatVisitDate = (visitedOn) =>
-  [DAY_NAMES_BY_OFFSET[getDayOffset(visitedOn)], formatDate(visitedOn)]
-    .filter(Boolean)
-    .join(", ");
+  DAY_NAMES_BY_OFFSET[getDayOffset(visitedOn)] ?? formatDate(visitedOn);
 
 /** Returns "Visited today", "Planned for Jan 12" or, for the status "to_see", "Added Jan 3". */
 export const describeVisitDate = ({ visitedOn, status }) => {
@@ -58,3 +57,10 @@ export const describeSyncState = ({ syncState, photos }) => {
       return { label: "Synced", icon: "cloud" };
   }
 };
+
+/** Explains a failed sync. A visit's fields always fit in a request, so only a photo is too large. */
+export const describeSyncError = ({ syncErrorCode }) =>
+  getErrorMessage({
+    code:
+      syncErrorCode === "body_too_large" ? "photo_too_large" : syncErrorCode,
+  });

@@ -1,4 +1,8 @@
-import { describeSyncState, describeVisitDate } from "./visitLabels";
+import {
+  describeSyncError,
+  describeSyncState,
+  describeVisitDate,
+} from "./visitLabels";
 
 jest.useFakeTimers({ now: new Date(2027, 0, 9, 23, 30) });
 
@@ -27,3 +31,10 @@ it.each([
     expect(describeSyncState({ syncState, photos }).label).toBe(expected);
   },
 );
+
+it.each([
+  ["body_too_large", /^A photo is too large/],
+  ["visit_limit", /^You have 1,000 visits/],
+])("explains the sync error %s", (syncErrorCode, expected) => {
+  expect(describeSyncError({ syncErrorCode })).toMatch(expected);
+});
