@@ -16,6 +16,51 @@ export const ERROR_MESSAGES = {
   // The phone
   draft_storage_failed:
     "Your draft couldn't be saved. Free up some space on this phone.",
+  link_unavailable: "No app on this phone can open that link.",
+
+  // Any field
+  blank: "Fill this in.",
+  required: "Fill this in.",
+  invalid: "This doesn't look right.",
+  max_length: "This is too long.",
+  min_length: "This is too short.",
+
+  // Accounts
+  credentials_incorrect: "That email and password don't match.",
+  account_suspended: "This account has been suspended.",
+  session_ended: "You've been signed out. Sign in to continue.",
+  staff_account: "Ask an administrator to remove your staff access first.",
+  name_reserved: "Choose a different name.",
+  code_incorrect: "That code isn't right. Check the latest email.",
+  code_expired: "That code no longer works. Tap Resend code.",
+  code_failure_limit: "Too many wrong codes today. Try again tomorrow.",
+  code_request_limit: "Too many codes were sent today. Try again tomorrow.",
+  guest_session_limit:
+    "Too many guests on this network today. Create an account instead.",
+  password_too_short: "Use at least 8 characters.",
+  password_too_common: "That password is too easy to guess.",
+  password_entirely_numeric: "Use more than just numbers.",
+  password_too_similar: "That's too close to your email address.",
+
+  // Properties
+  street_required: "Add the street's name, as in 710 Ashbury St.",
+
+  // Visits
+  storage_failed: "That couldn't be saved. Free up some space on this phone.",
+  visit_limit: "You have 1,000 visits. Delete one to make room for another.",
+  photo_import_failed:
+    "That photo couldn't be added. Check that this phone has free space.",
+  photo_too_large:
+    "A photo is too large to upload. Remove it to finish syncing.",
+  photo_missing:
+    "A photo is waiting for the phone that took it. Open Porchnote there, or remove the photo.",
+  storage_unavailable:
+    "Photos can't be uploaded right now. They're safe on this phone.",
+  photo_picker_failed: "Your photos couldn't be opened. Try again.",
+  capture_failed: "That photo wasn't taken. Try again.",
+  camera_unavailable:
+    "The camera didn't start. Tap Done, then Add photo to use your library.",
+  maps_unavailable: "This phone has no maps app to give directions.",
   export_failed: "Your homes couldn't be exported. Try again.",
 
   // Reviews

@@ -8,6 +8,7 @@ import {
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { RefreshControl } from "react-native-gesture-handler";
 
+import BottomInsetContext from "../../contexts/BottomInsetContext";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useAdapters } from "../../hooks/useServices";
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
+import * as z from "zod";
 
 import { ERROR_MESSAGES } from "../../constants/errorMessages";
 import {

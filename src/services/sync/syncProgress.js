@@ -39,7 +39,7 @@ export const createSyncProgress = ({ network, onChange }) => {
 
     /** Runs `push` and records its outcome, so that one visit's failure blocks no other. */
     trackPush: async (visitId, push) => {
-      setProgress(visitId, { ...get(visitId), isSyncing: true });
+      setProgress(visitId, { ...getProgress(visitId), isSyncing: true });
       try {
         await push();
         setProgress(visitId, IDLE_PROGRESS);
