@@ -2,8 +2,8 @@ import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { SCORE_CATEGORIES } from "../../constants/scores";
-import { findDisagreements } from "../../utils/visits/combinedRanking";
 import { formatScore } from "../../utils/scores";
+import { findDisagreements } from "../../utils/visits/combinedRanking";
 import Typography from "../display/Typography";
 import ScoreMeter from "../scores/ScoreMeter";
 

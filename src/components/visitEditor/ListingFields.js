@@ -1,11 +1,11 @@
 import { useFormState } from "react-hook-form";
 import { Platform, View } from "react-native";
 
+import { joinDetails } from "../../utils/text";
 import {
   computePricePerSquareFoot,
   formatPrice,
 } from "../../utils/visits/listingAttributes";
-import { joinDetails } from "../../utils/text";
 import FormTextField from "../forms/FormTextField";
 
 // A price can end in "k" or "m", which the numeric keypads lack.

@@ -3,9 +3,9 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
-import { formatListingSummary } from "../../utils/visits/listingAttributes";
 import { formatScore } from "../../utils/scores";
 import { joinDetails } from "../../utils/text";
+import { formatListingSummary } from "../../utils/visits/listingAttributes";
 import { describeVisitDate } from "../../utils/visits/visitLabels";
 import Typography from "../display/Typography";
 import RankedThumbnail from "../photos/RankedThumbnail";

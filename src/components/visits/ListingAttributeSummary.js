@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
+import { formatNumber } from "../../utils/text";
 import {
   computePricePerSquareFoot,
   formatPrice,
 } from "../../utils/visits/listingAttributes";
-import { formatNumber } from "../../utils/text";
 import Icon from "../display/Icon";
 import Typography from "../display/Typography";
 

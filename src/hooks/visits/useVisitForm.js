@@ -5,8 +5,8 @@ import * as z from "zod";
 
 import { MAX_NOTE_LENGTH } from "../../constants/visits";
 import { selectVisit } from "../../redux/visitsSlice";
-import { listingFieldsSchema } from "../../utils/visits/listingFields";
 import { createTextSchema } from "../../utils/validation";
+import { listingFieldsSchema } from "../../utils/visits/listingFields";
 import {
   buildVisitDraft,
   findNewVisitDraft,

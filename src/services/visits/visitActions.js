@@ -1,7 +1,7 @@
 import { MAX_VISIT_COUNT } from "../../constants/visits";
 import { listIds, subtractById } from "../../utils/lists";
-
 import DeviceError from "../DeviceError";
+
 import { mergeVisit } from "./mergeVisit";
 import { insertByScore, sortByScore } from "./ranking";
 import { VisitContent } from "./storedFormat";

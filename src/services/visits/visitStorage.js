@@ -1,4 +1,5 @@
 import DeviceError from "../DeviceError";
+
 import { FORMAT_VERSION, VisitOrder, VisitRecord } from "./storedFormat";
 
 const RECORD_KEY_PREFIX = "visits/";

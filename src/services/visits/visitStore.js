@@ -2,8 +2,8 @@ import isEqual from "fast-deep-equal";
 import pLimit from "p-limit";
 
 import { insertAt, listIds } from "../../utils/lists";
-
 import DeviceError from "../DeviceError";
+
 import { createRecord, isDeleted } from "./visitRecord";
 import { openVisitStorage } from "./visitStorage";
 

@@ -1,9 +1,10 @@
 // A marker is `{ id, lat, lng, appearance, text }`. One that can be pressed also has a `label`.
 import { formatStreetLine } from "../addresses";
-import { projectPoint } from "./geometry";
-import { getOwnScore, isReviewed, isVisited } from "./propertyEntries";
 import { formatScore } from "../scores";
 import { formatCount } from "../text";
+
+import { projectPoint } from "./geometry";
+import { getOwnScore, isReviewed, isVisited } from "./propertyEntries";
 
 const PIN_SPACING = { x: 62, y: 34 };
 const CLUSTER_SPACING = { x: 64, y: 64 };

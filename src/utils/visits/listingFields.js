@@ -1,8 +1,9 @@
 // Converts between a visit's `listingAttributes` and the text of their form fields.
 import * as z from "zod";
 
-import { formatPrice } from "./listingAttributes";
 import { formatNumber } from "../text";
+
+import { formatPrice } from "./listingAttributes";
 import { parseAmount, parseCount } from "./typedNumbers";
 
 const MAX_URL_LENGTH = 2000;

@@ -1,9 +1,9 @@
 import { ROOM_LABELS } from "../../constants/rooms";
 import { SCORE_CATEGORIES } from "../../constants/scores";
-
-import { computePricePerSquareFoot, formatPrice } from "./listingAttributes";
 import { formatScore } from "../scores";
 import { formatNumber } from "../text";
+
+import { computePricePerSquareFoot, formatPrice } from "./listingAttributes";
 
 const createAttributeReader = (key) => (visit) => visit.listingAttributes[key];
 

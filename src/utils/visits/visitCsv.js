@@ -2,8 +2,8 @@ import Papa from "papaparse";
 
 import { SCORE_CATEGORIES } from "../../constants/scores";
 import { VISIT_STATUSES } from "../../constants/visitStatuses";
-
 import { formatLocality, formatStreetLine } from "../addresses";
+
 import { computePricePerSquareFoot } from "./listingAttributes";
 
 // Papa Parse's default pattern misses a cell that has several lines or leading spaces.
