@@ -26,13 +26,20 @@ const isResultOf = (entry, result) =>
   entry.property.postcode === result.postcode;
 
 /** The user's own properties and the index's results for `searchText`. */
-const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
+const SearchPanel = ({
+  searchText,
+  camera,
+  propertyCreation,
+  onPropertyOpen,
+  onClose,
+}) => {
   const text = searchText.trim();
   const search = useAddressSearch(text, camera.viewport);
   const actions = useSearchActions({
     searchText: text,
     camera,
     propertyCreation,
+    onPropertyOpen,
     onClose,
   });
   const visits = useVisits().filter(({ property }) =>
@@ -45,6 +52,8 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
     (result) => !ownEntries.some((entry) => isResultOf(entry, result)),
   );
   const hasRows = ownEntries.length + results.length > 0;
+  const isListed =
+    visits.length > 0 || results.some((result) => matchesAddress(result, text));
   const area = results.find(({ address }) => address === "");
 
   return (
@@ -70,7 +79,7 @@ const SearchPanel = ({ searchText, camera, propertyCreation, onClose }) => {
         ))}
       </View>
       {text ? <SearchStatus search={search} hasRows={hasRows} /> : null}
-      {extractHouseNumber(text) ? (
+      {extractHouseNumber(text) && !isListed ? (
         <IconRow
           icon="plus"
           tone="accent"

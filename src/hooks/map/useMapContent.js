@@ -11,10 +11,16 @@ import { useVisits } from "../visits/useVisits";
 // Loading beyond the screen's edges lets a short pan reveal pins at once.
 const OVERSCAN_FACTOR = 1.5;
 
-const selectContent = ({ publicContent, visits, bbox, filter }) => {
-  const clusters = publicContent?.clusters ?? [];
+const selectContent = ({
+  publicContent,
+  markedProperty,
+  visits,
+  bbox,
+  filter,
+}) => {
+  const { pins = [], clusters = [] } = publicContent ?? {};
   const entries = mergeEntries({
-    publicProperties: publicContent?.pins,
+    publicProperties: markedProperty ? [markedProperty, ...pins] : pins,
     visits,
     isCovered: (property) =>
       publicContent?.clusters.length === 0 &&
@@ -28,11 +34,15 @@ const selectContent = ({ publicContent, visits, bbox, filter }) => {
   };
 };
 
-/** Returns the `entries` and `clusters` around `viewport`, and the `query` for the public ones. */
+/**
+ * Returns the `entries` and `clusters` around `viewport`, and the `query` for the public ones.
+ * `markProperty` gives one property a pin even if it has no review or visit.
+ */
 export const useMapContent = (viewport, filter) => {
   const { api } = useServices();
   const { width, height } = useWindowDimensions();
   const visits = useVisits();
+  const [markedProperty, setMarkedProperty] = useState(null);
   const bbox = useMemo(
     () =>
       computeBoundingBox(viewport, {
@@ -54,12 +64,14 @@ export const useMapContent = (viewport, filter) => {
   if (query.data && query.data !== publicContent) setPublicContent(query.data);
 
   const content = useMemo(
-    () => selectContent({ publicContent, visits, bbox, filter }),
-    [publicContent, visits, bbox, filter],
+    () =>
+      selectContent({ publicContent, markedProperty, visits, bbox, filter }),
+    [publicContent, markedProperty, visits, bbox, filter],
   );
   return {
     ...content,
     query,
+    markProperty: setMarkedProperty,
     hasSettled: publicContent !== undefined || query.isError,
   };
 };

@@ -27,6 +27,7 @@ export const useSearchActions = ({
   searchText,
   camera,
   propertyCreation,
+  onPropertyOpen,
   onClose,
 }) => {
   const { api } = useServices();
@@ -44,7 +45,7 @@ export const useSearchActions = ({
     resolution.mutate(result, {
       onSuccess: (property) => {
         closeSearchAt(result, ZOOM_LEVELS.address);
-        if (property) openEntry({ property });
+        if (property) onPropertyOpen(property);
         else propertyCreation.openForm(result);
       },
     });

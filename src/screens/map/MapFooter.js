@@ -2,7 +2,6 @@ import { View } from "react-native";
 
 import MapSummaryCard from "../../components/map/MapSummaryCard";
 import PinPositionCard from "../../components/map/PinPositionCard";
-import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
 import { useVisitStart } from "../../hooks/properties/useVisitStart";
 import AddPropertyModal from "../../modals/properties/AddPropertyModal";
 import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
@@ -17,9 +16,9 @@ const MapFooter = ({
   propertyCreation,
   isListShown,
   onSearchPress,
+  onPropertyOpen,
   onCardHeightChange,
 }) => {
-  const openEntry = useOpenEntry();
   const { startVisit, visitedEntry, clearVisitedEntry } = useVisitStart();
   const { step, address, location, startPositioning, openForm, endCreation } =
     propertyCreation;
@@ -32,7 +31,7 @@ const MapFooter = ({
   const handlePropertySelect = (property) => {
     endCreation();
     // A property that was added offline is kept only as part of a visit.
-    if (property.id) openEntry({ property });
+    if (property.id) onPropertyOpen(property);
     else startVisit(property);
   };
 

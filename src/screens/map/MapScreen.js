@@ -19,7 +19,7 @@ import PropertyMap from "./PropertyMap";
 const ATTRIBUTION_MARGIN = 8;
 const FLOATING_BUTTON_INSET = 64;
 
-const MapScreen = () => {
+const MapScreen = ({ navigation }) => {
   const insets = useSafeAreaInsets();
   const searchInputRef = useRef(null);
   const [searchText, setSearchText] = useState(null);
@@ -40,6 +40,11 @@ const MapScreen = () => {
   const closeSearch = () => {
     Keyboard.dismiss();
     setSearchText(null);
+  };
+
+  const openProperty = (property) => {
+    content.markProperty(property);
+    navigation.navigate("Property", { propertyId: property.id });
   };
 
   return (
@@ -71,6 +76,7 @@ const MapScreen = () => {
           searchText={searchText}
           camera={camera}
           propertyCreation={propertyCreation}
+          onPropertyOpen={openProperty}
           onClose={closeSearch}
         />
       ) : (
@@ -94,6 +100,7 @@ const MapScreen = () => {
             propertyCreation={propertyCreation}
             isListShown={isListShown}
             onSearchPress={() => searchInputRef.current.focus()}
+            onPropertyOpen={openProperty}
             onCardHeightChange={setCardHeight}
           />
         </>

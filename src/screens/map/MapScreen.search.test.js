@@ -36,6 +36,25 @@ it("opens the property at a chosen address", async () => {
   ).toBeOnTheScreen();
 });
 
+it("marks the chosen address on the map", async () => {
+  await renderMapScreen({ data: { geoResults: [buildGeoResult()] } });
+  await searchFor("710 ashb");
+  await userEvent.press(await screen.findByText("710 Ashbury St"));
+
+  await pressButton("Back");
+
+  expect(screen.getByLabelText("710 Ashbury St")).toBeOnTheScreen();
+});
+
+it("does not offer to add an address that is listed", async () => {
+  await renderMapScreen({ data: { geoResults: [buildGeoResult()] } });
+
+  await searchFor("710 ashbury");
+  await screen.findByText("710 Ashbury St");
+
+  expect(screen.queryByText("Add “710 ashbury”")).toBeNull();
+});
+
 it("offers the reviewed units of a chosen building", async () => {
   const unit = buildReviewedProperty({ address: "710 Ashbury St", unit: "4" });
   await renderMapScreen({
