@@ -24,7 +24,7 @@ const Chip = ({
       aria-label={label}
       className="min-h-target min-w-target py-1"
       contentClassName={clsx(
-        "flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+        "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
         isDark
           ? "border-surface-inverse bg-surface-inverse"
           : "border-stroke bg-surface",

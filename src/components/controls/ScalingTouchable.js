@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
@@ -6,12 +5,14 @@ import Touchable from "./Touchable";
 
 const PRESSED_SCALE = 0.96;
 const TRANSITION_STYLE = {
-  flexGrow: 1,
   transitionProperty: "transform",
   transitionDuration: 120,
 };
 
-/** A Touchable whose content scales down while pressed. `className` sizes the touch target. */
+/**
+ * A Touchable whose content scales down while pressed. `className` sizes the touch target.
+ * The content must not `grow`: unlike a browser, Yoga would give it all of the screen's free height.
+ */
 const ScalingTouchable = ({
   contentClassName,
   children,
@@ -28,7 +29,7 @@ const ScalingTouchable = ({
             { transform: [{ scale: pressed ? pressedScale : 1 }] },
           ]}
         >
-          <View className={clsx("grow", contentClassName)}>{children}</View>
+          <View className={contentClassName}>{children}</View>
         </Animated.View>
       )}
     </Touchable>
