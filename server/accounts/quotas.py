@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.http import HttpRequest
 from django.utils import timezone
 from rest_framework.throttling import BaseThrottle
@@ -11,6 +11,7 @@ from rest_framework.throttling import BaseThrottle
 from accounts.hashing import compute_keyed_hash
 from accounts.models import QuotaUsage
 from core.errors import QuotaExceededError
+from core.locks import lock_key
 
 QUOTA_WINDOW = timedelta(hours=24)
 
@@ -31,11 +32,7 @@ class DailyQuota:
 
     def lock_and_check(self) -> None:
         """Raise QuotaExceededError at the limit. The lock lasts until the transaction ends."""
-        with connection.cursor() as cursor:
-            # An IP address has no row to lock.
-            cursor.execute(
-                "SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [self._subject_hash]
-            )
+        lock_key(self._subject_hash)
         use_count = QuotaUsage.objects.filter(
             subject_hash=self._subject_hash, created_at__gt=timezone.now() - QUOTA_WINDOW
         ).count()

@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import F
 from django.shortcuts import get_object_or_404
 
+from accounts.locks import lock_user
 from accounts.models import AgentProfile, User
 from agents.models import Follow
 from core.errors import ForbiddenError
@@ -17,7 +18,7 @@ def follow_agent(*, follower: User, agent_id: UUID) -> None:
     """Make `follower` follow `agent_id`. A repeated call changes nothing."""
     if agent_id == follower.pk:
         raise ForbiddenError("cannot_follow_self", "agentId is the caller's own id.")
-    _lock_follower(follower)
+    lock_user(follower.id)
     profiles = AgentProfile.objects.filter(pk=agent_id)
     get_object_or_404(profiles.select_for_update(of=["self"]), user__is_active=True)
     _, is_new = Follow.objects.get_or_create(follower=follower, agent_id=agent_id)
@@ -28,7 +29,7 @@ def follow_agent(*, follower: User, agent_id: UUID) -> None:
 
 @transaction.atomic
 def unfollow_agent(*, follower: User, agent_id: UUID) -> None:
-    _lock_follower(follower)
+    lock_user(follower.id)
     _delete_follows(follower, [agent_id])
     publish_event(event_type=EventType.FEED, user_ids=[follower.pk])
 
@@ -36,13 +37,9 @@ def unfollow_agent(*, follower: User, agent_id: UUID) -> None:
 @transaction.atomic
 def remove_follows(*, user: User) -> None:
     """Unfollow every agent. Call it in the transaction that then deletes `user`."""
-    _lock_follower(user)
+    lock_user(user.id)
     # The user's own profile joins the ordered lock because the deletion will need it.
     _delete_follows(user, [user.pk, *user.follows.values_list("agent_id", flat=True)])
-
-
-def _lock_follower(follower: User) -> None:
-    get_object_or_404(User.objects.select_for_update(no_key=True), pk=follower.pk)
 
 
 def _delete_follows(follower: User, agent_ids: list[UUID]) -> None:

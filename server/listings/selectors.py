@@ -1,10 +1,7 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
-
 from accounts.models import AgentProfile, User
 from listings.models import ClaimStatus, ListingClaim
-from properties.models import Property
 
 
 def is_verified_agent(user: User) -> bool:
@@ -34,8 +31,3 @@ def find_listing_agent(*, property_id: UUID) -> AgentProfile | None:
 
 def find_unreleased_claim(*, user: User, property_id: UUID) -> ListingClaim | None:
     return user.claims.filter(property=property_id).exclude(status=ClaimStatus.RELEASED).first()
-
-
-def lock_property(property_id: UUID) -> Property:
-    """Serialize writes to a property's claims and reviews until the transaction ends."""
-    return get_object_or_404(Property.objects.select_for_update(no_key=True), id=property_id)

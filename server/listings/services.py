@@ -9,8 +9,9 @@ from accounts.models import User
 from core.errors import ConflictError, ForbiddenError
 from core.mail import enqueue_mail
 from listings.models import ClaimStatus, ListingClaim
-from listings.selectors import is_verified_agent, lock_property
+from listings.selectors import is_verified_agent
 from live_updates.events import EventType, publish_event
+from properties.locks import lock_property
 
 
 def require_verified_agent(user: User) -> None:

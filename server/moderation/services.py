@@ -6,8 +6,8 @@ from django.shortcuts import get_object_or_404
 from accounts.models import User
 from core.errors import ConflictError, ForbiddenError
 from moderation.models import ReportStatus
+from reviews.locks import lock_review
 from reviews.models import Review, ReviewStatus
-from reviews.selectors import lock_review
 from reviews.services import set_review_status
 
 HIDING_REPORT_COUNT = 3

@@ -5,20 +5,11 @@ from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from listings.models import ClaimStatus, ListingClaim
-from listings.selectors import lock_property
 from reviews.models import Concern, Review
 
 
 def get_visible_review(*, viewer: User, review_id: UUID) -> Review:
     return get_object_or_404(Review.objects.filter_visible(viewer).prefetch_details(), id=review_id)
-
-
-def lock_review(reviews: QuerySet[Review], review_id: UUID) -> Review:
-    """Lock one of `reviews` and its property. Every writer locks the property first."""
-    locked_property = lock_property(get_object_or_404(reviews, id=review_id).property_id)
-    review = get_object_or_404(reviews.select_for_update(of=["self"]), id=review_id)
-    review.property = locked_property
-    return review
 
 
 def list_unanswered_concerns(agent: User) -> QuerySet[Concern]:

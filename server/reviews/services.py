@@ -8,12 +8,13 @@ from django.utils import timezone
 from accounts.models import Role, User
 from accounts.quotas import DailyQuota
 from core.errors import ConflictError, ForbiddenError
-from listings.selectors import has_approved_claim, lock_property
+from listings.selectors import has_approved_claim
 from listings.services import require_verified_agent
+from properties.locks import lock_property
 from reviews.content import ReviewContent, read_content, save_content
 from reviews.events import publish_review_events
+from reviews.locks import lock_review
 from reviews.models import Concern, Review, ReviewStatus
-from reviews.selectors import lock_review
 from reviews.summary import refresh_review_summary
 
 GUEST_REVIEWS_PER_DAY = 3

@@ -8,6 +8,7 @@ from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from accounts.locks import lock_user
 from accounts.models import User
 from properties.models import Property
 from reviews.models import Review
@@ -41,7 +42,7 @@ def create_share_link(
     `shows_*` fields of ShareLink.
     """
     # Concurrent identical requests wait here, and then find the first one's link.
-    User.objects.select_for_update(no_key=True).get(pk=user.pk)
+    lock_user(user.id)
 
     fields: dict[str, Any]
     if target_type in VISIT_TARGET_TYPES:

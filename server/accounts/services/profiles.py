@@ -3,6 +3,7 @@ from typing import Any
 from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
+from accounts.locks import lock_user
 from accounts.models import AgentProfile, Role, User
 from core.errors import ForbiddenError
 
@@ -16,8 +17,7 @@ def update_account(
     *, user: User, agent_profile: dict[str, Any] | None = None, **user_changes: Any
 ) -> User:
     """Apply `user_changes`, and create or edit the agent profile from `agent_profile`."""
-    users = User.objects.filter(id=user.id)
-    users.select_for_update(no_key=True).get()
+    lock_user(user.id)
     if agent_profile is not None:
         _save_agent_profile(user, agent_profile)
     if (
@@ -25,6 +25,7 @@ def update_account(
         and not AgentProfile.objects.filter(user=user).exists()
     ):
         raise ForbiddenError("agent_required", "role=agent requires an agent profile.")
+    users = User.objects.filter(id=user.id)
     users.update(**user_changes)
     return users.select_related("agent_profile").get()
 

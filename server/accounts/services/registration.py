@@ -4,6 +4,7 @@ from uuid import UUID
 from django.conf import settings
 from django.db import transaction
 
+from accounts.locks import lock_user
 from accounts.models import AgentProfile, CodePurpose, Role, User
 from accounts.quotas import DailyQuota
 from accounts.services.codes import build_code_error, redeem_code
@@ -36,7 +37,7 @@ def upgrade_guest(
     _require_guest(guest)
     redeem_code(email=email, purpose=CodePurpose.REGISTRATION, code=code)
     with transaction.atomic():
-        user = User.objects.select_for_update().get(id=guest.id)
+        user = lock_user(guest.id)
         _require_guest(user)
         _save_full_account(user, email=email, **details)
         return issue_credentials(user.device_sessions.get(id=session_id))

@@ -2,17 +2,10 @@
 
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
-
 from accounts.models import User
 from core.errors import GoneError
 from live_updates.events import EventType, publish_event
 from visits.models import TombstoneKind, Visit
-
-
-def lock_visits(user: User) -> None:
-    """Serialize the changes to `user`'s visits until the transaction ends."""
-    get_object_or_404(User.objects.select_for_update(no_key=True), pk=user.pk)
 
 
 def refuse_deleted_id(user: User, kind: TombstoneKind, object_id: UUID) -> None:

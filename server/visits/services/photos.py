@@ -7,6 +7,7 @@ from django.db.models import QuerySet
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 
+from accounts.locks import lock_user
 from accounts.models import User
 from core.dispatch import dispatch_after_commit
 from core.errors import BadRequestError
@@ -14,7 +15,7 @@ from visits.images import decode_photo
 from visits.models import MAX_PHOTO_COUNT, Photo, TombstoneKind
 from visits.photo_files import store_photo_files
 from visits.selectors import list_own_photos
-from visits.services.changes import lock_visits, refuse_deleted_id, save_new_version
+from visits.services.changes import refuse_deleted_id, save_new_version
 from visits.tasks import delete_photo_files
 
 
@@ -52,7 +53,7 @@ def add_photo(
 @transaction.atomic
 def delete_photo(*, user: User, photo_id: UUID) -> None:
     """Delete the photo if it exists. The tombstone also stops an upload that is in flight."""
-    lock_visits(user)
+    lock_user(user.id)
     user.tombstones.get_or_create(kind=TombstoneKind.PHOTO, object_id=photo_id)
     visit = user.visits.filter(photos__id=photo_id).first()
     if visit is None:
@@ -64,7 +65,7 @@ def delete_photo(*, user: User, photo_id: UUID) -> None:
 @transaction.atomic
 def delete_user_photos(*, user: User) -> None:
     """Delete the photos of an account that is being deleted, since a cascade leaves the files."""
-    lock_visits(user)
+    lock_user(user.id)
     delete_photos_with_files(list_own_photos(user=user))
 
 
@@ -76,7 +77,7 @@ def delete_photos_with_files(photos: QuerySet[Photo]) -> None:
 
 @transaction.atomic
 def _insert_photo(user: User, photo: Photo) -> Photo:
-    lock_visits(user)
+    lock_user(user.id)
     refuse_deleted_id(user, TombstoneKind.VISIT, photo.visit_id)
     refuse_deleted_id(user, TombstoneKind.PHOTO, photo.id)
     visit = get_object_or_404(user.visits, id=photo.visit_id)

@@ -6,10 +6,11 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import transaction
 from django.db.models import F, Func, IntegerField, UUIDField, Value
 
+from accounts.locks import lock_user
 from accounts.models import User
 from core.errors import BadRequestError
-from visits.models import MAX_VISIT_COUNT, Visit
-from visits.services.changes import lock_visits, notify_devices
+from visits.models import MAX_VISIT_COUNT
+from visits.services.changes import notify_devices
 
 
 def reserve_rank(user: User, requested_rank: int | None) -> int:
@@ -29,7 +30,7 @@ def release_rank(user: User, rank: int) -> None:
 @transaction.atomic
 def reorder_visits(*, user: User, visit_ids: list[UUID]) -> None:
     """Put `visit_ids` in that order. Unknown ids are ignored, and omitted ones keep their ranks."""
-    lock_visits(user)
+    lock_user(user.id)
     stored_ids = list(user.visits.order_by("rank").values_list("id", flat=True))
     known_ids = set(stored_ids) & set(visit_ids)
     requested_ids = (visit_id for visit_id in dict.fromkeys(visit_ids) if visit_id in known_ids)

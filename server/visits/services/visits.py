@@ -6,13 +6,14 @@ from uuid import UUID
 from django.db import transaction
 from django.http import Http404
 
+from accounts.locks import lock_user
 from accounts.models import User
 from core.errors import BadRequestError, ConflictError
 from core.scores import compute_score
 from properties.models import Property
 from visits.models import Photo, TombstoneKind, Visit
 from visits.selectors import list_own_visits
-from visits.services.changes import lock_visits, notify_devices, refuse_deleted_id, save_new_version
+from visits.services.changes import notify_devices, refuse_deleted_id, save_new_version
 from visits.services.photos import delete_photos_with_files
 from visits.services.ranking import release_rank, reserve_rank
 
@@ -54,7 +55,7 @@ def save_visit(
     An unknown `visit_id` is created whatever its `base_version`, because the database may have
     been restored from a backup that predates the visit.
     """
-    lock_visits(user)
+    lock_user(user.id)
     refuse_deleted_id(user, TombstoneKind.VISIT, visit_id)
 
     visit = list_own_visits(user=user, ids=[visit_id]).first()
@@ -78,7 +79,7 @@ def save_visit(
 @transaction.atomic
 def delete_visit(*, user: User, visit_id: UUID) -> None:
     """Delete the visit if it exists. The tombstone also stops one that has yet to arrive."""
-    lock_visits(user)
+    lock_user(user.id)
     user.tombstones.get_or_create(kind=TombstoneKind.VISIT, object_id=visit_id)
     visit = user.visits.filter(id=visit_id).first()
     if visit is None:
