@@ -9,6 +9,7 @@ from typing import Any
 from django.utils import timezone
 
 from accounts.models import Role, User
+from accounts.public_names import GUEST_NAME
 from core.scores import SCORE_CATEGORIES
 from dev.seed.accounts import get_demo_user
 from dev.seed.properties import get_demo_property
@@ -57,7 +58,7 @@ def publish_entry(entry: dict[str, Any]) -> Review:
 
 def resolve_author(first_name: str) -> User:
     if first_name == "guest":
-        return User.objects.create(display_name="Guest", role=Role.GUEST)
+        return User.objects.create(display_name=GUEST_NAME, role=Role.GUEST)
     return get_demo_user(first_name)
 
 

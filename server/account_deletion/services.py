@@ -2,6 +2,7 @@ from django.contrib.admin.models import LogEntry
 from django.db import transaction
 
 from accounts.models import CodePurpose, User
+from accounts.public_names import DELETED_USER_NAME
 from accounts.quotas import DailyQuota
 from accounts.services.codes import build_code_error, redeem_code, send_code
 from agents.services import remove_follows
@@ -22,7 +23,7 @@ def delete_account(*, user: User) -> None:
     remove_follows(user=user)
     end_partnership(user=user)
     LogEntry.objects.filter(object_id=str(user.id)).update(
-        object_id=None, object_repr="Former user"
+        object_id=None, object_repr=DELETED_USER_NAME
     )
     user.delete()
 

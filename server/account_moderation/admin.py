@@ -70,7 +70,3 @@ class AgentProfileAdmin(RowActionAdmin):
             is_available=lambda profile: profile.verified,
         ),
     )
-
-    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        # Only the agent edits a profile.
-        return False

@@ -5,8 +5,9 @@ from typing import Any
 
 from rest_framework import serializers
 
-# Labels that the server gives to authors without a name.
-RESERVED_DISPLAY_NAMES = ("guest", "former user")
+from accounts.public_names import DELETED_USER_NAME, GUEST_NAME
+
+RESERVED_DISPLAY_NAMES = (GUEST_NAME.casefold(), DELETED_USER_NAME.casefold())
 
 
 class EmailAddressField(serializers.EmailField):

@@ -67,6 +67,14 @@ class User(AbstractBaseUser, PermissionsMixin):
         """The API's `isAnonymous`. Django reserves `is_anonymous` for a request with no user."""
         return self.role == Role.GUEST
 
+    @property
+    def is_agent(self) -> bool:
+        return hasattr(self, "agent_profile")
+
+    @property
+    def is_verified_agent(self) -> bool:
+        return self.is_agent and self.agent_profile.verified
+
 
 class AgentProfile(models.Model):
     """Gives `user` the agent role. `region` is a two-letter state code."""

@@ -3,6 +3,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from accounts.models import User
+from core.errors import ForbiddenError
 
 
 class HasFullAccount(BasePermission):
@@ -18,4 +19,9 @@ class IsAgent(BasePermission):
     message = "This operation requires an agent profile."
 
     def has_permission(self, request: Request, view: APIView) -> bool:
-        return hasattr(request.user, "agent_profile")
+        return isinstance(request.user, User) and request.user.is_agent
+
+
+def require_verified_agent(user: User) -> None:
+    if not user.is_verified_agent:
+        raise ForbiddenError("agent_unverified", "The agent's licence is not verified.")

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from django.db.models import Exists, Func, IntegerField, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from accounts.models import AgentProfile, User
+from core.expressions import build_count_subquery
 from geocoding.text.states import STATE_NAMES
 from reviews.models import Review
 
@@ -11,12 +12,10 @@ SUGGESTION_COUNT = 5
 
 def list_agents() -> QuerySet[AgentProfile]:
     """Return the profiles of active agents, each with its `user` and `review_count`."""
-    reviews = _list_reviews_of_outer_agent()
-    review_count = reviews.values(count=Func("pk", function="COUNT", output_field=IntegerField()))
     return (
         AgentProfile.objects.filter(user__is_active=True)
         .select_related("user")
-        .annotate(review_count=Subquery(review_count))
+        .annotate(review_count=build_count_subquery(_list_reviews_of_outer_agent()))
     )
 
 

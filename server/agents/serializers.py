@@ -1,10 +1,9 @@
 from rest_framework import serializers
 
+from core.fields import SearchTextField
 from listings.serializers import AgentBylineSerializer
 from properties.serializers import PropertySerializer
 from reviews.models import ReviewStatus
-
-MAX_SEARCH_LENGTH = 200
 
 
 class AgentSerializer(AgentBylineSerializer):
@@ -17,7 +16,7 @@ class AgentSerializer(AgentBylineSerializer):
 
 
 class AgentSearchSerializer(serializers.Serializer):
-    q = serializers.CharField(max_length=MAX_SEARCH_LENGTH, allow_blank=True, default="")
+    q = SearchTextField(default="")
 
 
 class DirectoryQuerySerializer(AgentSearchSerializer):

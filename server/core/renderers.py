@@ -14,12 +14,12 @@ class CamelCaseJSONRenderer(JSONRenderer):
 
 def _camelize_keys(data: Any) -> Any:
     if isinstance(data, dict):
-        return {_camelize_key(key): _camelize_keys(value) for key, value in data.items()}
+        return {camelize_key(key): _camelize_keys(value) for key, value in data.items()}
     if isinstance(data, (list, tuple)):
         return [_camelize_keys(item) for item in data]
     return data
 
 
 @lru_cache(maxsize=1024)
-def _camelize_key(key: str) -> str:
+def camelize_key(key: str) -> str:
     return camelize_re.sub(underscore_to_camel, key)

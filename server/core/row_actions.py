@@ -16,6 +16,7 @@ from django.utils.http import url_has_allowed_host_and_scheme
 from django.views.decorators.http import require_POST
 
 from core.errors import ApiError
+from core.read_only_admin import ReadOnlyAdmin
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -28,17 +29,10 @@ class RowAction:
     is_available: Callable[[Any], bool]
 
 
-class RowActionAdmin(admin.ModelAdmin):
+class RowActionAdmin(ReadOnlyAdmin):
     """Changes rows through `row_actions`. List "render_row_actions" as a column or a field."""
 
     row_actions: Sequence[RowAction] = ()
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        # Deleting here would skip the services, and its confirmation lists private related rows.
-        return False
 
     def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
         # By default a URL can filter on any column, which discloses one such as `password`.

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
+from core.renderers import camelize_key
 
 FIELD_ERROR_SCHEMA = {
     "type": "object",
@@ -42,5 +42,5 @@ def camelize_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]
     for operations in result["paths"].values():
         for operation in operations.values():
             for parameter in operation.get("parameters", []):
-                parameter["name"] = camelize_re.sub(underscore_to_camel, parameter["name"])
+                parameter["name"] = camelize_key(parameter["name"])
     return result

@@ -1,30 +1,16 @@
 """Serializer fields for coordinates."""
 
-import math
 from typing import Any
 
-from rest_framework import serializers
-
+from core.fields import StrictFloatField
 from geocoding.spatial import MAX_LATITUDE
 
 
-class CoordinateField(serializers.FloatField):
-    max_degrees: int
-
+class LatitudeField(StrictFloatField):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_value=-self.max_degrees, max_value=self.max_degrees, **kwargs)
-
-    def to_internal_value(self, data: Any) -> float:
-        degrees = super().to_internal_value(data)
-        # NaN passes both range validators, and float() accepts booleans.
-        if math.isnan(degrees) or isinstance(data, bool):
-            self.fail("invalid")
-        return degrees
+        super().__init__(min_value=-MAX_LATITUDE, max_value=MAX_LATITUDE, **kwargs)
 
 
-class LatitudeField(CoordinateField):
-    max_degrees = MAX_LATITUDE
-
-
-class LongitudeField(CoordinateField):
-    max_degrees = 180
+class LongitudeField(StrictFloatField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-180, max_value=180, **kwargs)

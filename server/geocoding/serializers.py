@@ -1,18 +1,17 @@
 from rest_framework import serializers
 
+from core.fields import SearchTextField
 from geocoding.fields import LatitudeField, LongitudeField
 from geocoding.results import ResultType
 
-MAX_SEARCH_LENGTH = 200
-
 
 class SearchQuerySerializer(serializers.Serializer):
-    q = serializers.CharField(max_length=MAX_SEARCH_LENGTH, allow_blank=True)
+    q = SearchTextField()
     lat = LatitudeField(required=False, help_text="With `lng`, prefers results near this point.")
     lng = LongitudeField(required=False)
 
 
-class ReverseQuerySerializer(serializers.Serializer):
+class PointInputSerializer(serializers.Serializer):
     lat = LatitudeField()
     lng = LongitudeField()
 

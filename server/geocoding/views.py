@@ -8,7 +8,7 @@ from geocoding.reverse import reverse_geocode
 from geocoding.search.engine import search_index
 from geocoding.serializers import (
     GeoResultListSerializer,
-    ReverseQuerySerializer,
+    PointInputSerializer,
     SearchQuerySerializer,
 )
 from geocoding.spatial import Point
@@ -28,7 +28,7 @@ class SearchView(APIView):
 class ReverseView(APIView):
     throttle_scope = "search"
 
-    @extend_schema(parameters=[ReverseQuerySerializer], responses=GeoResultListSerializer)
+    @extend_schema(parameters=[PointInputSerializer], responses=GeoResultListSerializer)
     def get(self, request: Request) -> Response:
-        results = reverse_geocode(Point(**validate_query(request, ReverseQuerySerializer)))
+        results = reverse_geocode(Point(**validate_query(request, PointInputSerializer)))
         return Response(GeoResultListSerializer({"results": results}).data)

@@ -1,6 +1,4 @@
 from django.contrib import admin
-from django.db.models import Model
-from django.http import HttpRequest
 
 from core.row_actions import RowAction, RowActionAdmin
 from listings.models import ClaimStatus, ListingClaim
@@ -37,12 +35,9 @@ class ListingClaimAdmin(RowActionAdmin):
         ),
     )
 
-    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
-
     @admin.display(description="City")
     def format_locality(self, claim: ListingClaim) -> str:
-        return f"{claim.property.city}, {claim.property.region} {claim.property.postcode}"
+        return claim.property.format_locality()
 
     @admin.display(description="Licence")
     def format_licence(self, claim: ListingClaim) -> str:

@@ -1,20 +1,23 @@
 from uuid import UUID
 
+from django.shortcuts import get_object_or_404
+
 from accounts.models import AgentProfile, User
 from listings.models import ClaimStatus, ListingClaim
-
-
-def is_verified_agent(user: User) -> bool:
-    return hasattr(user, "agent_profile") and user.agent_profile.verified
 
 
 def has_approved_claim(*, user: User, property_id: UUID) -> bool:
     return user.claims.filter(property=property_id, status=ClaimStatus.APPROVED).exists()
 
 
-def is_listing_agent(*, user: User, property_id: UUID) -> bool:
-    """Return whether `user` may act for the listing: a claim grants nothing while unverified."""
-    return is_verified_agent(user) and has_approved_claim(user=user, property_id=property_id)
+def get_approved_claim(*, user: User, property_id: UUID | None) -> ListingClaim:
+    """Return `user`'s approved claim, or raise Http404. It grants nothing while unverified."""
+    return get_object_or_404(
+        user.claims.select_related("property"),
+        property=property_id,
+        status=ClaimStatus.APPROVED,
+        agent__agent_profile__verified=True,
+    )
 
 
 def find_listing_agent(*, property_id: UUID) -> AgentProfile | None:

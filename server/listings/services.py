@@ -6,17 +6,12 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import User
-from core.errors import ConflictError, ForbiddenError
+from accounts.permissions import require_verified_agent
+from core.errors import ConflictError
 from core.mail import enqueue_mail
 from listings.models import ClaimStatus, ListingClaim
-from listings.selectors import is_verified_agent
 from live_updates.events import EventType, publish_event
 from properties.locks import lock_property
-
-
-def require_verified_agent(user: User) -> None:
-    if not is_verified_agent(user):
-        raise ForbiddenError("agent_unverified", "The agent's licence is not verified.")
 
 
 @transaction.atomic

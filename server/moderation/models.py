@@ -5,7 +5,8 @@ from django.db.models import F, Q
 from django.utils import timezone
 
 from accounts.models import User
-from reviews.models import Review, get_public_name
+from accounts.public_names import get_public_name
+from reviews.models import Review
 
 
 class ReportReason(models.TextChoices):

@@ -79,8 +79,7 @@ class OpinionRequest(models.Model):
         ]
 
     def __str__(self) -> str:
-        # The admin prints this under a user's name when it lists the rows that a deletion removes.
-        return "Opinion request"
+        return f"Opinion request {self.id}"
 
     def get_current_status(self) -> str:
         """Return `status`, corrected for an expiry that the periodic task has not stored yet."""

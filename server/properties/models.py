@@ -35,6 +35,11 @@ class Property(models.Model):
     def __str__(self) -> str:
         return f"{self.address} #{self.unit}" if self.unit else self.address
 
+    def format_locality(self) -> str:
+        """Return "San Francisco, CA 94117", without the parts that are unknown."""
+        region_and_postcode = f"{self.region} {self.postcode}".strip()
+        return ", ".join(part for part in (self.city, region_and_postcode) if part)
+
 
 class MapCell(models.Model):
     """Counts the reviewed properties in one Web Mercator tile. The sums give their centroid."""

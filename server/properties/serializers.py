@@ -1,8 +1,8 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from geocoding.fields import LatitudeField, LongitudeField
 from geocoding.resolution import MAX_ADDRESS_LENGTH, MAX_UNIT_LENGTH
+from geocoding.serializers import PointInputSerializer
 from geocoding.spatial import MAX_LATITUDE, BoundingBox
 from properties.models import Property
 from properties.selectors import PropertyOrder, get_public_rank
@@ -69,11 +69,6 @@ class MapClusterSerializer(serializers.Serializer):
 class MapContentSerializer(serializers.Serializer):
     pins = MapPinSerializer(many=True)
     clusters = MapClusterSerializer(many=True)
-
-
-class PointInputSerializer(serializers.Serializer):
-    lat = LatitudeField()
-    lng = LongitudeField()
 
 
 class PropertyInputSerializer(PointInputSerializer):

@@ -8,6 +8,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from core.validation import validate_body, validate_query
+from geocoding.serializers import PointInputSerializer
 from geocoding.spatial import Point
 from properties.map_content import get_map_content
 from properties.models import Property
@@ -18,7 +19,6 @@ from properties.serializers import (
     MapContentSerializer,
     MapQuerySerializer,
     NearbyQuerySerializer,
-    PointInputSerializer,
     PropertyDetailSerializer,
     PropertyInputSerializer,
     PropertySerializer,

@@ -9,6 +9,7 @@ from django.db.models.lookups import Range
 from django.utils import timezone
 
 from accounts.models import AgentProfile, Role, User
+from accounts.public_names import get_public_name
 from core.scores import MAX_SCORE, MIN_SCORE, SCORE_CATEGORIES
 from listings.models import ClaimStatus, ListingClaim
 from properties.models import Property
@@ -19,13 +20,6 @@ MAX_ANSWER_LENGTH = 2000
 # An item is one positive or one concern.
 MAX_ITEM_COUNT = 20
 MAX_ITEM_LENGTH = 300
-
-
-def get_public_name(user: User | None) -> str:
-    """Return the name that readers see. `user` is None once the account is deleted."""
-    if user is None:
-        return "Former user"
-    return "Guest" if user.is_guest else user.display_name
 
 
 class ReviewStatus(models.TextChoices):

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from django.db.models import Case, F, Func, IntegerField, OuterRef, QuerySet, Subquery, When
+from django.db.models import Case, F, OuterRef, QuerySet, When
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
+from core.expressions import build_count_subquery
 from listings.models import ClaimStatus, ListingClaim
 from reviews.models import Concern, Review
 
@@ -25,12 +26,8 @@ def list_unanswered_concerns(agent: User) -> QuerySet[Concern]:
 
 def list_listings(agent: User) -> QuerySet[ListingClaim]:
     """Return `agent`'s unreleased claims, each annotated with `unanswered_count`."""
-    concern_count = Subquery(
-        _filter_unanswered_concerns(agent)
-        .filter(review__property=OuterRef("property"))
-        .order_by()
-        .values(count=Func("id", function="COUNT", output_field=IntegerField()))
-    )
+    concerns = _filter_unanswered_concerns(agent).filter(review__property=OuterRef("property"))
+    concern_count = build_count_subquery(concerns)
     return (
         agent.claims.exclude(status=ClaimStatus.RELEASED)
         .annotate(

@@ -5,7 +5,6 @@ from rest_framework import serializers
 from accounts.authentication import get_request_user
 from accounts.models import Role, User
 from core.scores import MAX_SCORE, MIN_SCORE
-from listings.selectors import is_verified_agent
 from listings.serializers import AgentBylineSerializer, ClaimSerializer
 from properties.serializers import PropertySerializer
 from reviews.models import Concern, Review, ReviewStatus
@@ -58,7 +57,7 @@ class ConcernSerializer(ViewerSerializer):
         viewer = self.get_viewer()
         return (
             concern.review.listing_agent_id == viewer.id
-            and is_verified_agent(viewer)
+            and viewer.is_verified_agent
             and concern.accepts_answer_from(viewer)
         )
 

@@ -6,10 +6,10 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import Role, User
+from accounts.permissions import require_verified_agent
 from accounts.quotas import DailyQuota
 from core.errors import ConflictError, ForbiddenError
 from listings.selectors import has_approved_claim
-from listings.services import require_verified_agent
 from properties.locks import lock_property
 from reviews.content import ReviewContent, read_content, save_content
 from reviews.events import publish_review_events
@@ -93,7 +93,7 @@ def answer_concern(*, agent: User, concern_id: UUID, answer: str) -> Concern:
 
 
 def _get_author_role(author: User) -> str:
-    return Role.AGENT if hasattr(author, "agent_profile") else author.role
+    return Role.AGENT if author.is_agent else author.role
 
 
 def _refuse_listing_agent(author: User, property_id: UUID) -> None:

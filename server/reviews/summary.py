@@ -1,12 +1,10 @@
-from django.db.models import Avg, Count, DecimalField
-from django.db.models.functions import Cast
+from django.db.models import Avg, Count
 
+from core.expressions import build_category_means
 from core.scores import SCORE_CATEGORIES, round_score
 from properties.models import Property
 from properties.review_summary import save_review_summary
 from reviews.models import Review
-
-SCORE_FIELD: DecimalField = DecimalField(max_digits=2, decimal_places=1)
 
 
 def refresh_review_summary(*, locked_property: Property) -> None:
@@ -15,7 +13,7 @@ def refresh_review_summary(*, locked_property: Property) -> None:
     totals = reviews.aggregate(
         review_count=Count("id"),
         avg_score=Avg("computed_score"),
-        **{name: Avg(Cast(f"scores__{name}", SCORE_FIELD)) for name in SCORE_CATEGORIES},
+        **build_category_means("scores"),
     )
     if totals["review_count"] == 0:
         avg_score = category_averages = None

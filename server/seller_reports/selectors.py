@@ -7,13 +7,10 @@ from decimal import Decimal
 from itertools import accumulate
 from uuid import UUID
 
-from django.db.models import Avg, Count, DecimalField
-from django.db.models.functions import Cast
-from django.shortcuts import get_object_or_404
+from django.db.models import Avg, Count
 
-from accounts.models import User
+from core.expressions import build_category_means
 from core.scores import SCORE_CATEGORIES, round_score
-from listings.models import ClaimStatus, ListingClaim
 from properties.models import Property
 from properties.selectors import PropertyOrder, get_public_rank, list_nearby_properties
 from reviews.models import Concern, Review
@@ -62,16 +59,6 @@ class SellerReport:
     answered_concern_count: int
 
 
-def get_approved_claim(*, user: User, property_id: UUID | None) -> ListingClaim:
-    """Return the claim that makes `user` the listing agent of `property_id`, or raise Http404."""
-    return get_object_or_404(
-        user.claims.select_related("property"),
-        property=property_id,
-        status=ClaimStatus.APPROVED,
-        agent__agent_profile__verified=True,
-    )
-
-
 def build_seller_report(listing: Property) -> SellerReport:
     reviews = list(
         Review.objects.filter_published()
@@ -86,7 +73,7 @@ def build_seller_report(listing: Property) -> SellerReport:
     nearby = nearby_properties.exclude(pk=listing.pk).aggregate(
         property_count=Count("*"),
         overall=Avg("avg_score"),
-        **{name: _build_category_mean(name) for name in SCORE_CATEGORIES},
+        **build_category_means("category_averages"),
     )
 
     return SellerReport(
@@ -103,10 +90,6 @@ def build_seller_report(listing: Property) -> SellerReport:
         concerns=concerns,
         answered_concern_count=sum(concern.answer is not None for concern in concerns),
     )
-
-
-def _build_category_mean(category: str) -> Avg:
-    return Avg(Cast(f"category_averages__{category}", DecimalField(max_digits=2, decimal_places=1)))
 
 
 def _compare_scores(score: Decimal | float | None, nearby_mean: Decimal | None) -> ScoreComparison:

@@ -6,7 +6,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
-from seller_reports.selectors import build_seller_report, get_approved_claim
+from listings.selectors import get_approved_claim
+from seller_reports.selectors import build_seller_report
 from seller_reports.serializers import SellerReportSerializer
 
 

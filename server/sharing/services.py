@@ -10,9 +10,9 @@ from django.utils import timezone
 
 from accounts.locks import lock_user
 from accounts.models import User
+from listings.selectors import get_approved_claim
 from properties.models import Property
 from reviews.models import Review
-from seller_reports.selectors import get_approved_claim
 from sharing.models import PRIVATE_TARGET_TYPES, VISIT_TARGET_TYPES, ShareLink, TargetType
 from sharing.selectors import get_own_links
 from visits.models import Visit

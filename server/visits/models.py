@@ -1,5 +1,4 @@
 import uuid
-from functools import cached_property
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -79,12 +78,6 @@ class Visit(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
-
-    @cached_property
-    def cover_photo(self) -> "Photo | None":
-        photos = list(self.photos.all())
-        chosen_photos = [photo for photo in photos if photo.id == self.cover_photo_id]
-        return next(iter(chosen_photos or photos), None)
 
 
 class Photo(models.Model):

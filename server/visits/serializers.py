@@ -1,19 +1,14 @@
-import math
 import re
 
 from django.core.files.uploadedfile import UploadedFile
 from django.utils import timezone
 from rest_framework import serializers
 
+from core.fields import StrictFloatField
 from core.scores import MAX_SCORE, MIN_SCORE
 from properties.serializers import PropertySerializer
 from visits.fields import CommaSeparatedIdsField, OfflineTextField
-from visits.models import (
-    MAX_CAPTION_LENGTH,
-    MAX_NOTE_LENGTH,
-    Room,
-    VisitStatus,
-)
+from visits.models import MAX_CAPTION_LENGTH, MAX_NOTE_LENGTH, Room, VisitStatus
 from visits.parsers import refuse_oversized_photo
 from visits.photo_files import PhotoSize
 
@@ -41,9 +36,7 @@ class VisitScoresSerializer(serializers.Serializer):
 class ListingAttributesSerializer(serializers.Serializer):
     price = build_quantity_field(1_000_000_000)
     bedroom_count = build_quantity_field(99)
-    bathroom_count = serializers.FloatField(
-        min_value=0, max_value=99, allow_null=True, default=None
-    )
+    bathroom_count = StrictFloatField(min_value=0, max_value=99, allow_null=True, default=None)
     square_feet = build_quantity_field(1_000_000)
     monthly_hoa_dues = build_quantity_field(100_000)
     url = serializers.CharField()
@@ -51,12 +44,6 @@ class ListingAttributesSerializer(serializers.Serializer):
 
 class ListingAttributesInputSerializer(ListingAttributesSerializer):
     url = serializers.RegexField(LISTING_URL_PATTERN, max_length=2000, allow_blank=True, default="")
-
-    def validate_bathroom_count(self, count: float | None) -> float | None:
-        # NaN passes both range validators.
-        if count is not None and math.isnan(count):
-            raise serializers.ValidationError("A valid number is required.", code="invalid")
-        return count
 
 
 class PhotoSerializer(serializers.Serializer):

@@ -6,12 +6,11 @@ from django.db import transaction
 
 from accounts.locks import lock_user
 from accounts.models import AgentProfile, CodePurpose, Role, User
+from accounts.public_names import GUEST_NAME
 from accounts.quotas import DailyQuota
 from accounts.services.codes import build_code_error, redeem_code
 from accounts.tokens import Credentials, issue_credentials, start_session
 from core.errors import ConflictError
-
-GUEST_DISPLAY_NAME = "Guest"
 
 
 @transaction.atomic
@@ -19,7 +18,7 @@ def create_guest(*, client_ip: str) -> Credentials:
     DailyQuota(
         name="guest_session_limit", subject=client_ip, limit=settings.GUEST_SESSIONS_PER_IP_PER_DAY
     ).consume()
-    return start_session(user=User.objects.create(display_name=GUEST_DISPLAY_NAME, role=Role.GUEST))
+    return start_session(user=User.objects.create(display_name=GUEST_NAME, role=Role.GUEST))
 
 
 def register_user(*, email: str, code: str, **details: Any) -> Credentials:

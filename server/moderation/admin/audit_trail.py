@@ -2,28 +2,18 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.admin.models import LogEntry
-from django.db.models import Model
 from django.http import HttpRequest, HttpResponse
 from django.utils.html import format_html
 
+from core.read_only_admin import ReadOnlyAdmin
 
-class LogEntryAdmin(admin.ModelAdmin):
-    """The audit trail. Nobody can change it here, not even a superuser."""
 
+class LogEntryAdmin(ReadOnlyAdmin):
     list_display = ("action_time", "user", "format_action", "render_target")
     list_display_links = None
     list_filter = ("action_time", ("user", admin.RelatedOnlyFieldListFilter))
     list_select_related = ("user", "content_type")
     search_fields = ("object_repr", "change_message")
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
         return super().changelist_view(request, {"title": "Audit trail"})

@@ -2,7 +2,7 @@ from collections import Counter
 from typing import Any
 
 from django.contrib import admin
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils.text import Truncator
 
@@ -115,9 +115,6 @@ class ReviewAdmin(RowActionAdmin):
             .select_related("property", "author")
             .prefetch_related("reports")
         )
-
-    def has_change_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
-        return False
 
     @admin.display(description="Author")
     def format_author(self, review: Review) -> str:

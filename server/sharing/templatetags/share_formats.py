@@ -6,16 +6,8 @@ from typing import Any
 from django import template
 
 from core.scores import MAX_SCORE, MIN_SCORE, SCORE_CATEGORIES
-from properties.models import Property
 
 register = template.Library()
-
-
-@register.filter
-def format_locality(home: Property) -> str:
-    """Return "San Francisco, CA 94117", without the parts that are unknown."""
-    region_and_postcode = f"{home.region} {home.postcode}".strip()
-    return ", ".join(part for part in (home.city, region_and_postcode) if part)
 
 
 @register.filter

@@ -1,5 +1,4 @@
 {% extends "sharing/base.html" %}
-{% load share_formats %}
 
 {% block title %}Reviews of {{ property }}{% endblock %}
 
@@ -9,7 +8,7 @@
       <p class="badge badge-rating">#{{ public_rank.rank }} of {{ public_rank.property_count }} reviewed nearby</p>
     {% endif %}
     <h1>{{ property }}</h1>
-    <p class="lead">{{ property|format_locality }}</p>
+    <p class="lead">{{ property.format_locality }}</p>
   </header>
 
   <div class="columns">

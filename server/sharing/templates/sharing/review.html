@@ -1,5 +1,4 @@
 {% extends "sharing/base.html" %}
-{% load share_formats %}
 
 {% block title %}{{ review.property }}, reviewed by {{ review.get_author_name }}{% endblock %}
 
@@ -7,7 +6,7 @@
   <header class="page-header">
     <p class="badge badge-rating">Review</p>
     <h1>{{ review.property }}</h1>
-    <p class="lead">{{ review.property|format_locality }}</p>
+    <p class="lead">{{ review.property.format_locality }}</p>
   </header>
 
   <div class="columns">

@@ -13,7 +13,7 @@
     <header class="page-header">
       <p class="badge badge-accent">Seller report · {% now "F j, Y" %}</p>
       <h1>{{ report.property }}</h1>
-      <p class="lead">{{ report.property|format_locality }}</p>
+      <p class="lead">{{ report.property.format_locality }}</p>
     </header>
     <div class="row">
       <span class="avatar" aria-hidden="true">{{ profile.user.display_name|format_initials }}</span>

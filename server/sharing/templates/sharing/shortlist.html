@@ -1,5 +1,5 @@
 {% extends "sharing/base.html" %}
-{% load icons share_formats static %}
+{% load icons static %}
 
 {% block title %}A shortlist of {{ visits|length }} home{{ visits|pluralize }}{% endblock %}
 
@@ -30,7 +30,7 @@
           <div class="row">
             <div class="row-body">
               <h2>{{ visit.property }}</h2>
-              <p class="detail">{{ visit.property|format_locality }}</p>
+              <p class="detail">{{ visit.property.format_locality }}</p>
             </div>
             {% if visit.computed_score %}<p class="large-number">{{ visit.computed_score }}</p>{% endif %}
           </div>

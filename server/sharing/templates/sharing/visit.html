@@ -1,5 +1,5 @@
 {% extends "sharing/base.html" %}
-{% load icons share_formats static %}
+{% load icons static %}
 
 {% block title %}{{ visit.property }}{% endblock %}
 
@@ -17,7 +17,7 @@
     {% endif %}
     <p class="badge badge-accent">Home visit · {{ visit.visited_on|date:"F j, Y" }}</p>
     <h1>{{ visit.property }}</h1>
-    <p class="lead">{{ visit.property|format_locality }}</p>
+    <p class="lead">{{ visit.property.format_locality }}</p>
   </header>
 
   {% if visit.photos %}
