@@ -6,9 +6,9 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.notifications import enqueue_notification_mail
 from accounts.permissions import require_verified_agent
 from core.errors import ConflictError
-from core.mail import enqueue_mail
 from listings.models import ClaimStatus, ListingClaim
 from live_updates.events import EventType, publish_event
 from properties.locks import lock_property
@@ -36,7 +36,7 @@ def approve_claim(*, claim: ListingClaim) -> None:
     if claim.property.claims.filter(status=ClaimStatus.APPROVED).exists():
         raise ConflictError("listing_claimed", "The property already has an approved claim.")
     _set_status(claim, ClaimStatus.APPROVED)
-    _send_decision_mail(claim)
+    _enqueue_decision_mail(claim)
 
 
 @transaction.atomic
@@ -46,7 +46,7 @@ def reject_claim(*, claim: ListingClaim) -> None:
     if claim.status not in {ClaimStatus.PENDING, ClaimStatus.APPROVED}:
         raise ConflictError("claim_decided", f"The claim is already {claim.status}.")
     _set_status(claim, ClaimStatus.REJECTED)
-    _send_decision_mail(claim)
+    _enqueue_decision_mail(claim)
 
 
 @transaction.atomic
@@ -68,11 +68,10 @@ def _set_status(claim: ListingClaim, status: ClaimStatus) -> None:
     publish_event(event_type=EventType.REVIEWS, user_ids=[claim.agent_id])
 
 
-def _send_decision_mail(claim: ListingClaim) -> None:
-    if claim.agent.email and claim.agent.wants_notification_mail:
-        enqueue_mail(
-            recipient=claim.agent.email,
-            subject=f"Your listing claim was {claim.status}",
-            template_name=f"listings/claim_{claim.status}.txt",
-            context={"claim": claim, "contact_email": settings.CONTACT_EMAIL},
-        )
+def _enqueue_decision_mail(claim: ListingClaim) -> None:
+    enqueue_notification_mail(
+        user=claim.agent,
+        subject=f"Your listing claim was {claim.status}",
+        template_name=f"listings/mail/claim_{claim.status}.txt",
+        context={"claim": claim, "contact_email": settings.CONTACT_EMAIL},
+    )

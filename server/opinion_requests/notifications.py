@@ -1,5 +1,5 @@
 from accounts.models import User
-from core.mail import enqueue_mail
+from accounts.notifications import enqueue_notification_mail
 from live_updates.events import EventType, publish_event
 from opinion_requests.models import OpinionRequest
 from opinion_requests.selectors import list_recipients
@@ -14,21 +14,19 @@ def publish_request_change(request: OpinionRequest) -> None:
 def enqueue_request_mail(request: OpinionRequest) -> None:
     # The template gets plain values and not `request`, so it has no path to the buyer.
     context = {"address": str(request.property), "is_direct": request.is_direct}
-    recipients = list_recipients(request).filter(user__wants_notification_mail=True)
-    for email in recipients.values_list("user__email", flat=True):
-        enqueue_mail(
-            recipient=str(email),
+    for agent in list_recipients(request).select_related("user"):
+        enqueue_notification_mail(
+            user=agent.user,
             subject="A buyer would like your opinion",
-            template_name="opinion_requests/request_mail.txt",
+            template_name="opinion_requests/mail/request_received.txt",
             context=context,
         )
 
 
 def enqueue_answer_mail(request: OpinionRequest, author: User) -> None:
-    if request.buyer.wants_notification_mail:
-        enqueue_mail(
-            recipient=str(request.buyer.email),
-            subject="An agent answered your question",
-            template_name="opinion_requests/answer_mail.txt",
-            context={"address": str(request.property), "agent_name": author.display_name},
-        )
+    enqueue_notification_mail(
+        user=request.buyer,
+        subject="An agent answered your question",
+        template_name="opinion_requests/mail/request_answered.txt",
+        context={"address": str(request.property), "agent_name": author.display_name},
+    )

@@ -40,6 +40,26 @@ def test_markup_in_an_address_stays_text(agent, mailoutbox):
     assert "1 <b>O'Farrell</b> St" in mailoutbox[0].body
 
 
+def test_answer_mail_is_plain_text_without_escaping(mailoutbox):
+    agent = AgentFactory(display_name="<b>O'Neil</b> & Co")
+
+    post_answer(agent, OpinionRequestFactory(property__address="1 Page St"))
+
+    [mail] = mailoutbox
+    assert mail.message().get_content_type() == "text/plain"
+    assert mail.body == (
+        "<b>O'Neil</b> & Co answered your question about 1 Page St.\n\n"
+        "Open Porchnote to read the answer. The agent was not told who asked.\n\n"
+        'To stop these emails, turn off "Email notifications" in the Account tab.\n'
+    )
+
+
+def test_suspended_buyer_gets_no_answer_mail(agent, mailoutbox):
+    post_answer(agent, OpinionRequestFactory(buyer__is_active=False))
+
+    assert mailoutbox == []
+
+
 def test_repeated_task_sends_one_mail(agent, mailoutbox):
     request_id = post_request(BuyerFactory(), PropertyFactory()).json()["id"]
 
