@@ -1,11 +1,16 @@
 import resource
 import sys
+from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
 import pytest
 from channels.layers import get_channel_layer
 from django.core.cache import cache
+from django.utils import timezone
+
+from accounts.tests.clients import create_client
+from accounts.tests.factories import BuyerFactory, GuestFactory
 
 MAX_TEST_MEMORY_BYTES = 512 * 1024 * 1024
 
@@ -33,6 +38,37 @@ def isolate_media_directory(settings, tmp_path):
 @pytest.fixture(autouse=True)
 def reset_throttles():
     cache.clear()
+
+
+@pytest.fixture
+def buyer(db):
+    return BuyerFactory()
+
+
+@pytest.fixture
+def buyer_client(buyer):
+    return create_client(buyer)
+
+
+@pytest.fixture
+def guest_client(db):
+    return create_client(GuestFactory())
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda **duration: time_machine.move_to(timezone.now() + timedelta(**duration))
+
+
+@pytest.fixture
+def list_stored_files(settings):
+    return lambda: sorted(path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file())
+
+
+@pytest.fixture
+def run_commit_callbacks(django_capture_on_commit_callbacks):
+    """A context manager that sends the mail, events and tasks that wait for a commit."""
+    return lambda: django_capture_on_commit_callbacks(execute=True)
 
 
 @pytest.fixture

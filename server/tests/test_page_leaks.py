@@ -1,6 +1,6 @@
 import pytest
 
-from sharing.tests.links import request_link
+from sharing.tests.calls import request_link
 from tests.support.crawler import crawl_pages, find_markers_by_path
 
 pytestmark = pytest.mark.django_db

@@ -9,10 +9,10 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from hypothesis import example, given
 from hypothesis import strategies as st
 
+from core.tests.responses import get_field_error_codes
 from tests.support.calls import roll_back_changes, send_field_value
 from tests.support.fuzzing import build_fuzz_settings
 from tests.support.sample_inputs import PHOTO_CONTENT
-from visits.tests.requests import get_error_codes
 
 pytestmark = pytest.mark.django_db
 
@@ -61,7 +61,7 @@ def test_png_with_oversized_compressed_text_is_refused(dataset):
 
     response = upload_file(dataset, encode_png(1, row_count=1, extra_chunk=text_chunk))
 
-    assert get_error_codes(response) == {"file": "invalid_image"}
+    assert get_field_error_codes(response) == {"file": "invalid_image"}
 
 
 @pytest.mark.filterwarnings("ignore::UserWarning:PIL")

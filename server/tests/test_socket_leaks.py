@@ -1,17 +1,15 @@
 import pytest
 from asgiref.sync import async_to_sync, sync_to_async
-from channels.testing import WebsocketCommunicator
 from django.test import TestCase
 
 from accounts.tokens import start_session
-from config.asgi import application
 from live_updates.events import EventType, publish_event
+from live_updates.tests.sockets import TIMEOUT_SECONDS, open_ready_socket
 from tests.access_table import WRITE_OPERATIONS
 from tests.support.outcomes import record_outcome
 
 pytestmark = pytest.mark.django_db
 
-TIMEOUT_SECONDS = 20
 # No action by the owner sends this event to another user, so it marks the end of the frames.
 SENTINEL_EVENT = EventType.ACCOUNT
 
@@ -22,13 +20,9 @@ def keep_connection_open(monkeypatch):
     monkeypatch.setattr("channels.db.close_old_connections", lambda: None)
 
 
-async def open_socket(user):
+async def open_user_socket(user):
     credentials = await sync_to_async(start_session)(user=user)
-    socket = WebsocketCommunicator(application, "/events")
-    await socket.connect(TIMEOUT_SECONDS)
-    await socket.send_to(credentials.access)
-    assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "ready"}
-    return socket
+    return await open_ready_socket(credentials.access)
 
 
 async def drain_socket(socket):
@@ -52,7 +46,7 @@ def send_owner_writes(dataset):
 async def collect_frames(dataset):
     """Map each other viewer to the distinct frames received during all of the owner's writes."""
     other_users = {viewer: user for viewer, user in dataset.users.items() if viewer != "owner"}
-    sockets = {viewer: await open_socket(user) for viewer, user in other_users.items()}
+    sockets = {viewer: await open_user_socket(user) for viewer, user in other_users.items()}
     await send_owner_writes(dataset)
     return {viewer: await drain_socket(socket) for viewer, socket in sockets.items()}
 

@@ -5,6 +5,7 @@ from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
 from accounts.tokens import start_session
 from agents.services import follow_agent
+from core.tests.responses import get_refusal
 from reviews.tests.factories import ReviewFactory
 
 pytestmark = pytest.mark.django_db
@@ -49,4 +50,4 @@ def test_followed_agent_loses_one_follower():
 def test_staff_account_is_refused():
     response = create_client(BuyerFactory(is_staff=True)).delete("/account")
 
-    assert (response.status_code, response.json()["code"]) == (403, "staff_account")
+    assert get_refusal(response) == (403, "staff_account")

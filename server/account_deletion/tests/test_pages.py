@@ -15,9 +15,9 @@ def user():
 
 
 @pytest.fixture
-def request_deletion(client, django_capture_on_commit_callbacks):
+def request_deletion(client, run_commit_callbacks):
     def post_email(email):
-        with django_capture_on_commit_callbacks(execute=True):
+        with run_commit_callbacks():
             return client.post("/delete-account", {"email": email})
 
     return post_email

@@ -1,5 +1,6 @@
 import pytest
 from django.db import connection
+from psycopg.sql import SQL, Identifier
 
 from accounts.tests.clients import create_client, create_staff_client
 from accounts.tests.factories import AgentFactory
@@ -13,21 +14,17 @@ from visits.tests.factories import PhotoFactory
 pytestmark = pytest.mark.django_db(transaction=True)
 
 MARKER = "privatemarker"
+ROW_SEARCH_SQL = SQL("SELECT 1 FROM {} AS item WHERE item::text ILIKE %s")
 
 
 def find_tables_containing(text):
     matching_tables = set()
     with connection.cursor() as cursor:
         for table in connection.introspection.table_names():
-            query = f'SELECT 1 FROM "{table}" AS item WHERE item::text ILIKE %s'  # noqa: S608
-            cursor.execute(query, [f"%{text}%"])
+            cursor.execute(ROW_SEARCH_SQL.format(Identifier(table)).as_string(), [f"%{text}%"])
             if cursor.fetchone():
                 matching_tables.add(table)
     return matching_tables
-
-
-def list_files(directory):
-    return {path for path in directory.rglob("*") if path.is_file()}
 
 
 def post_as(user, path, body=None):
@@ -95,12 +92,12 @@ def test_no_row_holds_the_user_id_after_deletion(user):
     assert find_tables_containing(user.id) == set()
 
 
-def test_only_the_files_of_other_users_remain(settings):
+def test_only_the_files_of_other_users_remain(list_stored_files):
     PhotoFactory()
-    expected_files = list_files(settings.MEDIA_ROOT)
+    expected_files = list_stored_files()
     owner = PhotoFactory().visit.user
 
     create_client(owner).delete("/account")
 
     assert len(expected_files) == 2
-    assert list_files(settings.MEDIA_ROOT) == expected_files
+    assert list_stored_files() == expected_files

@@ -1,5 +1,3 @@
-from unittest.mock import patch
-
 import pytest
 from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import Permission
@@ -53,11 +51,11 @@ def test_repeated_action_is_audited_once(client, agent, moderator):
     assert list(entries) == [(moderator.id, str(agent.id), "Verify")]
 
 
-def test_verify_notifies_the_devices_of_the_agent(client, agent):
-    with patch("account_moderation.services.publish_event") as publish_event:
+def test_verify_notifies_the_agents_devices(client, agent, sent_events, run_commit_callbacks):
+    with run_commit_callbacks():
         client.post(build_verify_url(agent))
 
-    publish_event.assert_called_once_with(event_type="account", user_ids=[agent.id])
+    assert sent_events == [("account", agent.id)]
 
 
 def test_action_refuses_get(client, agent):

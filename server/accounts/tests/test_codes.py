@@ -1,8 +1,6 @@
 from collections import Counter
-from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from accounts.models import VerificationCode
 from accounts.tests.clients import create_client
@@ -13,8 +11,8 @@ from accounts.tests.mailed_codes import (
     read_code,
     request_code,
 )
-from accounts.tests.responses import get_field_error_codes
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes, get_refusal
 
 pytestmark = pytest.mark.django_db
 
@@ -78,10 +76,10 @@ def test_code_and_address_are_not_stored():
 
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(9, 201), (10, 400)])
-def test_code_is_valid_for_ten_minutes(time_machine, elapsed_minutes, expected_status):
+def test_code_is_valid_for_ten_minutes(advance_clock, elapsed_minutes, expected_status):
     registration = build_registration()
 
-    time_machine.move_to(timezone.now() + timedelta(minutes=elapsed_minutes))
+    advance_clock(minutes=elapsed_minutes)
 
     assert post_registration(registration).status_code == expected_status
 
@@ -101,7 +99,7 @@ def test_ten_failures_in_a_day_block_a_new_code():
 
     response = post_registration(build_registration())
 
-    assert (response.status_code, response.json()["code"]) == (429, "code_failure_limit")
+    assert get_refusal(response) == (429, "code_failure_limit")
 
 
 def test_code_does_not_confirm_another_address():

@@ -1,13 +1,12 @@
 from collections import Counter
-from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from accounts.models import QuotaUsage
+from accounts.tests.calls import fetch_account
 from accounts.tests.clients import create_client
-from accounts.tests.responses import fetch_account
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_refusal
 
 pytestmark = pytest.mark.django_db
 
@@ -34,7 +33,7 @@ def test_guest_past_the_ip_limit_returns_429():
 
     response = post_guest()
 
-    assert (response.status_code, response.json()["code"]) == (429, "guest_session_limit")
+    assert get_refusal(response) == (429, "guest_session_limit")
 
 
 def test_each_ip_address_has_its_own_limit():
@@ -50,10 +49,10 @@ def test_forwarded_header_does_not_change_the_client_ip():
 
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_status"), [(23, 429), (24, 201)])
-def test_ip_limit_is_a_rolling_24_hours(time_machine, elapsed_hours, expected_status):
+def test_ip_limit_is_a_rolling_24_hours(advance_clock, elapsed_hours, expected_status):
     post_guest()
 
-    time_machine.move_to(timezone.now() + timedelta(hours=elapsed_hours))
+    advance_clock(hours=elapsed_hours)
 
     assert post_guest().status_code == expected_status
 

@@ -3,7 +3,7 @@ import pytest
 from accounts.tests.clients import create_client
 from accounts.tests.factories import PASSWORD, BuyerFactory
 from accounts.tests.mailed_codes import read_code, request_code
-from accounts.tests.responses import get_field_error_codes
+from core.tests.responses import get_field_error_codes, get_refusal
 
 pytestmark = pytest.mark.django_db
 
@@ -39,7 +39,7 @@ def test_wrong_password_is_the_same_field_error_for_any_address(email):
 def test_suspended_user_with_the_right_password_is_told():
     response = post_login(BuyerFactory(is_active=False).email)
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_suspended")
+    assert get_refusal(response) == (403, "account_suspended")
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
-from accounts.tests.responses import get_field_error_codes
+from core.tests.responses import get_field_error_codes, get_refusal
 
 pytestmark = pytest.mark.django_db
 
@@ -22,13 +22,13 @@ def test_change_is_stored(field_name, value):
 def test_guest_cannot_edit_the_account():
     response = create_client(GuestFactory()).patch("/account", {"role": "buyer"})
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_required")
+    assert get_refusal(response) == (403, "account_required")
 
 
 def test_agent_role_requires_a_profile():
     response = create_client(BuyerFactory()).patch("/account", {"role": "agent"})
 
-    assert (response.status_code, response.json()["code"]) == (403, "agent_required")
+    assert get_refusal(response) == (403, "agent_required")
 
 
 def test_buyer_adds_the_agent_role():

@@ -1,9 +1,10 @@
 import pytest
 
+from accounts.tests.calls import fetch_account
 from accounts.tests.clients import create_client
 from accounts.tests.factories import PASSWORD, GuestFactory
 from accounts.tests.mailed_codes import build_registration
-from accounts.tests.responses import fetch_account, get_field_error_codes
+from core.tests.responses import get_field_error_codes, get_refusal
 
 pytestmark = pytest.mark.django_db
 
@@ -90,4 +91,4 @@ def test_repeated_upgrade_returns_409():
 
     response = client.post("/auth/upgrade", registration)
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_upgraded")
+    assert get_refusal(response) == (409, "already_upgraded")

@@ -1,23 +1,15 @@
-from datetime import timedelta
-
 import pytest
-from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.models import DeviceSession, QuotaUsage, VerificationCode
 from accounts.tasks import delete_expired_auth_records
+from accounts.tests.calls import fetch_account
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
 from accounts.tests.mailed_codes import request_code
-from accounts.tests.responses import fetch_account
 from accounts.tokens import start_session
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def advance_clock(time_machine):
-    return lambda **duration: time_machine.move_to(timezone.now() + timedelta(**duration))
 
 
 def post_refresh(token):

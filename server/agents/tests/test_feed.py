@@ -13,11 +13,6 @@ pytestmark = pytest.mark.django_db
 START_TIME = datetime(2026, 1, 1, tzinfo=UTC)
 
 
-@pytest.fixture
-def buyer():
-    return BuyerFactory()
-
-
 def create_followed_agent(follower):
     agent = AgentFactory()
     follow_agent(follower=follower, agent_id=agent.id)

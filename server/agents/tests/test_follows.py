@@ -7,6 +7,7 @@ from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
 from agents.services import follow_agent, remove_follows
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_refusal
 
 pytestmark = pytest.mark.django_db
 
@@ -51,7 +52,7 @@ def test_unverified_agent_can_be_followed():
 def test_guest_cannot_follow():
     response = post_follow(create_client(GuestFactory()), AgentFactory())
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_required")
+    assert get_refusal(response) == (403, "account_required")
 
 
 def test_agent_cannot_follow_self():
@@ -59,7 +60,7 @@ def test_agent_cannot_follow_self():
 
     response = post_follow(create_client(agent), agent)
 
-    assert (response.status_code, response.json()["code"]) == (403, "cannot_follow_self")
+    assert get_refusal(response) == (403, "cannot_follow_self")
 
 
 @pytest.mark.parametrize(

@@ -3,6 +3,7 @@ import pytest
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory
 from agents.services import follow_agent
+from core.tests.responses import get_refusal
 from reviews.tests.factories import ReviewFactory
 
 pytestmark = pytest.mark.django_db
@@ -69,7 +70,7 @@ def test_own_reviews_are_listed_most_read_first(agent):
 def test_buyer_has_no_stats(path):
     response = create_client(BuyerFactory()).get(path)
 
-    assert (response.status_code, response.json()["code"]) == (403, "agent_required")
+    assert get_refusal(response) == (403, "agent_required")
 
 
 @pytest.mark.parametrize("path", ["/stats", "/stats/reviews"])

@@ -1,18 +1,10 @@
 import pytest
 
-from accounts.tests.clients import create_client
-from accounts.tests.factories import BuyerFactory
-
 
 @pytest.fixture
-def api_client(db):
-    return create_client(BuyerFactory())
-
-
-@pytest.fixture
-def search_results(api_client):
+def search_results(buyer_client):
     def get_results(text, **center):
-        return api_client.get("/geo/search", {"q": text, **center}).json()["results"]
+        return buyer_client.get("/geo/search", {"q": text, **center}).json()["results"]
 
     return get_results
 

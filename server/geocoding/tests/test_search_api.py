@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.tests.clients import create_client
+from core.tests.responses import get_field_error_codes
 from geocoding.tests.factories import create_addresses
 
 
@@ -29,10 +30,10 @@ def test_text_without_an_address_gives_no_results(search_results, text):
     assert search_results(text, lat=37.77, lng=-122.447) == []
 
 
-def test_text_over_200_characters_returns_400(api_client):
-    response = api_client.get("/geo/search", {"q": "a" * 201})
+def test_text_over_200_characters_returns_400(buyer_client):
+    response = buyer_client.get("/geo/search", {"q": "a" * 201})
 
-    assert response.json()["fieldErrors"]["q"][0]["code"] == "max_length"
+    assert get_field_error_codes(response) == {"q": "max_length"}
 
 
 @pytest.mark.parametrize("path", ["/geo/search?q=a", "/geo/reverse?lat=1&lng=1"])

@@ -2,6 +2,7 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
+from core.tests.responses import get_refusal
 from listings.tests.factories import ListingClaimFactory
 from properties.tests.factories import PropertyFactory
 
@@ -25,13 +26,13 @@ def test_new_claim_is_pending():
 def test_buyer_cannot_claim():
     response = post_claim(BuyerFactory(), PropertyFactory())
 
-    assert (response.status_code, response.json()["code"]) == (403, "agent_required")
+    assert get_refusal(response) == (403, "agent_required")
 
 
 def test_unverified_agent_cannot_claim():
     response = post_claim(AgentFactory(agent_profile__verified=False), PropertyFactory())
 
-    assert (response.status_code, response.json()["code"]) == (403, "agent_unverified")
+    assert get_refusal(response) == (403, "agent_unverified")
 
 
 @pytest.mark.parametrize(

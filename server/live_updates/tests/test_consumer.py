@@ -2,18 +2,16 @@ from datetime import timedelta
 
 import pytest
 from channels.db import database_sync_to_async
-from channels.testing import WebsocketCommunicator
 from django.db import connections
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.tests.factories import BuyerFactory
 from accounts.tokens import start_session
-from config.asgi import application
 from live_updates.events import EventType, publish_event
+from live_updates.tests.sockets import TIMEOUT_SECONDS, open_ready_socket, open_socket
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-TIMEOUT_SECONDS = 20
 UNAUTHORIZED_CLOSE = {"type": "websocket.close", "code": 4401}
 
 publish_event_async = database_sync_to_async(publish_event)
@@ -33,20 +31,6 @@ def credentials():
 @pytest.fixture
 def other_user():
     return BuyerFactory()
-
-
-async def open_socket(access_token=None):
-    socket = WebsocketCommunicator(application, "/events")
-    await socket.connect(TIMEOUT_SECONDS)
-    if access_token:
-        await socket.send_to(access_token)
-    return socket
-
-
-async def open_ready_socket(access_token):
-    socket = await open_socket(access_token)
-    assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "ready"}
-    return socket
 
 
 async def test_event_carries_only_its_type(credentials):

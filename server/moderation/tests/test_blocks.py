@@ -2,8 +2,9 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory, GuestFactory
+from core.tests.responses import get_refusal
 from listings.tests.factories import ListingClaimFactory
-from reviews.tests.calls import get_refusal, get_review, list_results
+from reviews.tests.calls import get_review, list_results
 from reviews.tests.factories import ConcernFactory, ReviewFactory
 
 pytestmark = pytest.mark.django_db

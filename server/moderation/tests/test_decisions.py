@@ -2,8 +2,9 @@ import pytest
 
 from accounts.tests.clients import create_staff_client
 from accounts.tests.factories import BuyerFactory
+from core.tests.responses import get_refusal
 from moderation.tests.calls import add_reports, post_report
-from reviews.tests.calls import get_refusal, get_review, get_summary, publish_review
+from reviews.tests.calls import get_review, get_summary, publish_review
 
 pytestmark = pytest.mark.django_db
 

@@ -5,8 +5,9 @@ import pytest
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory, GuestFactory
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes, get_refusal
 from moderation.tests.calls import add_reports, post_report
-from reviews.tests.calls import get_refusal, get_review, get_summary, publish_review, put_review
+from reviews.tests.calls import get_review, get_summary, publish_review, put_review
 from reviews.tests.factories import ReviewFactory
 
 pytestmark = pytest.mark.django_db
@@ -69,7 +70,7 @@ def test_author_cannot_report():
 def test_report_requires_a_known_reason():
     response = post_report(BuyerFactory(), ReviewFactory(), reason="")
 
-    assert response.json()["fieldErrors"]["reason"][0]["code"] == "invalid_choice"
+    assert get_field_error_codes(response) == {"reason": "invalid_choice"}
 
 
 @pytest.mark.django_db(transaction=True)

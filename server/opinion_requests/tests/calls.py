@@ -25,7 +25,3 @@ def get_thread(request):
 def list_inbox_ids(agent, status="open"):
     response = create_client(agent).get("/requests/received", {"status": status})
     return [request["id"] for request in response.json()["results"]]
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

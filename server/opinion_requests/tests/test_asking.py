@@ -5,9 +5,10 @@ import pytest
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes, get_refusal
 from listings.models import ClaimStatus
 from listings.tests.factories import ListingClaimFactory
-from opinion_requests.tests.calls import get_refusal, post_request
+from opinion_requests.tests.calls import post_request
 from opinion_requests.tests.factories import OpinionRequestFactory
 from properties.tests.factories import PropertyFactory
 
@@ -86,7 +87,7 @@ def test_agent_who_ever_claimed_the_property_cannot_be_chosen(status):
 def test_invalid_question_is_refused(agent, question, code):
     response = post_request(BuyerFactory(), PropertyFactory(), question=question)
 
-    assert response.json()["fieldErrors"]["question"][0]["code"] == code
+    assert get_field_error_codes(response) == {"question": code}
 
 
 def test_question_limit_counts_code_points(agent):

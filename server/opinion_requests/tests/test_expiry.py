@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from core.tests.responses import get_refusal
 from opinion_requests.models import OpinionRequest
 from opinion_requests.tasks import expire_overdue_requests
 from opinion_requests.tests.calls import (
-    get_refusal,
     get_thread,
     list_inbox_ids,
     post_answer,

@@ -2,9 +2,10 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory
+from core.tests.responses import get_refusal
 from listings.models import ClaimStatus
 from listings.tests.factories import ListingClaimFactory
-from opinion_requests.tests.calls import get_refusal, list_inbox_ids, post_answer
+from opinion_requests.tests.calls import list_inbox_ids, post_answer
 from opinion_requests.tests.factories import OpinionRequestFactory
 
 pytestmark = pytest.mark.django_db

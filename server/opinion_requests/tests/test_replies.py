@@ -4,14 +4,9 @@ import pytest
 
 from accounts.tests.factories import AgentFactory
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes, get_refusal
 from listings.tests.factories import ListingClaimFactory
-from opinion_requests.tests.calls import (
-    get_refusal,
-    get_thread,
-    list_inbox_ids,
-    post_answer,
-    post_decline,
-)
+from opinion_requests.tests.calls import get_thread, list_inbox_ids, post_answer, post_decline
 from opinion_requests.tests.factories import OpinionRequestFactory
 
 pytestmark = pytest.mark.django_db
@@ -52,7 +47,7 @@ def test_retried_answer_succeeds(agent):
 def test_answer_over_2000_characters_is_refused(agent):
     response = post_answer(agent, OpinionRequestFactory(), "a" * 2001)
 
-    assert response.json()["fieldErrors"]["answer"][0]["code"] == "max_length"
+    assert get_field_error_codes(response) == {"answer": "max_length"}
 
 
 @pytest.mark.django_db(transaction=True)

@@ -2,10 +2,10 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory
+from core.tests.responses import get_refusal
 from opinion_requests.models import OpinionRequest
 from opinion_requests.tests.calls import (
     delete_request,
-    get_refusal,
     get_thread,
     list_inbox_ids,
     post_answer,

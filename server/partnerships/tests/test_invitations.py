@@ -1,12 +1,11 @@
-from datetime import timedelta
 from functools import partial
 
 import pytest
-from django.utils import timezone
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes, get_refusal
 from partnerships.tests.factories import create_partner
 
 pytestmark = pytest.mark.django_db
@@ -29,10 +28,6 @@ def code(inviter_client):
 
 def accept_code(client, code):
     return client.post("/partnership/invitation/accept", {"code": code})
-
-
-def get_code_error(response):
-    return response.json()["fieldErrors"]["code"][0]["code"]
 
 
 def test_preview_names_the_inviter_without_linking(invitee_client, code):
@@ -59,31 +54,37 @@ def test_code_works_only_once(invitee_client, code):
     accept_code(invitee_client, code)
     invitee_client.delete("/partnership")
 
-    assert get_code_error(accept_code(invitee_client, code)) == "invitation_invalid"
+    response = accept_code(invitee_client, code)
+
+    assert get_field_error_codes(response) == {"code": "invitation_invalid"}
 
 
-def test_code_expires_after_48_hours(code, time_machine):
-    time_machine.move_to(timezone.now() + timedelta(hours=48))
+def test_code_expires_after_48_hours(code, advance_clock):
+    advance_clock(hours=48)
 
     response = accept_code(create_client(BuyerFactory()), code)
 
-    assert get_code_error(response) == "invitation_invalid"
+    assert get_field_error_codes(response) == {"code": "invitation_invalid"}
 
 
 def test_cancelled_code_is_refused(inviter_client, invitee_client, code):
     inviter_client.delete("/partnership/invitation")
 
-    assert get_code_error(accept_code(invitee_client, code)) == "invitation_invalid"
+    response = accept_code(invitee_client, code)
+
+    assert get_field_error_codes(response) == {"code": "invitation_invalid"}
 
 
 def test_inviter_cannot_accept_their_own_code(inviter_client, code):
-    assert get_code_error(accept_code(inviter_client, code)) == "own_invitation"
+    response = accept_code(inviter_client, code)
+
+    assert get_field_error_codes(response) == {"code": "own_invitation"}
 
 
 def test_buyer_with_a_partner_cannot_accept(code):
     response = accept_code(create_client(create_partner(BuyerFactory())), code)
 
-    assert (response.status_code, response.json()["code"]) == (409, "partner_exists")
+    assert get_refusal(response) == (409, "partner_exists")
 
 
 @pytest.mark.django_db(transaction=True)

@@ -5,6 +5,7 @@ import pytest
 from accounts.tests.clients import create_client
 from accounts.tests.factories import GuestFactory
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes
 from properties.models import Property
 from properties.tests.factories import PropertyFactory
 
@@ -105,7 +106,7 @@ def test_simultaneous_requests_create_one_property():
 def test_invalid_field_is_named(guest_client, field_name, value, expected_code):
     response = guest_client.post("/properties", {**BODY, field_name: value})
 
-    assert response.json()["fieldErrors"][field_name][0]["code"] == expected_code
+    assert get_field_error_codes(response) == {field_name: expected_code}
 
 
 @pytest.mark.django_db

@@ -4,23 +4,10 @@ import pytest
 from django.db import transaction
 
 from core.tests.concurrency import run_concurrently
-from properties.map_cells import rebuild_map_cells
-from properties.models import MapCell
 from properties.tests.factories import PropertyFactory, create_reviewed_property, set_review_count
+from properties.tests.map_cells import read_map_cells, recount_map_cells
 
 pytestmark = pytest.mark.django_db
-
-
-def list_cells():
-    return {
-        cell.pk: (cell.property_count, round(cell.lat_sum, 6), round(cell.lng_sum, 6))
-        for cell in MapCell.objects.filter(property_count__gt=0)
-    }
-
-
-def recount_cells():
-    rebuild_map_cells()
-    return list_cells()
 
 
 def search_addresses(client, text):
@@ -31,7 +18,7 @@ def search_addresses(client, text):
 def test_first_review_counts_the_property_on_every_level():
     create_reviewed_property()
 
-    assert list(list_cells().values()) == [(1, 37.7684, -122.4463)] * 14
+    assert list(read_map_cells().values()) == [(1, 37.7684, -122.4463)] * 14
 
 
 def test_second_review_does_not_count_the_property_again():
@@ -39,7 +26,7 @@ def test_second_review_does_not_count_the_property_again():
 
     set_review_count(reviewed_property, 2)
 
-    assert set(list_cells().values()) == {(1, 37.7684, -122.4463)}
+    assert set(read_map_cells().values()) == {(1, 37.7684, -122.4463)}
 
 
 def test_losing_the_last_review_empties_the_cells():
@@ -47,7 +34,7 @@ def test_losing_the_last_review_empties_the_cells():
 
     set_review_count(reviewed_property, 0)
 
-    assert list_cells() == {}
+    assert read_map_cells() == {}
 
 
 @pytest.mark.django_db(transaction=True)
@@ -59,7 +46,7 @@ def test_cells_equal_a_recount_after_simultaneous_changes():
 
     run_concurrently([partial(transaction.atomic(set_review_count), *change) for change in changes])
 
-    assert list_cells() == recount_cells()
+    assert read_map_cells() == recount_map_cells()
 
 
 def test_added_property_is_searchable_once_reviewed(guest_client):

@@ -59,7 +59,3 @@ def list_results(user, path):
 def get_summary(target_property):
     body = create_client(BuyerFactory()).get(f"/properties/{target_property.id}").json()
     return {"reviewCount": body["reviewCount"], "avgScore": body["avgScore"]}
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

@@ -6,9 +6,8 @@ import pytest
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory, GuestFactory
 from core.tests.concurrency import run_concurrently
-from properties.map_cells import rebuild_map_cells
-from properties.models import MapCell
 from properties.tests.factories import PropertyFactory
+from properties.tests.map_cells import read_map_cells, recount_map_cells
 from reviews.tests.calls import (
     build_new_review,
     build_scores,
@@ -37,13 +36,6 @@ def prepare_read(reader, review):
 
 def count_statuses(requests):
     return Counter(response.status_code for response in run_concurrently(requests))
-
-
-def read_map_cells():
-    return {
-        cell.pk: (cell.property_count, round(cell.lat_sum, 6), round(cell.lng_sum, 6))
-        for cell in MapCell.objects.exclude(property_count=0)
-    }
 
 
 def test_guest_gets_exactly_three_of_20_simultaneous_reviews():
@@ -105,7 +97,5 @@ def test_map_cells_equal_a_recount_after_20_simultaneous_writes():
 
     status_counts = count_statuses([*deletions, *posts])
 
-    cells = read_map_cells()
-    rebuild_map_cells()
     assert status_counts == {204: 10, 201: 10}
-    assert cells == read_map_cells()
+    assert read_map_cells() == recount_map_cells()

@@ -1,15 +1,9 @@
 import pytest
 
 from accounts.tests.factories import BuyerFactory
+from core.tests.responses import get_refusal
 from listings.tests.factories import ListingClaimFactory
-from reviews.tests.calls import (
-    delete_review,
-    get_refusal,
-    get_review,
-    post_answer,
-    publish_review,
-    put_review,
-)
+from reviews.tests.calls import delete_review, get_review, post_answer, publish_review, put_review
 from reviews.tests.factories import ConcernFactory, ReviewFactory
 
 pytestmark = pytest.mark.django_db

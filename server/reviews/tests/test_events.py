@@ -9,12 +9,12 @@ pytestmark = pytest.mark.django_db
 
 
 def test_new_review_notifies_the_author_followers_and_listing_agent(
-    sent_events, django_capture_on_commit_callbacks
+    sent_events, run_commit_callbacks
 ):
     author, follower, claim = AgentFactory(), BuyerFactory(), ListingClaimFactory()
     author.followers.create(follower=follower)
 
-    with django_capture_on_commit_callbacks(execute=True):
+    with run_commit_callbacks():
         publish_review(author, claim.property)
 
     assert set(sent_events) == {
@@ -24,13 +24,11 @@ def test_new_review_notifies_the_author_followers_and_listing_agent(
     }
 
 
-def test_answer_notifies_the_author_and_listing_agent(
-    sent_events, django_capture_on_commit_callbacks
-):
+def test_answer_notifies_the_author_and_listing_agent(sent_events, run_commit_callbacks):
     claim = ListingClaimFactory()
     concern = ConcernFactory(review__property=claim.property)
 
-    with django_capture_on_commit_callbacks(execute=True):
+    with run_commit_callbacks():
         post_answer(claim.agent, concern)
 
     assert set(sent_events) == {("reviews", concern.review.author_id), ("listings", claim.agent_id)}

@@ -1,17 +1,9 @@
-from datetime import timedelta
-
 import pytest
-from django.utils import timezone
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory, GuestFactory
-from reviews.tests.calls import (
-    build_new_review,
-    delete_review,
-    get_refusal,
-    post_review,
-    publish_review,
-)
+from core.tests.responses import get_refusal
+from reviews.tests.calls import build_new_review, delete_review, post_review, publish_review
 
 pytestmark = pytest.mark.django_db
 
@@ -37,11 +29,11 @@ def test_full_account_has_no_daily_limit():
 
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_status"), [(23.9, 429), (24.1, 201)])
-def test_guest_limit_rolls_over_24_hours(time_machine, elapsed_hours, expected_status):
+def test_guest_limit_rolls_over_24_hours(advance_clock, elapsed_hours, expected_status):
     guest = GuestFactory()
     publish_three_reviews(guest)
 
-    time_machine.move_to(timezone.now() + timedelta(hours=elapsed_hours))
+    advance_clock(hours=elapsed_hours)
 
     assert post_review(guest).status_code == expected_status
 

@@ -2,9 +2,10 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory
+from core.tests.responses import get_refusal
 from listings.tests.factories import ListingClaimFactory
 from properties.tests.factories import PropertyFactory
-from reviews.tests.calls import get_refusal, list_results
+from reviews.tests.calls import list_results
 from reviews.tests.factories import ConcernFactory, ReviewFactory
 
 pytestmark = pytest.mark.django_db

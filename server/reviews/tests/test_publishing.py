@@ -4,12 +4,12 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import AgentFactory, BuyerFactory
+from core.tests.responses import get_field_error_codes, get_refusal
 from listings.tests.factories import ListingClaimFactory
 from reviews.models import Review
 from reviews.tests.calls import (
     build_new_review,
     build_scores,
-    get_refusal,
     get_review,
     list_results,
     post_review,
@@ -106,7 +106,7 @@ def test_unknown_property_returns_404():
 def test_invalid_field_is_named(overrides, expected_field, expected_code):
     response = post_review(BuyerFactory(), **overrides)
 
-    assert response.json()["fieldErrors"][expected_field][0]["code"] == expected_code
+    assert get_field_error_codes(response) == {expected_field: expected_code}
     assert Review.objects.count() == 0
 
 

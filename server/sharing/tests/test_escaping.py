@@ -9,7 +9,7 @@ from listings.tests.factories import ListingClaimFactory
 from properties.tests.factories import PropertyFactory
 from reviews.summary import refresh_review_summary
 from reviews.tests.factories import ConcernFactory, ReviewFactory
-from sharing.tests.links import (
+from sharing.tests.calls import (
     share_public_target,
     share_seller_report,
     share_shortlist,

@@ -6,12 +6,13 @@ import pytest
 
 from accounts.tests.factories import AgentFactory, BuyerFactory, GuestFactory
 from core.tests.concurrency import run_concurrently
+from core.tests.responses import get_field_error_codes
 from listings.models import ClaimStatus
 from listings.tests.factories import ListingClaimFactory
 from properties.tests.factories import PropertyFactory
 from reviews.models import ReviewStatus
 from reviews.tests.factories import ReviewFactory
-from sharing.tests.links import (
+from sharing.tests.calls import (
     request_link,
     revoke_link,
     share_public_target,
@@ -158,4 +159,4 @@ def test_shortlist_cannot_include_another_users_visit():
 def test_invalid_body_names_the_field(body, expected_field, expected_code):
     response = request_link(BuyerFactory(), **body)
 
-    assert response.json()["fieldErrors"][expected_field][0]["code"] == expected_code
+    assert get_field_error_codes(response) == {expected_field: expected_code}

@@ -9,7 +9,7 @@ from properties.tests.factories import PropertyFactory
 from reviews.tests.factories import ReviewFactory
 from sharing.models import ShareLink
 from sharing.tasks import delete_ended_share_links
-from sharing.tests.links import (
+from sharing.tests.calls import (
     revoke_link,
     share_public_target,
     share_seller_report,

@@ -7,7 +7,7 @@ from listings.models import ClaimStatus
 from listings.tests.factories import ListingClaimFactory
 from reviews.models import ReviewStatus
 from reviews.tests.factories import ReviewFactory
-from sharing.tests.links import (
+from sharing.tests.calls import (
     revoke_link,
     share_public_target,
     share_seller_report,

@@ -7,7 +7,7 @@ from listings.tests.factories import ListingClaimFactory
 from reviews.models import ReviewStatus
 from reviews.summary import refresh_review_summary
 from reviews.tests.factories import ConcernFactory, ReviewFactory
-from sharing.tests.links import share_public_target
+from sharing.tests.calls import share_public_target
 from visits.tests.factories import VisitFactory
 
 pytestmark = pytest.mark.django_db

@@ -1,7 +1,7 @@
 import pytest
 
 from accounts.tests.factories import BuyerFactory
-from sharing.tests.links import share_shortlist, share_visit
+from sharing.tests.calls import share_shortlist, share_visit
 from visits.models import VisitStatus
 from visits.tests.factories import PhotoFactory, VisitFactory
 

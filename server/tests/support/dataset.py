@@ -22,10 +22,10 @@ from partnerships.services import create_invitation
 from partnerships.tests.factories import create_partner
 from properties.tests.factories import PropertyFactory
 from reviews.tests.calls import publish_review
-from sharing.tests.links import share_visit
+from sharing.tests.calls import share_visit
 from tests.support.markers import MARKERS
+from visits.tests.calls import encode_image, upload_photo
 from visits.tests.factories import VisitFactory
-from visits.tests.requests import encode_image, upload_photo
 
 # The account that sign-in requests name, which belongs to none of the viewers.
 REGISTERED_EMAIL = "registered@example.com"

@@ -4,8 +4,9 @@ import pytest
 
 from accounts.tests.clients import create_client
 from accounts.tests.factories import GuestFactory
+from core.tests.responses import get_refusal
+from visits.tests.calls import build_mutation, upload_photo
 from visits.tests.factories import PhotoFactory, VisitFactory
-from visits.tests.requests import build_mutation, upload_photo
 
 UNKNOWN_ID = UUID(int=1)
 
@@ -32,50 +33,52 @@ def foreign_photo(db):
 def test_guest_is_refused(method, path):
     response = create_client(GuestFactory()).generic(method, path)
 
-    assert (response.status_code, response.json()["code"]) == (403, "account_required")
+    assert get_refusal(response) == (403, "account_required")
 
 
-def test_another_users_visit_is_not_listed(client, foreign_photo):
-    response = client.get("/visits", {"ids": foreign_photo.visit_id})
+def test_another_users_visit_is_not_listed(buyer_client, foreign_photo):
+    response = buyer_client.get("/visits", {"ids": foreign_photo.visit_id})
 
     assert response.json()["results"] == []
 
 
-def test_another_users_visit_cannot_be_edited(client, foreign_photo):
-    response = client.post("/visits", build_mutation(foreign_photo.visit))
+def test_another_users_visit_cannot_be_edited(buyer_client, foreign_photo):
+    response = buyer_client.post("/visits", build_mutation(foreign_photo.visit))
 
     assert response.status_code == 404
 
 
-def test_another_users_visit_accepts_no_upload(client, foreign_photo):
-    response = upload_photo(client, foreign_photo.visit)
+def test_another_users_visit_accepts_no_upload(buyer_client, foreign_photo):
+    response = upload_photo(buyer_client, foreign_photo.visit)
 
     assert response.status_code == 404
 
 
-def test_another_users_photo_cannot_be_read(client, foreign_photo):
-    response = client.get(f"/photos/{foreign_photo.id}")
+def test_another_users_photo_cannot_be_read(buyer_client, foreign_photo):
+    response = buyer_client.get(f"/photos/{foreign_photo.id}")
 
     assert response.status_code == 404
 
 
-def test_another_users_photo_id_cannot_be_reused(client, buyer, foreign_photo):
-    response = upload_photo(client, VisitFactory(user=buyer), id=foreign_photo.id)
+def test_another_users_photo_id_cannot_be_reused(buyer_client, buyer, foreign_photo):
+    response = upload_photo(buyer_client, VisitFactory(user=buyer), id=foreign_photo.id)
 
     assert response.status_code == 404
 
 
-def test_another_users_photo_cannot_be_labelled(client, foreign_photo):
-    client.post("/visits", build_mutation(photoLabels=[{"id": foreign_photo.id, "caption": "x"}]))
+def test_another_users_photo_cannot_be_labelled(buyer_client, foreign_photo):
+    buyer_client.post(
+        "/visits", build_mutation(photoLabels=[{"id": foreign_photo.id, "caption": "x"}])
+    )
 
     foreign_photo.refresh_from_db()
     assert foreign_photo.caption == ""
 
 
 @pytest.mark.parametrize("path", ["/visits/{photo.visit_id}", "/photos/{photo.id}"])
-def test_another_users_deletion_has_no_effect_on_the_owner(client, foreign_photo, path):
+def test_another_users_deletion_has_no_effect_on_the_owner(buyer_client, foreign_photo, path):
     visit = foreign_photo.visit
-    client.delete(path.format(photo=foreign_photo))
+    buyer_client.delete(path.format(photo=foreign_photo))
 
     response = create_client(visit.user).post("/visits", build_mutation(visit))
 

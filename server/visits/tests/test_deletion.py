@@ -1,15 +1,14 @@
-from datetime import timedelta
 from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from django.core.files.storage import FileSystemStorage
-from django.utils import timezone
 
+from core.tests.responses import get_refusal
 from visits.services.photos import delete_user_photos
 from visits.tasks import delete_orphaned_photo_files
+from visits.tests.calls import build_mutation, list_visits, upload_photo
 from visits.tests.factories import PhotoFactory
-from visits.tests.requests import build_mutation, list_visits, upload_photo
 
 
 @pytest.fixture
@@ -17,51 +16,48 @@ def photo(buyer):
     return PhotoFactory(visit__user=buyer)
 
 
-@pytest.fixture
-def run_commit_callbacks(django_capture_on_commit_callbacks):
-    return lambda: django_capture_on_commit_callbacks(execute=True)
-
-
 @pytest.mark.parametrize("path", ["/visits/{photo.visit_id}", "/photos/{photo.id}"])
-def test_deletion_removes_the_files(client, photo, list_stored_files, run_commit_callbacks, path):
+def test_deletion_removes_the_files(
+    buyer_client, photo, list_stored_files, run_commit_callbacks, path
+):
     with run_commit_callbacks():
-        client.delete(path.format(photo=photo))
+        buyer_client.delete(path.format(photo=photo))
 
     assert list_stored_files() == []
 
 
-def test_photo_deletion_increments_the_version_once(client, photo):
-    client.delete(f"/photos/{photo.id}")
-    client.delete(f"/photos/{photo.id}")
+def test_photo_deletion_increments_the_version_once(buyer_client, photo):
+    buyer_client.delete(f"/photos/{photo.id}")
+    buyer_client.delete(f"/photos/{photo.id}")
 
-    [visit] = list_visits(client)
+    [visit] = list_visits(buyer_client)
     assert (visit["version"], visit["photos"]) == (2, [])
 
 
-def test_visit_that_was_deleted_before_it_arrived_returns_410(client):
+def test_visit_that_was_deleted_before_it_arrived_returns_410(buyer_client):
     mutation = build_mutation()
-    client.delete(f"/visits/{mutation['id']}")
+    buyer_client.delete(f"/visits/{mutation['id']}")
 
-    response = client.post("/visits", mutation)
+    response = buyer_client.post("/visits", mutation)
 
-    assert (response.status_code, response.json()["code"]) == (410, "visit_deleted")
+    assert get_refusal(response) == (410, "visit_deleted")
 
 
-def test_photo_that_was_deleted_before_it_arrived_returns_410(client, photo):
+def test_photo_that_was_deleted_before_it_arrived_returns_410(buyer_client, photo):
     photo_id = uuid4()
-    client.delete(f"/photos/{photo_id}")
+    buyer_client.delete(f"/photos/{photo_id}")
 
-    response = upload_photo(client, photo.visit, id=photo_id)
+    response = upload_photo(buyer_client, photo.visit, id=photo_id)
 
-    assert (response.status_code, response.json()["code"]) == (410, "photo_deleted")
+    assert get_refusal(response) == (410, "photo_deleted")
 
 
-def test_upload_to_a_deleted_visit_returns_410(client, photo):
-    client.delete(f"/visits/{photo.visit_id}")
+def test_upload_to_a_deleted_visit_returns_410(buyer_client, photo):
+    buyer_client.delete(f"/visits/{photo.visit_id}")
 
-    response = upload_photo(client, photo.visit)
+    response = upload_photo(buyer_client, photo.visit)
 
-    assert (response.status_code, response.json()["code"]) == (410, "visit_deleted")
+    assert get_refusal(response) == (410, "visit_deleted")
 
 
 @pytest.mark.usefixtures("photo")
@@ -77,12 +73,12 @@ def test_deleting_a_users_photos_keeps_other_users_files(
 
 
 def test_cleanup_removes_the_files_that_storage_refused_to_delete(
-    client, photo, list_stored_files, run_commit_callbacks, time_machine
+    buyer_client, photo, list_stored_files, run_commit_callbacks, advance_clock
 ):
     kept_photo = PhotoFactory()
     with patch.object(FileSystemStorage, "delete", side_effect=OSError), run_commit_callbacks():
-        client.delete(f"/photos/{photo.id}")
-    time_machine.move_to(timezone.now() + timedelta(hours=2))
+        buyer_client.delete(f"/photos/{photo.id}")
+    advance_clock(hours=2)
 
     delete_orphaned_photo_files()
 

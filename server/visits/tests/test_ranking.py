@@ -5,8 +5,8 @@ import pytest
 
 from accounts.tests.clients import create_client
 from core.tests.concurrency import run_concurrently
+from visits.tests.calls import build_mutation, list_visits
 from visits.tests.factories import VisitFactory
-from visits.tests.requests import build_mutation, list_visits
 
 
 @pytest.fixture
@@ -27,22 +27,22 @@ def get_notes_by_rank(client):
         ({}, {1: "a", 2: "b", 3: "c", 4: "new"}),
     ],
 )
-def test_new_visit_is_inserted_at_its_rank(client, fields, expected):
-    client.post("/visits", build_mutation(note="new", **fields))
+def test_new_visit_is_inserted_at_its_rank(buyer_client, fields, expected):
+    buyer_client.post("/visits", build_mutation(note="new", **fields))
 
-    assert get_notes_by_rank(client) == expected
+    assert get_notes_by_rank(buyer_client) == expected
 
 
-def test_edit_keeps_the_rank(client, visits):
-    response = client.post("/visits", build_mutation(visits["c"], rank=1))
+def test_edit_keeps_the_rank(buyer_client, visits):
+    response = buyer_client.post("/visits", build_mutation(visits["c"], rank=1))
 
     assert response.json()["rank"] == 3
 
 
-def test_deletion_closes_the_gap(client, visits):
-    client.delete(f"/visits/{visits['a'].id}")
+def test_deletion_closes_the_gap(buyer_client, visits):
+    buyer_client.delete(f"/visits/{visits['a'].id}")
 
-    assert get_notes_by_rank(client) == {1: "b", 2: "c"}
+    assert get_notes_by_rank(buyer_client) == {1: "b", 2: "c"}
 
 
 @pytest.mark.parametrize(
@@ -54,28 +54,28 @@ def test_deletion_closes_the_gap(client, visits):
     ],
     ids=["complete", "omitted id", "repeated id"],
 )
-def test_order_rewrites_the_ranks(client, visits, order, expected):
-    client.put("/visits/order", {"visitIds": [visits[note].id for note in order]})
+def test_order_rewrites_the_ranks(buyer_client, visits, order, expected):
+    buyer_client.put("/visits/order", {"visitIds": [visits[note].id for note in order]})
 
-    assert get_notes_by_rank(client) == expected
-
-
-def test_order_ignores_an_unknown_id(client, visits):
-    client.put("/visits/order", {"visitIds": [uuid4(), visits["b"].id, visits["a"].id]})
-
-    assert get_notes_by_rank(client) == {1: "b", 2: "a", 3: "c"}
+    assert get_notes_by_rank(buyer_client) == expected
 
 
-def test_order_keeps_the_versions(client, visits):
-    client.put("/visits/order", {"visitIds": [visits["c"].id, visits["a"].id]})
+def test_order_ignores_an_unknown_id(buyer_client, visits):
+    buyer_client.put("/visits/order", {"visitIds": [uuid4(), visits["b"].id, visits["a"].id]})
 
-    assert [visit["version"] for visit in list_visits(client)] == [1, 1, 1]
+    assert get_notes_by_rank(buyer_client) == {1: "b", 2: "a", 3: "c"}
+
+
+def test_order_keeps_the_versions(buyer_client, visits):
+    buyer_client.put("/visits/order", {"visitIds": [visits["c"].id, visits["a"].id]})
+
+    assert [visit["version"] for visit in list_visits(buyer_client)] == [1, 1, 1]
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_insertions_keep_the_ranks_dense(client, buyer):
+def test_concurrent_insertions_keep_the_ranks_dense(buyer_client, buyer):
     run_concurrently(
         [partial(create_client(buyer).post, "/visits", build_mutation(rank=1)) for _ in range(4)]
     )
 
-    assert list(get_notes_by_rank(client)) == [1, 2, 3, 4]
+    assert list(get_notes_by_rank(buyer_client)) == [1, 2, 3, 4]

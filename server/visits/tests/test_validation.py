@@ -2,10 +2,11 @@ import json
 
 import pytest
 
+from core.tests.responses import get_field_error_codes
 from properties.tests.factories import PropertyFactory
 from visits.models import Visit
+from visits.tests.calls import build_mutation
 from visits.tests.factories import VisitFactory
-from visits.tests.requests import build_mutation, get_error_codes
 
 
 @pytest.mark.parametrize(
@@ -19,18 +20,18 @@ from visits.tests.requests import build_mutation, get_error_codes
     ],
     ids=["empty", "whitespace", "NUL", "lone surrogate", "5000 emoji"],
 )
-def test_note_is_accepted(client, note, expected):
+def test_note_is_accepted(buyer_client, note, expected):
     body = json.dumps(build_mutation(note=note))
 
-    response = client.post("/visits", body, content_type="application/json")
+    response = buyer_client.post("/visits", body, content_type="application/json")
 
     assert response.json()["note"] == expected
 
 
-def test_omitted_listing_attributes_are_empty(client):
+def test_omitted_listing_attributes_are_empty(buyer_client):
     attributes = {"price": 1_290_000, "bathroomCount": 1.75, "url": "https://example.com/1428"}
 
-    response = client.post("/visits", build_mutation(listingAttributes=attributes))
+    response = buyer_client.post("/visits", build_mutation(listingAttributes=attributes))
 
     assert response.json()["listingAttributes"] == {
         **attributes,
@@ -50,10 +51,10 @@ def test_omitted_listing_attributes_are_empty(client):
         ({"visitedOn": "2027-02-30"}, {"visitedOn": "invalid"}),
     ],
 )
-def test_invalid_field_is_named(client, fields, expected):
-    response = client.post("/visits", build_mutation(**fields))
+def test_invalid_field_is_named(buyer_client, fields, expected):
+    response = buyer_client.post("/visits", build_mutation(**fields))
 
-    assert get_error_codes(response) == expected
+    assert get_field_error_codes(response) == expected
 
 
 @pytest.mark.parametrize(
@@ -66,20 +67,20 @@ def test_invalid_field_is_named(client, fields, expected):
         ("bathroomCount", "NaN", "invalid"),
     ],
 )
-def test_invalid_listing_attribute_is_named(client, name, value, expected_code):
-    response = client.post("/visits", build_mutation(listingAttributes={name: value}))
+def test_invalid_listing_attribute_is_named(buyer_client, name, value, expected_code):
+    response = buyer_client.post("/visits", build_mutation(listingAttributes={name: value}))
 
-    assert get_error_codes(response) == {f"listingAttributes.{name}": expected_code}
+    assert get_field_error_codes(response) == {f"listingAttributes.{name}": expected_code}
 
 
-def test_visit_1000_is_the_last_one_accepted(client, buyer):
+def test_visit_1000_is_the_last_one_accepted(buyer_client, buyer):
     home = PropertyFactory()
     Visit.objects.bulk_create(
         VisitFactory.build(user=buyer, property=home, rank=rank) for rank in range(1, 1000)
     )
 
-    last_response = client.post("/visits", build_mutation())
-    excess_response = client.post("/visits", build_mutation())
+    last_response = buyer_client.post("/visits", build_mutation())
+    excess_response = buyer_client.post("/visits", build_mutation())
 
     assert last_response.json()["rank"] == 1000
     assert excess_response.json()["code"] == "visit_limit"

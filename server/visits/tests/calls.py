@@ -35,8 +35,3 @@ def upload_photo(client, visit, content=None, **fields):
 
 def list_visits(client):
     return client.get("/visits").json()["results"]
-
-
-def get_error_codes(response):
-    """Return the first error code of each refused field."""
-    return {name: errors[0]["code"] for name, errors in response.json()["fieldErrors"].items()}
