@@ -37,7 +37,7 @@ class ShareLink(models.Model):
     """Gives anyone who knows `token` a web page of one target.
 
     `target_type` selects the relation that holds the target. A seller report's is `claim`, so its
-    links open only while that claim is approved. The `shows_*` options apply only to `visits`.
+    links end with that claim's approval. The `shows_*` options apply only to `visits`.
     """
 
     token = models.CharField(max_length=32, unique=True, default=generate_token, editable=False)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User
@@ -23,9 +23,15 @@ TARGET_ID_LOOKUPS: dict[str, str] = {
 def get_live_links() -> QuerySet[ShareLink]:
     """Return the links that open now. Every page and photo request is checked against this."""
     is_unexpired = Q(expires_at__isnull=True) | Q(expires_at__gt=timezone.now())
+    has_current_claim = Q(
+        claim__status=ClaimStatus.APPROVED,
+        # Reopening a claim resets its `created_at`, so the links of its earlier listing stay ended.
+        claim__created_at__lte=F("created_at"),
+        created_by__agent_profile__verified=True,
+    )
     has_available_target = (
         Q(Exists(Visit.objects.filter(share_links=OuterRef("pk"))))
-        | Q(claim__status=ClaimStatus.APPROVED, created_by__agent_profile__verified=True)
+        | has_current_claim
         | Q(review__status=ReviewStatus.PUBLISHED)
         | Q(property__isnull=False)
         | Q(agent__is_active=True, agent__agent_profile__isnull=False)

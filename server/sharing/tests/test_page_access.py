@@ -4,6 +4,7 @@ import pytest
 
 from accounts.tests.factories import AgentFactory, BuyerFactory
 from listings.models import ClaimStatus
+from listings.services import approve_claim, create_claim, release_claim
 from listings.tests.factories import ListingClaimFactory
 from reviews.models import ReviewStatus
 from reviews.tests.factories import ReviewFactory
@@ -24,6 +25,11 @@ each_photo_size = pytest.mark.parametrize("size_segment", ["photos", "thumbnails
 
 def update_row(row, **fields):
     type(row).objects.filter(pk=row.pk).update(**fields)
+
+
+def renew_claim(claim):
+    release_claim(agent=claim.agent, claim_id=claim.id)
+    approve_claim(claim=create_claim(agent=claim.agent, property_id=claim.property_id))
 
 
 def assert_same_as_unknown_link(client, url):
@@ -121,6 +127,25 @@ def test_released_claims_report_is_unavailable(client):
     update_row(claim, status=ClaimStatus.RELEASED)
 
     assert_same_as_unknown_link(client, link["url"])
+
+
+def test_report_stays_unavailable_once_its_claim_is_approved_again(client):
+    claim = ListingClaimFactory()
+    link = share_seller_report(claim)
+
+    renew_claim(claim)
+
+    assert_same_as_unknown_link(client, link["url"])
+
+
+def test_claim_that_is_approved_again_can_share_a_new_report(client):
+    claim = ListingClaimFactory()
+    share_seller_report(claim)
+    renew_claim(claim)
+
+    link = share_seller_report(claim)
+
+    assert client.get(link["url"]).status_code == 200
 
 
 def test_unverified_agents_report_is_unavailable(client):
