@@ -93,4 +93,4 @@ def test_one_of_simultaneous_acceptances_succeeds(code):
 
     responses = run_concurrently([partial(accept_code, client, code) for client in clients])
 
-    assert [response.status_code for response in responses].count(204) == 1
+    assert sorted(response.status_code for response in responses) == [204, 400, 400, 400, 400]
