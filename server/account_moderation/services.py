@@ -15,7 +15,8 @@ def set_agent_verified(*, profile: AgentProfile, is_verified: bool) -> None:
 
 @transaction.atomic
 def set_user_suspended(*, user: User, is_suspended: bool) -> None:
-    """While `is_suspended`, every token and sign-in of `user` is refused."""
+    """While `is_suspended`, `user` has no access, and shares nothing by link or partnership."""
     user.is_active = not is_suspended
     user.save(update_fields=["is_active"])
     publish_event(event_type=EventType.ACCOUNT, user_ids=[user.id])
+    publish_event(event_type=EventType.PARTNERSHIP, user_ids=User.objects.list_partner_ids(user.id))

@@ -19,6 +19,10 @@ class UserManager(BaseUserManager["User"]):
     def get_by_natural_key(self, username: str | None) -> "User":
         return self.get(email=(username or "").lower())
 
+    def list_partner_ids(self, user_id: uuid.UUID) -> list[uuid.UUID]:
+        """Return the id of the partner of `user_id` as a list, which is empty without a partner."""
+        return list(self.filter(partnership__partner=user_id).values_list("id", flat=True))
+
     def create_superuser(self, email: str, password: str, **fields: Any) -> "User":
         user = self.model(
             email=email.lower(), role=Role.BUYER, is_staff=True, is_superuser=True, **fields

@@ -7,7 +7,7 @@ from rest_framework.exceptions import ValidationError
 
 from accounts.models import User
 from partnerships.models import PartnerInvitation, Partnership
-from visits.models import Visit
+from visits.models import Photo, Visit
 from visits.selectors import list_own_visits
 
 
@@ -27,9 +27,13 @@ def list_partner_visits(*, user: User) -> QuerySet[Visit]:
     )
     revealed_properties = partnership.revealed_properties.filter(pk=OuterRef("property"))
     is_scored = Q(computed_score__isnull=False)
-    return list_own_visits(user=partnership.partner).annotate(
+    return _list_shared_visits(partnership.partner).annotate(
         is_score_hidden=is_scored & ~Exists(own_scored_visits) & ~Exists(revealed_properties)
     )
+
+
+def list_partner_photos(*, user: User) -> QuerySet[Photo]:
+    return Photo.objects.filter(visit__in=_list_shared_visits(get_partnership(user=user).partner))
 
 
 def list_live_invitations() -> QuerySet[PartnerInvitation]:
@@ -45,3 +49,8 @@ def get_invitation(*, invitee: User, code: str) -> PartnerInvitation:
     if invitation.inviter_id == invitee.id:
         raise ValidationError({"code": "The inviter cannot use this code."}, "own_invitation")
     return invitation
+
+
+def _list_shared_visits(partner: User) -> QuerySet[Visit]:
+    """A suspended `partner` shares nothing, because they cannot end the partnership."""
+    return list_own_visits(user=partner) if partner.is_active else Visit.objects.none()

@@ -17,7 +17,6 @@ from core.validation import validate_body, validate_query
 from partnerships import selectors, serializers, services
 from visits.models import Visit
 from visits.photo_files import build_photo_response
-from visits.selectors import list_own_photos
 from visits.serializers import PhotoQuerySerializer
 
 
@@ -102,8 +101,9 @@ class PartnerPhotoView(APIView):
     )
     def get(self, request: Request, photo_id: UUID) -> HttpResponse:
         query = validate_query(request, PhotoQuerySerializer)
-        partner = selectors.get_partnership(user=get_request_user(request)).partner
-        photo = get_object_or_404(list_own_photos(user=partner), id=photo_id)
+        photo = get_object_or_404(
+            selectors.list_partner_photos(user=get_request_user(request)), id=photo_id
+        )
         return build_photo_response(photo, **query)
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from account_moderation.services import set_user_suspended
 from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory
 from partnerships.tests.factories import create_partner
@@ -93,6 +94,22 @@ def test_former_partner_gets_404(visit, partner, path, is_ended_by_owner):
     create_client(visit.user if is_ended_by_owner else partner).delete("/partnership")
 
     response = create_client(partner).get(path.format(photo_id=photo.id))
+
+    assert response.status_code == 404
+
+
+def test_suspended_partners_visits_are_not_listed(visit, partner):
+    set_user_suspended(user=visit.user, is_suspended=True)
+
+    response = create_client(partner).get("/partnership/visits")
+
+    assert response.json()["results"] == []
+
+
+def test_suspended_partners_photo_returns_404(visit, partner):
+    set_user_suspended(user=visit.user, is_suspended=True)
+
+    response = create_client(partner).get(f"/partnership/photos/{PhotoFactory(visit=visit).id}")
 
     assert response.status_code == 404
 

@@ -22,7 +22,6 @@ def save_new_version(visit: Visit, mutation_id: UUID) -> None:
 
 def notify_devices(user_id: UUID) -> None:
     publish_event(event_type=EventType.VISITS, user_ids=[user_id])
-    partner_ids = User.objects.filter(partnership__partner=user_id).values_list("id", flat=True)
-    if partner_ids:
+    if partner_ids := User.objects.list_partner_ids(user_id):
         # Both partners' combined rankings include this user's visits.
         publish_event(event_type=EventType.PARTNERSHIP, user_ids=[user_id, *partner_ids])
