@@ -7,6 +7,7 @@ from accounts.quotas import DailyQuota
 from accounts.services.codes import build_code_error, redeem_code, send_code
 from agents.services import remove_follows
 from core.errors import ForbiddenError
+from opinion_requests.notifications import publish_user_removal
 from partnerships.services import end_partnership
 from visits.services.photos import delete_user_photos
 
@@ -22,6 +23,7 @@ def delete_account(*, user: User) -> None:
     delete_user_photos(user=user)
     remove_follows(user=user)
     end_partnership(user=user)
+    publish_user_removal(user)
     LogEntry.objects.filter(object_id=str(user.id)).update(
         object_id=None, object_repr=DELETED_USER_NAME
     )

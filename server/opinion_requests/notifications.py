@@ -1,3 +1,5 @@
+from django.db.models import Q
+
 from accounts.models import User
 from accounts.notifications import enqueue_notification_mail
 from live_updates.events import EventType, publish_event
@@ -9,6 +11,13 @@ def publish_request_change(request: OpinionRequest) -> None:
     """Tell the buyer and the current recipients of `request` to refetch, after the commit."""
     recipient_ids = list_recipients(request).values_list("pk", flat=True)
     publish_event(event_type=EventType.REQUESTS, user_ids=[request.buyer_id, *recipient_ids])
+
+
+def publish_user_removal(user: User) -> None:
+    """Publish a change of each open request from or to `user`. Call it before deleting `user`."""
+    requests = OpinionRequest.objects.filter_open().filter(Q(buyer=user) | Q(agent=user.id))
+    for request in requests.select_related("buyer", "property"):
+        publish_request_change(request)
 
 
 def enqueue_request_mail(request: OpinionRequest) -> None:

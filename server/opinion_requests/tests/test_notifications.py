@@ -111,3 +111,19 @@ def test_reading_a_reply_sends_no_event_to_the_agent(agent, sent_events):
     create_client(request.buyer).post(f"/requests/{request.id}/read")
 
     assert set(sent_events) == build_events(request.buyer)
+
+
+def test_deleting_the_buyers_account_sends_an_event_to_the_agent(agent, sent_events):
+    request = OpinionRequestFactory()
+
+    create_client(request.buyer).delete("/account")
+
+    assert ("requests", agent.id) in sent_events
+
+
+def test_deleting_the_chosen_agents_account_sends_an_event_to_the_buyer(agent, sent_events):
+    request = OpinionRequestFactory(agent=agent.agent_profile)
+
+    create_client(agent).delete("/account")
+
+    assert ("requests", request.buyer_id) in sent_events
