@@ -7,7 +7,7 @@ from django.conf import settings
 from django.db import transaction
 
 from accounts.models import User
-from dev.seed.accounts import create_demo_users, create_moderator
+from dev.seed.accounts import seed_moderator, seed_users
 from dev.seed.addresses import seed_addresses
 from dev.seed.follows import seed_follows
 from dev.seed.listings import seed_listings
@@ -19,30 +19,17 @@ from dev.seed.share_links import seed_share_links
 from dev.seed.visits import seed_visits
 
 # What a test cannot arrange through the API.
-BASE_STEPS: list[Callable[[], None]] = [
-    # Staff
-    create_moderator,
-    # Addresses
-    seed_addresses,
-]
+BASE_STEPS: list[Callable[[], None]] = [seed_moderator, seed_addresses]
 
 DEMO_STEPS: list[Callable[[], None]] = [
     *BASE_STEPS,
-    # Accounts
-    create_demo_users,
-    # Properties
+    seed_users,
     seed_properties,
-    # Visits
     seed_visits,
-    # Listings
     seed_listings,
-    # Reviews
     seed_reviews,
-    # Follows
     seed_follows,
-    # Second opinions
     seed_opinion_requests,
-    # Partners and links
     seed_partnership,
     seed_share_links,
 ]

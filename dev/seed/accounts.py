@@ -24,11 +24,11 @@ AGENTS = [
 ]
 
 
-def create_moderator() -> None:
+def seed_moderator() -> None:
     create_user("Moderator", role=Role.BUYER, is_staff=True, is_superuser=True)
 
 
-def create_demo_users() -> None:
+def seed_users() -> None:
     for display_name in BUYER_NAMES:
         create_user(display_name, role=Role.BUYER)
     for display_name, brokerage, licence_number, verified in AGENTS:

@@ -54,7 +54,7 @@ def seed_addresses() -> None:
     )
 
 
-def locate_house(number: int, street_name: str) -> Point:
+def locate_address(number: int, street_name: str) -> Point:
     numbers, start, end = SEGMENTS_BY_STREET[street_name]
     fraction = numbers.index(number) / len(numbers)
     lng_scale = math.cos(math.radians(start.lat))
@@ -67,7 +67,7 @@ def locate_house(number: int, street_name: str) -> Point:
 
 
 def _build_row(number: int, street_name: str) -> AddressRow:
-    point = locate_house(number, street_name)
+    point = locate_address(number, street_name)
     return AddressRow(
         number_key=str(number),
         number=str(number),

@@ -1,7 +1,7 @@
 """The demo's homes, around the Haight-Ashbury. Everything said about them is fictional."""
 
 from accounts.models import User
-from dev.seed.addresses import locate_house
+from dev.seed.addresses import locate_address
 from properties.models import Property
 from properties.services import get_or_create_property
 
@@ -46,7 +46,7 @@ def seed_properties() -> None:
     for address in DEMO_ADDRESSES:
         street_line, _, unit = address.partition(" #")
         number, street_name = street_line.split(" ", 1)
-        lat, lng = locate_house(int(number), street_name)
+        lat, lng = locate_address(int(number), street_name)
         get_or_create_property(user=creator, address=street_line, unit=unit, lat=lat, lng=lng)
 
 

@@ -23,7 +23,7 @@ def delete_account(*, user: User) -> None:
     delete_user_photos(user=user)
     remove_follows(user=user)
     end_partnership(user=user)
-    publish_user_removal(user)
+    publish_user_removal(user=user)
     LogEntry.objects.filter(object_id=str(user.id)).update(
         object_id=None, object_repr=DELETED_USER_NAME
     )

@@ -1,10 +1,9 @@
 from django.urls import path
 
-from account_deletion.page_views import confirm_deletion, request_deletion
-from account_deletion.views import DeletableAccountView
+from account_deletion import page_views, views
 
 urlpatterns = [
-    path("account", DeletableAccountView.as_view()),
-    path("delete-account", request_deletion, name="account-deletion"),
-    path("delete-account/confirm", confirm_deletion, name="account-deletion-confirm"),
+    path("account", views.DeletableAccountView.as_view()),
+    path("delete-account", page_views.request_deletion, name="account-deletion"),
+    path("delete-account/confirm", page_views.confirm_deletion, name="account-deletion-confirm"),
 ]

@@ -6,7 +6,7 @@ from accounts.models import User
 
 
 class Follow(models.Model):
-    """Written only by `agents.services`, which keeps `AgentProfile.follower_count` equal."""
+    """Written only by `agents.services`, which also updates `AgentProfile.follower_count`."""
 
     follower = models.ForeignKey(
         User, on_delete=models.CASCADE, related_name="follows", db_index=False

@@ -39,7 +39,7 @@ def _build_word_filter(word: str) -> Q:
     )
 
 
-def suggest_agents(viewer: User) -> QuerySet[AgentProfile]:
+def suggest_agents(*, viewer: User) -> QuerySet[AgentProfile]:
     """Return agents for `viewer` to follow, first those in states where they have visited homes."""
     return (
         list_agents()

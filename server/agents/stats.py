@@ -23,7 +23,7 @@ class AgentStats:
     daily_reads: list[DailyReads]
 
 
-def compute_stats(agent: User) -> AgentStats:
+def compute_stats(*, agent: User) -> AgentStats:
     return AgentStats(
         total_read_count=agent.reviews.aggregate(total=Sum("read_count", default=0))["total"],
         follower_count=agent.agent_profile.follower_count,

@@ -2,7 +2,7 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
-# Sets Django up, which the consumer's imports require.
+# Calls `django.setup`, which must precede the consumer's import of models.
 http_application = get_asgi_application()
 
 from live_updates.consumers import EventConsumer  # noqa: E402

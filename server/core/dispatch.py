@@ -13,7 +13,7 @@ MAX_PENDING_DISPATCH_COUNT = 1000
 
 logger = logging.getLogger(__name__)
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="dispatch")
-_pending_slots = BoundedSemaphore(MAX_PENDING_DISPATCH_COUNT)
+_pending_dispatch_semaphore = BoundedSemaphore(MAX_PENDING_DISPATCH_COUNT)
 
 
 def dispatch_after_commit(send_message: Callable[[], object]) -> None:
@@ -23,11 +23,11 @@ def dispatch_after_commit(send_message: Callable[[], object]) -> None:
 
 
 def _run_in_background(send_message: Callable[[], object]) -> None:
-    if not _pending_slots.acquire(blocking=False):
+    if not _pending_dispatch_semaphore.acquire(blocking=False):
         logger.error("Dropped a message: %d are already pending.", MAX_PENDING_DISPATCH_COUNT)
         return
     future = _executor.submit(_run_logging_errors, send_message)
-    future.add_done_callback(lambda _future: _pending_slots.release())
+    future.add_done_callback(lambda _future: _pending_dispatch_semaphore.release())
 
 
 def _run_logging_errors(send_message: Callable[[], object]) -> None:

@@ -6,10 +6,10 @@ from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from core.pagination import NewestFirstPagination
+from core.pagination import DefaultPagination
 
 
-class KeysetPagination(NewestFirstPagination):
+class KeysetPagination(DefaultPagination):
     """Pages by all fields of `ordering`, which must be descending and unique together.
 
     DRF's cursor holds only the first field and an offset, so it skips or repeats rows when that

@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 
-class NewestFirstPagination(CursorPagination):
+class DefaultPagination(CursorPagination):
     """Pages a list as `{results, next}`, where `next` is the `cursor` of the following page."""
 
     page_size = 20

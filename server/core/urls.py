@@ -1,5 +1,5 @@
 from django.urls import path
 
-from core.views import HealthView
+from core import views
 
-urlpatterns = [path("health", HealthView.as_view())]
+urlpatterns = [path("health", views.HealthView.as_view())]

@@ -1,8 +1,8 @@
 from django.urls import path
 
-from geocoding.views import ReverseView, SearchView
+from geocoding import views
 
 urlpatterns = [
-    path("geo/search", SearchView.as_view()),
-    path("geo/reverse", ReverseView.as_view()),
+    path("geo/search", views.SearchView.as_view()),
+    path("geo/reverse", views.ReverseView.as_view()),
 ]

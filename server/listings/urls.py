@@ -1,9 +1,9 @@
 from django.urls import path
 
-from listings.views import ClaimDetailView, ClaimListView, PropertyListingView
+from listings import views
 
 urlpatterns = [
-    path("claims", ClaimListView.as_view()),
-    path("claims/<uuid:claim_id>", ClaimDetailView.as_view()),
-    path("properties/<uuid:property_id>/listing", PropertyListingView.as_view()),
+    path("claims", views.ClaimCreateView.as_view()),
+    path("claims/<uuid:claim_id>", views.ClaimDetailView.as_view()),
+    path("properties/<uuid:property_id>/listing", views.PropertyListingView.as_view()),
 ]

@@ -13,7 +13,7 @@ from listings.serializers import ClaimInputSerializer, ClaimSerializer, Property
 from listings.services import create_claim, release_claim
 
 
-class ClaimListView(APIView):
+class ClaimCreateView(APIView):
     permission_classes = [IsAgent]
 
     @extend_schema(request=ClaimInputSerializer, responses={201: ClaimSerializer})

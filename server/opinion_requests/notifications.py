@@ -13,7 +13,7 @@ def publish_request_change(request: OpinionRequest) -> None:
     publish_event(event_type=EventType.REQUESTS, user_ids=[request.buyer_id, *recipient_ids])
 
 
-def publish_user_removal(user: User) -> None:
+def publish_user_removal(*, user: User) -> None:
     """Publish a change of each open request from or to `user`. Call it before deleting `user`."""
     requests = OpinionRequest.objects.filter_open().filter(Q(buyer=user) | Q(agent=user.id))
     for request in requests.select_related("buyer", "property"):

@@ -1,9 +1,11 @@
 """Decides which agents receive a request, and which requests an agent may see."""
 
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django.db.models.functions import TruncDate
+from django.shortcuts import get_object_or_404
 
 from accounts.models import AgentProfile, User
 from opinion_requests.models import OpinionRequest, OpinionRequestQuerySet, RequestStatus
@@ -14,6 +16,12 @@ from properties.models import Property
 class RequestCounts:
     unread_reply_count: int
     open_received_count: int
+
+
+@dataclass(frozen=True)
+class RequestOptions:
+    open_request_id: UUID | None
+    has_available_agent: bool
 
 
 def list_available_agents(*, buyer: User, target_property: Property) -> QuerySet[AgentProfile]:
@@ -40,11 +48,11 @@ def list_recipients(request: OpinionRequest) -> QuerySet[AgentProfile]:
     return agents.exclude(pk__in=request.declines.values("agent"))
 
 
-def list_sent_requests(buyer: User) -> OpinionRequestQuerySet:
+def list_sent_requests(*, buyer: User) -> OpinionRequestQuerySet:
     return OpinionRequest.objects.filter(buyer=buyer).select_related("property", "agent__user")
 
 
-def list_received_requests(agent: AgentProfile) -> OpinionRequestQuerySet:
+def list_received_requests(*, agent: AgentProfile) -> OpinionRequestQuerySet:
     """Return the requests addressed to `agent`, in any status, each with a `created_on` date."""
     is_addressed = Q(agent=agent)
     if agent.accepts_requests:
@@ -63,15 +71,27 @@ def list_received_requests(agent: AgentProfile) -> OpinionRequestQuerySet:
 
 def list_inbox_requests(*, agent: AgentProfile, status: str) -> OpinionRequestQuerySet:
     """Return the requests that are open to `agent`, or those that `agent` has answered."""
-    requests = list_received_requests(agent)
+    requests = list_received_requests(agent=agent)
     if status == RequestStatus.OPEN:
         return requests.filter_open()
     return requests.filter(status=RequestStatus.ANSWERED, agent=agent)
 
 
-def count_requests(user: User) -> RequestCounts:
+def count_requests(*, user: User) -> RequestCounts:
     agent = getattr(user, "agent_profile", None)
     return RequestCounts(
         unread_reply_count=user.opinion_requests.filter(has_unread_reply=True).count(),
-        open_received_count=list_received_requests(agent).filter_open().count() if agent else 0,
+        open_received_count=list_received_requests(agent=agent).filter_open().count()
+        if agent
+        else 0,
+    )
+
+
+def get_request_options(*, buyer: User, property_id: UUID) -> RequestOptions:
+    target_property = get_object_or_404(Property, pk=property_id)
+    open_requests = list_sent_requests(buyer=buyer).filter_open().filter(property=target_property)
+    agents = list_available_agents(buyer=buyer, target_property=target_property)
+    return RequestOptions(
+        open_request_id=open_requests.values_list("pk", flat=True).first(),
+        has_available_agent=agents.exists(),
     )

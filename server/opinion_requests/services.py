@@ -22,7 +22,7 @@ from opinion_requests.tasks import notify_recipients
 from properties.models import Property
 
 # One request can send mail to every agent in a state.
-DAILY_REQUEST_LIMIT = 30
+MAX_REQUESTS_PER_DAY = 30
 
 
 @transaction.atomic
@@ -31,10 +31,10 @@ def create_request(
 ) -> OpinionRequest:
     """Send `question` to `agent_id`, or to every available agent if it is None."""
     # The quota's lock also serializes this buyer's simultaneous calls.
-    DailyQuota(name="request_limit", subject=str(buyer.pk), limit=DAILY_REQUEST_LIMIT).consume()
+    DailyQuota(name="request_limit", subject=str(buyer.pk), limit=MAX_REQUESTS_PER_DAY).consume()
     target_property = get_object_or_404(Property, pk=property_id)
 
-    earlier_requests = list_sent_requests(buyer).filter(property=target_property)
+    earlier_requests = list_sent_requests(buyer=buyer).filter(property=target_property)
     if earlier_requests.filter_open().exists():
         raise ConflictError(
             "request_already_open", "The caller has an open request for propertyId."
@@ -63,7 +63,7 @@ def create_request(
 
 @transaction.atomic
 def withdraw_request(*, buyer: User, request_id: UUID) -> None:
-    request = _lock_request(list_sent_requests(buyer), request_id)
+    request = _lock_request(list_sent_requests(buyer=buyer), request_id)
     _require_open(request)
     publish_request_change(request)
     request.delete()
@@ -71,7 +71,7 @@ def withdraw_request(*, buyer: User, request_id: UUID) -> None:
 
 @transaction.atomic
 def mark_reply_read(*, buyer: User, request_id: UUID) -> None:
-    request = _lock_request(list_sent_requests(buyer), request_id)
+    request = _lock_request(list_sent_requests(buyer=buyer), request_id)
     request.has_unread_reply = False
     request.save(update_fields=["has_unread_reply"])
     # The agent gets no event, which would reveal when the buyer is online.
@@ -81,7 +81,7 @@ def mark_reply_read(*, buyer: User, request_id: UUID) -> None:
 @transaction.atomic
 def answer_request(*, agent: AgentProfile, request_id: UUID, answer: str) -> OpinionRequest:
     """Store the first answer to `request_id`. A retry of that answer changes nothing."""
-    request = _lock_request(list_received_requests(agent), request_id)
+    request = _lock_request(list_received_requests(agent=agent), request_id)
     if request.agent_id == agent.pk and request.answer == answer:
         return request
     _require_open(request)
@@ -100,7 +100,7 @@ def answer_request(*, agent: AgentProfile, request_id: UUID, answer: str) -> Opi
 @transaction.atomic
 def decline_request(*, agent: AgentProfile, request_id: UUID) -> None:
     """Hide `request_id` from `agent`, and close it if no other recipient remains."""
-    request = _lock_request(list_received_requests(agent), request_id)
+    request = _lock_request(list_received_requests(agent=agent), request_id)
     _require_open(request)
 
     # Called before the decline exists, so that the event reaches this agent's other devices.

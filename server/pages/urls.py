@@ -1,8 +1,8 @@
 from django.urls import path
 
-from pages.views import render_policy
+from pages import views
 
 urlpatterns = [
-    path("terms", render_policy, {"template_name": "pages/terms.html"}, name="terms"),
-    path("privacy", render_policy, {"template_name": "pages/privacy.html"}, name="privacy"),
+    path("terms", views.render_policy, {"template_name": "pages/terms.html"}, name="terms"),
+    path("privacy", views.render_policy, {"template_name": "pages/privacy.html"}, name="privacy"),
 ]

@@ -12,9 +12,30 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from accounts.permissions import HasFullAccount
-from core.pagination import NewestFirstPagination
+from core.pagination import DefaultPagination
 from core.validation import validate_body, validate_query
-from partnerships import selectors, serializers, services
+from partnerships.selectors import (
+    find_partner,
+    get_invitation,
+    list_live_invitations,
+    list_partner_photos,
+    list_partner_visits,
+)
+from partnerships.serializers import (
+    InvitationCodeSerializer,
+    PartnerInvitationSerializer,
+    PartnerSerializer,
+    PartnershipSerializer,
+    PartnerVisitSerializer,
+    ScoreRevealSerializer,
+)
+from partnerships.services import (
+    accept_invitation,
+    cancel_invitation,
+    create_invitation,
+    end_partnership,
+    reveal_scores,
+)
 from visits.models import Visit
 from visits.photo_files import build_photo_response
 from visits.serializers import PhotoQuerySerializer
@@ -23,32 +44,32 @@ from visits.serializers import PhotoQuerySerializer
 class PartnershipView(APIView):
     permission_classes = [HasFullAccount]
 
-    @extend_schema(responses=serializers.PartnershipSerializer)
+    @extend_schema(responses=PartnershipSerializer)
     def get(self, request: Request) -> Response:
         user = get_request_user(request)
         partnership = {
-            "partner": selectors.find_partner(user=user),
-            "invitation": selectors.list_live_invitations().filter(inviter=user).first(),
+            "partner": find_partner(user=user),
+            "invitation": list_live_invitations().filter(inviter=user).first(),
         }
-        return Response(serializers.PartnershipSerializer(partnership).data)
+        return Response(PartnershipSerializer(partnership).data)
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:
-        services.end_partnership(user=get_request_user(request))
+        end_partnership(user=get_request_user(request))
         return Response(status=204)
 
 
 class InvitationView(APIView):
     permission_classes = [HasFullAccount]
 
-    @extend_schema(request=None, responses={201: serializers.PartnerInvitationSerializer})
+    @extend_schema(request=None, responses={201: PartnerInvitationSerializer})
     def post(self, request: Request) -> Response:
-        invitation = services.create_invitation(inviter=get_request_user(request))
-        return Response(serializers.PartnerInvitationSerializer(invitation).data, status=201)
+        invitation = create_invitation(inviter=get_request_user(request))
+        return Response(PartnerInvitationSerializer(invitation).data, status=201)
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:
-        services.cancel_invitation(inviter=get_request_user(request))
+        cancel_invitation(inviter=get_request_user(request))
         return Response(status=204)
 
 
@@ -58,27 +79,25 @@ class InvitationPreviewView(APIView):
     permission_classes = [HasFullAccount]
     throttle_scope = "invitation_code"
 
-    @extend_schema(
-        request=serializers.InvitationCodeSerializer, responses=serializers.PartnerSerializer
-    )
+    @extend_schema(request=InvitationCodeSerializer, responses=PartnerSerializer)
     def post(self, request: Request) -> Response:
-        body = validate_body(request, serializers.InvitationCodeSerializer)
-        invitation = selectors.get_invitation(invitee=get_request_user(request), **body)
-        return Response(serializers.PartnerSerializer(invitation.inviter).data)
+        fields = validate_body(request, InvitationCodeSerializer)
+        invitation = get_invitation(invitee=get_request_user(request), **fields)
+        return Response(PartnerSerializer(invitation.inviter).data)
 
 
 class InvitationAcceptanceView(APIView):
     permission_classes = [HasFullAccount]
     throttle_scope = "invitation_code"
 
-    @extend_schema(request=serializers.InvitationCodeSerializer, responses={204: None})
+    @extend_schema(request=InvitationCodeSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        body = validate_body(request, serializers.InvitationCodeSerializer)
-        services.accept_invitation(invitee=get_request_user(request), **body)
+        fields = validate_body(request, InvitationCodeSerializer)
+        accept_invitation(invitee=get_request_user(request), **fields)
         return Response(status=204)
 
 
-class PartnerVisitPagination(NewestFirstPagination):
+class PartnerVisitPagination(DefaultPagination):
     page_size = 50
     ordering = ("id",)
 
@@ -86,32 +105,30 @@ class PartnerVisitPagination(NewestFirstPagination):
 class PartnerVisitListView(ListAPIView):
     permission_classes = [HasFullAccount]
     pagination_class = PartnerVisitPagination
-    serializer_class = serializers.PartnerVisitSerializer
+    serializer_class = PartnerVisitSerializer
 
     def get_queryset(self) -> QuerySet[Visit]:
-        return selectors.list_partner_visits(user=get_request_user(self.request))
+        return list_partner_visits(user=get_request_user(self.request))
 
 
 class PartnerPhotoView(APIView):
     permission_classes = [HasFullAccount]
-    throttle_scope = "photos"
+    throttle_scope = "photo"
 
     @extend_schema(
         parameters=[PhotoQuerySerializer], responses={(200, "image/jpeg"): OpenApiTypes.BINARY}
     )
     def get(self, request: Request, photo_id: UUID) -> HttpResponse:
         query = validate_query(request, PhotoQuerySerializer)
-        photo = get_object_or_404(
-            selectors.list_partner_photos(user=get_request_user(request)), id=photo_id
-        )
+        photo = get_object_or_404(list_partner_photos(user=get_request_user(request)), id=photo_id)
         return build_photo_response(photo, **query)
 
 
 class ScoreRevealView(APIView):
     permission_classes = [HasFullAccount]
 
-    @extend_schema(request=serializers.ScoreRevealSerializer, responses={204: None})
+    @extend_schema(request=ScoreRevealSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        body = validate_body(request, serializers.ScoreRevealSerializer)
-        services.reveal_scores(user=get_request_user(request), **body)
+        fields = validate_body(request, ScoreRevealSerializer)
+        reveal_scores(user=get_request_user(request), **fields)
         return Response(status=204)

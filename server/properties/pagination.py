@@ -3,10 +3,10 @@ from typing import Any
 from rest_framework.pagination import Cursor
 from rest_framework.request import Request
 
-from core.pagination import NewestFirstPagination
+from core.pagination import DefaultPagination
 
 
-class OffsetCursorPagination(NewestFirstPagination):
+class OffsetCursorPagination(DefaultPagination):
     """Keeps the queryset's own order. A nearest-first index scan cannot resume from a key."""
 
     page_size = 20

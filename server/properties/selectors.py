@@ -26,7 +26,7 @@ def find_duplicate_properties(*, viewer: User, point: HasCoordinates) -> QuerySe
 def list_nearby_properties(*, center: HasCoordinates, order: str) -> QuerySet[Property]:
     """Return all reviewed properties by distance, or those within a mile by score."""
     if order == PropertyOrder.SCORE:
-        return _filter_ranked_properties(center).order_by("-avg_score", "-review_count", "id")
+        return _list_ranked_properties(center).order_by("-avg_score", "-review_count", "id")
     return order_by_distance(Property.objects.filter(IS_REVIEWED), center)
 
 
@@ -34,11 +34,11 @@ def get_public_rank(ranked_property: Property) -> dict[str, int] | None:
     """Return the rank among the reviewed properties within a mile. Equal scores share a rank."""
     if ranked_property.avg_score is None:
         return None
-    return _filter_ranked_properties(ranked_property).aggregate(
+    return _list_ranked_properties(ranked_property).aggregate(
         rank=Count("avg_score", filter=Q(avg_score__gt=ranked_property.avg_score)) + 1,
         property_count=Count("*"),
     )
 
 
-def _filter_ranked_properties(center: HasCoordinates) -> QuerySet[Property]:
+def _list_ranked_properties(center: HasCoordinates) -> QuerySet[Property]:
     return filter_within_radius(Property.objects.filter(IS_REVIEWED), center, RANKING_RADIUS_METERS)

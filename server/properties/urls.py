@@ -1,15 +1,10 @@
 from django.urls import path
 
-from properties.views import (
-    DuplicatePropertyListView,
-    NearbyPropertyListView,
-    PropertyCollectionView,
-    PropertyDetailView,
-)
+from properties import views
 
 urlpatterns = [
-    path("properties", PropertyCollectionView.as_view()),
-    path("properties/nearby", NearbyPropertyListView.as_view()),
-    path("properties/duplicates", DuplicatePropertyListView.as_view()),
-    path("properties/<uuid:property_id>", PropertyDetailView.as_view()),
+    path("properties", views.PropertyCollectionView.as_view()),
+    path("properties/nearby", views.NearbyPropertyListView.as_view()),
+    path("properties/duplicates", views.DuplicatePropertyListView.as_view()),
+    path("properties/<uuid:property_id>", views.PropertyDetailView.as_view()),
 ]

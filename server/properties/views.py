@@ -41,8 +41,8 @@ class PropertyCollectionView(APIView):
     @extend_schema(request=PropertyInputSerializer, responses=PropertySerializer)
     def post(self, request: Request) -> Response:
         """Answers 200 for a new and an existing property alike, so neither can be told apart."""
-        body = validate_body(request, PropertyInputSerializer)
-        saved_property = get_or_create_property(user=get_request_user(request), **body)
+        fields = validate_body(request, PropertyInputSerializer)
+        saved_property = get_or_create_property(user=get_request_user(request), **fields)
         return Response(PropertySerializer(saved_property).data)
 
 

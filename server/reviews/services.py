@@ -17,7 +17,7 @@ from reviews.locks import lock_review
 from reviews.models import Concern, Review, ReviewStatus
 from reviews.summary import refresh_review_summary
 
-GUEST_REVIEWS_PER_DAY = 3
+MAX_GUEST_REVIEWS_PER_DAY = 3
 
 
 @transaction.atomic
@@ -103,7 +103,7 @@ def _refuse_listing_agent(author: User, property_id: UUID) -> None:
 
 def _consume_guest_quotas(guest: User, client_ip: str) -> None:
     DailyQuota(
-        name="guest_review_limit", subject=str(guest.id), limit=GUEST_REVIEWS_PER_DAY
+        name="guest_review_limit", subject=str(guest.id), limit=MAX_GUEST_REVIEWS_PER_DAY
     ).consume()
     DailyQuota(
         name="guest_review_ip_limit", subject=client_ip, limit=settings.GUEST_REVIEWS_PER_IP_PER_DAY

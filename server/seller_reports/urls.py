@@ -1,5 +1,7 @@
 from django.urls import path
 
-from seller_reports.views import SellerReportView
+from seller_reports import views
 
-urlpatterns = [path("properties/<uuid:property_id>/seller-report", SellerReportView.as_view())]
+urlpatterns = [
+    path("properties/<uuid:property_id>/seller-report", views.SellerReportView.as_view())
+]

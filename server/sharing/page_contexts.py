@@ -21,7 +21,7 @@ MAX_REVIEW_COUNT = 20
 
 
 def build_visit_context(link: ShareLink, **visit_filters: Any) -> dict[str, Any]:
-    visit = get_object_or_404(_get_ranked_visits(link), **visit_filters)
+    visit = get_object_or_404(_list_ranked_visits(link), **visit_filters)
     return {
         "visit": build_shared_visit(visit, link),
         "app_url": f"{APP_URL}properties/{visit.property_id}",
@@ -30,7 +30,7 @@ def build_visit_context(link: ShareLink, **visit_filters: Any) -> dict[str, Any]
 
 def build_shortlist_context(link: ShareLink) -> dict[str, Any]:
     return {
-        "visits": [build_shared_visit(visit, link) for visit in _get_ranked_visits(link)],
+        "visits": [build_shared_visit(visit, link) for visit in _list_ranked_visits(link)],
         "app_url": APP_URL,
     }
 
@@ -46,7 +46,7 @@ def build_seller_report_context(link: ShareLink) -> dict[str, Any]:
 
 
 def build_review_context(link: ShareLink) -> dict[str, Any]:
-    review = get_object_or_404(_get_newest_reviews(), pk=link.review_id)
+    review = get_object_or_404(_list_newest_reviews(), pk=link.review_id)
     return {"review": review, "app_url": f"{APP_URL}reviews/{review.pk}"}
 
 
@@ -55,14 +55,14 @@ def build_property_context(link: ShareLink) -> dict[str, Any]:
     return {
         "property": shared_property,
         "public_rank": get_public_rank(shared_property),
-        "reviews": _get_newest_reviews().filter(property=shared_property)[:MAX_REVIEW_COUNT],
+        "reviews": _list_newest_reviews().filter(property=shared_property)[:MAX_REVIEW_COUNT],
         "app_url": f"{APP_URL}properties/{shared_property.pk}",
     }
 
 
 def build_agent_context(link: ShareLink) -> dict[str, Any]:
     profile = get_object_or_404(AgentProfile.objects.select_related("user"), pk=link.agent_id)
-    reviews = _get_newest_reviews().filter(author=profile.user)
+    reviews = _list_newest_reviews().filter(author=profile.user)
     return {
         "profile": profile,
         "review_count": reviews.count(),
@@ -81,9 +81,9 @@ CONTEXT_BUILDERS: dict[str, Callable[[ShareLink], dict[str, Any]]] = {
 }
 
 
-def _get_ranked_visits(link: ShareLink) -> QuerySet[Visit]:
+def _list_ranked_visits(link: ShareLink) -> QuerySet[Visit]:
     return link.visits.select_related("property").prefetch_related("photos").order_by("rank")
 
 
-def _get_newest_reviews() -> QuerySet[Review]:
+def _list_newest_reviews() -> QuerySet[Review]:
     return Review.objects.filter_published().prefetch_details().order_by("-created_at", "-id")

@@ -15,7 +15,7 @@ from pages.decorators import apply_headers, apply_page_headers
 from reviews.reads import record_read
 from sharing.models import ShareLink, TargetType
 from sharing.page_contexts import CONTEXT_BUILDERS, build_visit_context
-from sharing.selectors import get_live_links
+from sharing.selectors import list_live_links
 from visits.models import Photo
 from visits.photo_files import build_photo_response
 
@@ -41,7 +41,7 @@ def require_live_link(view: Callable[..., HttpResponseBase]) -> Callable[..., Ht
     @wraps(view)
     def call_view(request: HttpRequest, token: str, **kwargs: Any) -> HttpResponseBase:
         try:
-            link = get_object_or_404(get_live_links(), token=token)
+            link = get_object_or_404(list_live_links(), token=token)
             with timezone.override(DISPLAY_TIME_ZONE):
                 return view(request, link, **kwargs)
         except Http404:

@@ -20,7 +20,7 @@ TARGET_ID_LOOKUPS: dict[str, str] = {
 }
 
 
-def get_live_links() -> QuerySet[ShareLink]:
+def list_live_links() -> QuerySet[ShareLink]:
     """Return the links that open now. Every page and photo request is checked against this."""
     is_unexpired = Q(expires_at__isnull=True) | Q(expires_at__gt=timezone.now())
     has_current_claim = Q(
@@ -41,11 +41,11 @@ def get_live_links() -> QuerySet[ShareLink]:
     )
 
 
-def get_own_links(
+def list_own_links(
     *, user: User, target_type: str | None = None, target_id: UUID | None = None
 ) -> QuerySet[ShareLink]:
     """Return the live links of `user`. `target_id` applies only together with `target_type`."""
-    links = get_live_links().filter(created_by=user)
+    links = list_live_links().filter(created_by=user)
     if target_type:
         links = links.filter(target_type=target_type)
     if target_type and target_id:

@@ -14,7 +14,7 @@ from listings.selectors import get_approved_claim
 from properties.models import Property
 from reviews.models import Review
 from sharing.models import PRIVATE_TARGET_TYPES, VISIT_TARGET_TYPES, ShareLink, TargetType
-from sharing.selectors import get_own_links
+from sharing.selectors import list_own_links
 from visits.models import Visit
 
 PRIVATE_LINK_LIFETIME = timedelta(days=90)
@@ -54,7 +54,7 @@ def create_share_link(
 
     now = timezone.now()
     reusable_links = (
-        get_own_links(user=user, target_type=target_type, target_id=target_id)
+        list_own_links(user=user, target_type=target_type, target_id=target_id)
         .filter(**fields)
         .exclude(expires_at__lt=now + MIN_REMAINING_LIFETIME_FOR_REUSE)
     )

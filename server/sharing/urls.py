@@ -1,6 +1,7 @@
 from django.urls import path, re_path
 
 from sharing import page_views, views
+from visits.photo_files import PhotoSize
 
 urlpatterns = [
     path("shares", views.ShareLinkListView.as_view()),
@@ -14,13 +15,13 @@ urlpatterns = [
     path(
         "share/<slug:token>/photos/<uuid:photo_id>",
         page_views.serve_shared_photo,
-        {"size": "full"},
+        {"size": PhotoSize.FULL},
         name="shared-photo",
     ),
     path(
         "share/<slug:token>/thumbnails/<uuid:photo_id>",
         page_views.serve_shared_photo,
-        {"size": "thumbnail"},
+        {"size": PhotoSize.THUMBNAIL},
         name="shared-thumbnail",
     ),
     # A malformed link is an unknown link.

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from core.validation import validate_body, validate_query
 from sharing.models import ShareLink
-from sharing.selectors import get_own_links
+from sharing.selectors import list_own_links
 from sharing.serializers import (
     ShareLinkInputSerializer,
     ShareLinkQuerySerializer,
@@ -20,11 +20,11 @@ from sharing.services import create_share_link, revoke_share_link
 @extend_schema_view(get=extend_schema(parameters=[ShareLinkQuerySerializer]))
 class ShareLinkListView(ListAPIView):
     serializer_class = ShareLinkSerializer
-    throttle_scope = "shares"
+    throttle_scope = "share_link"
 
     def get_queryset(self) -> QuerySet[ShareLink]:
-        filters = validate_query(self.request, ShareLinkQuerySerializer)
-        return get_own_links(user=get_request_user(self.request), **filters)
+        query = validate_query(self.request, ShareLinkQuerySerializer)
+        return list_own_links(user=get_request_user(self.request), **query)
 
     @extend_schema(request=ShareLinkInputSerializer, responses={201: ShareLinkSerializer})
     def post(self, request: Request) -> Response:

@@ -110,7 +110,7 @@ def test_body_that_is_not_a_json_object_returns_400(put_order, body):
         ("GET /geo/reverse", "search"),
         ("GET /agents", "search"),
         ("GET /requests/agents", "search"),
-        ("POST /photos", "photo_uploads"),
+        ("POST /photos", "photo_upload"),
     ],
 )
 def test_request_past_the_rate_is_throttled(dataset, settings, operation, scope, subject):

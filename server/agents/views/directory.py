@@ -32,11 +32,11 @@ class AgentListView(ListAPIView):
 class AgentSuggestionsView(APIView):
     @extend_schema(responses=AgentSuggestionsSerializer)
     def get(self, request: Request) -> Response:
-        agents = suggest_agents(get_request_user(request))
+        agents = suggest_agents(viewer=get_request_user(request))
         return Response(AgentSuggestionsSerializer({"results": agents}).data)
 
 
-class AgentView(RetrieveAPIView):
+class AgentDetailView(RetrieveAPIView):
     serializer_class = AgentSerializer
     queryset = list_agents()
     lookup_url_kwarg = "agent_id"

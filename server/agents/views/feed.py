@@ -1,5 +1,4 @@
 from rest_framework.generics import ListAPIView
-from rest_framework.permissions import IsAuthenticated
 
 from accounts.permissions import HasFullAccount
 from agents.pagination import FeedPagination
@@ -8,7 +7,7 @@ from reviews.serializers import ReviewSerializer
 
 
 class FeedView(ListAPIView):
-    permission_classes = [IsAuthenticated, HasFullAccount]
+    permission_classes = [HasFullAccount]
     serializer_class = ReviewSerializer
     # The paginator narrows this to followed agents, because that query needs the cursor.
     queryset = Review.objects.filter_published()

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -20,7 +19,7 @@ def build_follows_response(follower: User, status: int = 200) -> Response:
 
 
 class FollowListView(APIView):
-    permission_classes = [IsAuthenticated, HasFullAccount]
+    permission_classes = [HasFullAccount]
 
     @extend_schema(responses=FollowsSerializer)
     def get(self, request: Request) -> Response:
@@ -33,8 +32,8 @@ class FollowListView(APIView):
         return build_follows_response(follower, status=201)
 
 
-class FollowView(APIView):
-    permission_classes = [IsAuthenticated, HasFullAccount]
+class FollowDetailView(APIView):
+    permission_classes = [HasFullAccount]
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, agent_id: UUID) -> Response:

@@ -1,7 +1,6 @@
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
-from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,15 +14,15 @@ from reviews.models import Review
 
 
 class StatsView(APIView):
-    permission_classes = [IsAuthenticated, IsAgent]
+    permission_classes = [IsAgent]
 
     @extend_schema(responses=AgentStatsSerializer)
     def get(self, request: Request) -> Response:
-        return Response(AgentStatsSerializer(compute_stats(get_request_user(request))).data)
+        return Response(AgentStatsSerializer(compute_stats(agent=get_request_user(request))).data)
 
 
 class ReviewStatsListView(ListAPIView):
-    permission_classes = [IsAuthenticated, IsAgent]
+    permission_classes = [IsAgent]
     serializer_class = ReviewStatsSerializer
     pagination_class = MostReadPagination
 

@@ -102,7 +102,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["core.parsers.BoundedJSONParser"],
-    "DEFAULT_PAGINATION_CLASS": "core.pagination.NewestFirstPagination",
+    "DEFAULT_PAGINATION_CLASS": "core.pagination.DefaultPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["core.throttles.UserThrottle", "core.throttles.ClientIpThrottle"],
     "EXCEPTION_HANDLER": "core.exception_handler.handle_api_exception",
@@ -111,16 +111,16 @@ REST_FRAMEWORK: dict[str, Any] = {
 }
 # Maps a view's `throttle_scope` to its rate per user and per client IP address.
 THROTTLE_RATES = {
-    "photo_uploads": {"user": "120/min", "ip": "600/min"},
-    "photos": {"user": "100/s"},
-    "visit_deletions": {"user": "300/min"},
     "code": {"user": "5/min", "ip": "60/hour"},
-    "login": {"user": "10/min", "ip": "60/min"},
     "invitation_code": {"user": "20/hour", "ip": "100/hour"},
+    "login": {"user": "10/min", "ip": "60/min"},
+    "photo": {"user": "100/s"},
+    "photo_upload": {"user": "120/min", "ip": "600/min"},
     "report": {"user": "30/hour"},
     "review": {"user": "60/hour"},
-    "shares": {"user": "60/min"},
     "search": {"user": "240/min", "ip": "1200/min"},
+    "share_link": {"user": "60/min"},
+    "visit_deletion": {"user": "300/min"},
 }
 # Replaces every rate above, for load tests.
 THROTTLE_RATE_OVERRIDE = env.str("THROTTLE_RATE_OVERRIDE", default="")

@@ -13,7 +13,7 @@ SEPARATORS = " ,.-#\"'()"
 
 DELIMITER_PATTERN = re.compile(r"[\n|·•;()]| - (?=[a-z]{3})")
 DASH_PATTERN = re.compile(r"[\u2010-\u2015]")
-LISTING_FACT_PATTERN = re.compile(
+LISTING_ATTRIBUTE_PATTERN = re.compile(
     r"\$[\d,.]+[km]?|\b[\d,.]+ ?(?:bds?|beds|ba|baths|sq\.? ?ft)\b|\b\d+ bed\W+[\d.]+ bath\b"
     r"|\bmls\W*\w+"
 )
@@ -40,7 +40,7 @@ class ParsedAddress:
 
 def parse_address(typed_text: str) -> ParsedAddress:
     text = DELIMITER_PATTERN.sub(",", DASH_PATTERN.sub("-", typed_text.lower()))
-    text = COUNTRY_PATTERN.sub("", LISTING_FACT_PATTERN.sub("", " ".join(text.split())))
+    text = COUNTRY_PATTERN.sub("", LISTING_ATTRIBUTE_PATTERN.sub("", " ".join(text.split())))
     unit, text = split_unit(text)
     text = text.strip(SEPARATORS)
     if postcode_match := POSTCODE_ONLY_PATTERN.fullmatch(text):

@@ -120,7 +120,7 @@ def test_simultaneous_requests_open_only_one(agent):
 
 
 def test_request_over_the_daily_limit_returns_429(agent, monkeypatch):
-    monkeypatch.setattr("opinion_requests.services.DAILY_REQUEST_LIMIT", 1)
+    monkeypatch.setattr("opinion_requests.services.MAX_REQUESTS_PER_DAY", 1)
     buyer = BuyerFactory()
     post_request(buyer, PropertyFactory())
 

@@ -6,7 +6,6 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
-from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -19,7 +18,12 @@ from agents.selectors import search_agents
 from agents.serializers import AgentSerializer
 from core.validation import validate_body, validate_query
 from opinion_requests.models import OpinionRequest
-from opinion_requests.selectors import count_requests, list_available_agents, list_sent_requests
+from opinion_requests.selectors import (
+    count_requests,
+    get_request_options,
+    list_available_agents,
+    list_sent_requests,
+)
 from opinion_requests.serializers import (
     AvailableAgentQuerySerializer,
     QuestionInputSerializer,
@@ -32,15 +36,12 @@ from opinion_requests.services import create_request, mark_reply_read, withdraw_
 from properties.models import Property
 
 
-class BuyerView(APIView):
-    permission_classes = [IsAuthenticated, HasFullAccount]
-
-
-class SentRequestListView(BuyerView, ListAPIView):
+class SentRequestListView(ListAPIView):
+    permission_classes = [HasFullAccount]
     serializer_class = SentRequestSerializer
 
     def get_queryset(self) -> QuerySet[OpinionRequest]:
-        return list_sent_requests(get_request_user(self.request))
+        return list_sent_requests(buyer=get_request_user(self.request))
 
     @extend_schema(request=QuestionInputSerializer, responses={201: SentRequestSerializer})
     def post(self, request: Request) -> Response:
@@ -49,10 +50,12 @@ class SentRequestListView(BuyerView, ListAPIView):
         return Response(SentRequestSerializer(opinion_request).data, status=201)
 
 
-class SentRequestView(BuyerView):
+class SentRequestDetailView(APIView):
+    permission_classes = [HasFullAccount]
+
     @extend_schema(responses=SentRequestSerializer)
     def get(self, request: Request, request_id: UUID) -> Response:
-        sent_requests = list_sent_requests(get_request_user(request))
+        sent_requests = list_sent_requests(buyer=get_request_user(request))
         opinion_request = get_object_or_404(sent_requests, pk=request_id)
         return Response(SentRequestSerializer(opinion_request).data)
 
@@ -62,36 +65,37 @@ class SentRequestView(BuyerView):
         return Response(status=204)
 
 
-class ReplyReadView(BuyerView):
+class ReplyReadView(APIView):
+    permission_classes = [HasFullAccount]
+
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request, request_id: UUID) -> Response:
         mark_reply_read(buyer=get_request_user(request), request_id=request_id)
         return Response(status=204)
 
 
-class RequestCountsView(BuyerView):
+class RequestCountsView(APIView):
+    permission_classes = [HasFullAccount]
+
     @extend_schema(responses=RequestCountsSerializer)
     def get(self, request: Request) -> Response:
-        return Response(RequestCountsSerializer(count_requests(get_request_user(request))).data)
+        counts = count_requests(user=get_request_user(request))
+        return Response(RequestCountsSerializer(counts).data)
 
 
-class RequestOptionsView(BuyerView):
+class RequestOptionsView(APIView):
+    permission_classes = [HasFullAccount]
+
     @extend_schema(parameters=[RequestOptionsQuerySerializer], responses=RequestOptionsSerializer)
     def get(self, request: Request) -> Response:
-        buyer = get_request_user(request)
         query = validate_query(request, RequestOptionsQuerySerializer)
-        target_property = get_object_or_404(Property, pk=query["property_id"])
-        open_requests = list_sent_requests(buyer).filter_open().filter(property=target_property)
-        agents = list_available_agents(buyer=buyer, target_property=target_property)
-        options = {
-            "open_request_id": open_requests.values_list("pk", flat=True).first(),
-            "has_available_agent": agents.exists(),
-        }
+        options = get_request_options(buyer=get_request_user(request), **query)
         return Response(RequestOptionsSerializer(options).data)
 
 
 @extend_schema(parameters=[AvailableAgentQuerySerializer])
-class AvailableAgentListView(BuyerView, ListAPIView):
+class AvailableAgentListView(ListAPIView):
+    permission_classes = [HasFullAccount]
     serializer_class = AgentSerializer
     pagination_class = AgentPagination
     throttle_scope = "search"

@@ -11,7 +11,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from accounts.permissions import IsAgent
-from core.pagination import NewestFirstPagination
+from core.pagination import DefaultPagination
 from core.validation import validate_body
 from listings.models import ListingClaim
 from reviews.input_serializers import ConcernAnswerSerializer
@@ -27,10 +27,10 @@ class ListingListView(ListAPIView):
     serializer_class = ListingSerializer
 
     def get_queryset(self) -> QuerySet[ListingClaim]:
-        return list_listings(get_request_user(self.request))
+        return list_listings(agent=get_request_user(self.request))
 
 
-class ConcernPagination(NewestFirstPagination):
+class ConcernPagination(DefaultPagination):
     ordering = ("-created_at", "review_id", "index")
 
 
@@ -40,7 +40,7 @@ class UnansweredConcernListView(ListAPIView):
     pagination_class = ConcernPagination
 
     def get_queryset(self) -> QuerySet[Concern]:
-        return list_unanswered_concerns(get_request_user(self.request))
+        return list_unanswered_concerns(agent=get_request_user(self.request))
 
 
 class ConcernAnswerView(APIView):

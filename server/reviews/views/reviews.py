@@ -88,6 +88,6 @@ class OwnReviewListView(ListAPIView):
     serializer_class = ReviewSerializer
 
     def get_queryset(self) -> QuerySet[Review]:
-        filters = validate_query(self.request, OwnReviewQuerySerializer)
+        query = validate_query(self.request, OwnReviewQuerySerializer)
         author = get_request_user(self.request)
-        return Review.objects.filter(author=author, **filters).prefetch_details()
+        return Review.objects.filter(author=author, **query).prefetch_details()

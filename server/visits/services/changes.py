@@ -17,10 +17,10 @@ def save_new_version(visit: Visit, mutation_id: UUID) -> None:
     visit.mutation_ids.append(mutation_id)
     visit.version = len(visit.mutation_ids)
     visit.save()
-    notify_devices(visit.user_id)
+    publish_visit_events(visit.user_id)
 
 
-def notify_devices(user_id: UUID) -> None:
+def publish_visit_events(user_id: UUID) -> None:
     publish_event(event_type=EventType.VISITS, user_ids=[user_id])
     if partner_ids := User.objects.list_partner_ids(user_id):
         # Both partners' combined rankings include this user's visits.

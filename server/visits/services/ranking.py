@@ -10,7 +10,7 @@ from accounts.locks import lock_user
 from accounts.models import User
 from core.errors import BadRequestError
 from visits.models import MAX_VISIT_COUNT
-from visits.services.changes import notify_devices
+from visits.services.changes import publish_visit_events
 
 
 def reserve_rank(user: User, requested_rank: int | None) -> int:
@@ -39,7 +39,7 @@ def reorder_visits(*, user: User, visit_ids: list[UUID]) -> None:
     ]
     if ordered_ids != stored_ids:
         _save_ranks(user, ordered_ids)
-        notify_devices(user.id)
+        publish_visit_events(user.id)
 
 
 def _save_ranks(user: User, ordered_ids: list[UUID]) -> None:

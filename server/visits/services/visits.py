@@ -13,7 +13,7 @@ from core.scores import compute_score
 from properties.models import Property
 from visits.models import Photo, TombstoneKind, Visit
 from visits.selectors import list_own_visits
-from visits.services.changes import notify_devices, refuse_deleted_id, save_new_version
+from visits.services.changes import publish_visit_events, refuse_deleted_id, save_new_version
 from visits.services.photos import delete_photos_with_files
 from visits.services.ranking import release_rank, reserve_rank
 
@@ -87,7 +87,7 @@ def delete_visit(*, user: User, visit_id: UUID) -> None:
     delete_photos_with_files(visit.photos.all())
     visit.delete()
     release_rank(user, visit.rank)
-    notify_devices(user.id)
+    publish_visit_events(user.id)
 
 
 def _build_visit(user: User, visit_id: UUID, rank: int | None) -> Visit:
