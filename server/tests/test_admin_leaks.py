@@ -32,7 +32,7 @@ def test_only_account_and_review_pages_hold_markers(dataset, staff_client):
 
 
 # No page links to these. A confirmation would list every row that the deletion cascades to.
-@pytest.mark.parametrize(
+each_row_path = pytest.mark.parametrize(
     "row_path",
     [
         OWNER_PATH,
@@ -41,19 +41,23 @@ def test_only_account_and_review_pages_hold_markers(dataset, staff_client):
         "/admin/reviews/review/{reviewId}",
     ],
 )
-class TestDeleteConfirmation:
-    def test_is_refused_for_one_row(self, dataset, staff_client, row_path):
-        response = staff_client.get(f"{row_path.format(**dataset.ids)}/delete/")
 
-        assert response.status_code == 403
 
-    def test_is_not_shown_for_selected_rows(self, dataset, staff_client, row_path):
-        list_path, row_id = row_path.format(**dataset.ids).rsplit("/", 1)
-        form = {"action": "delete_selected", "index": 0, "_selected_action": row_id}
+@each_row_path
+def test_delete_confirmation_is_refused_for_one_row(dataset, staff_client, row_path):
+    response = staff_client.get(f"{row_path.format(**dataset.ids)}/delete/")
 
-        response = staff_client.post(f"{list_path}/", form, follow=True)
+    assert response.status_code == 403
 
-        assert response.templates[0].name == "admin/change_list.html"
+
+@each_row_path
+def test_delete_confirmation_is_not_shown_for_selected_rows(dataset, staff_client, row_path):
+    list_path, row_id = row_path.format(**dataset.ids).rsplit("/", 1)
+    form = {"action": "delete_selected", "index": 0, "_selected_action": row_id}
+
+    response = staff_client.post(f"{list_path}/", form, follow=True)
+
+    assert response.templates[0].name == "admin/change_list.html"
 
 
 @pytest.mark.parametrize(

@@ -18,7 +18,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture(autouse=True)
-def lift_throttles(settings):
+def disable_throttles(settings):
     settings.THROTTLE_RATE_OVERRIDE = "1000/s"
 
 

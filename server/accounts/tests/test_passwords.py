@@ -36,7 +36,7 @@ def test_wrong_password_is_the_same_field_error_for_any_address(email):
     assert get_field_error_codes(response) == {"password": "credentials_incorrect"}
 
 
-def test_suspended_user_with_the_right_password_is_told():
+def test_suspended_user_with_the_correct_password_gets_403():
     response = post_login(BuyerFactory(is_active=False).email)
 
     assert get_refusal(response) == (403, "account_suspended")

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from itertools import cycle
 
 import pytest
 
@@ -17,6 +18,15 @@ def create_followed_agent(follower):
     agent = AgentFactory()
     follow_agent(follower=follower, agent_id=agent.id)
     return agent
+
+
+def create_followed_agents(follower, agent_count):
+    return [create_followed_agent(follower) for _ in range(agent_count)]
+
+
+def create_interleaved_reviews(authors, review_count, interval):
+    for index, author in zip(range(review_count), cycle(authors)):
+        ReviewFactory(author=author, created_at=START_TIME + index * interval)
 
 
 def list_feed_ids(viewer):
@@ -64,7 +74,7 @@ def test_suspended_agent_is_omitted(buyer):
 
 
 def test_agents_without_reviews_do_not_displace_one_with_a_review(buyer):
-    agents = [create_followed_agent(buyer) for _ in range(25)]
+    agents = create_followed_agents(buyer, 25)
     review = ReviewFactory(author=agents[-1])
 
     assert list_feed_ids(buyer) == [str(review.id)]
@@ -76,9 +86,7 @@ def test_agents_without_reviews_do_not_displace_one_with_a_review(buyer):
     ids=["one agent", "more agents than a page", "equal timestamps"],
 )
 def test_pages_equal_a_plain_sort(buyer, agent_count, interval):
-    agents = [create_followed_agent(buyer) for _ in range(agent_count)]
-    for index in range(45):
-        ReviewFactory(author=agents[index % agent_count], created_at=START_TIME + index * interval)
+    create_interleaved_reviews(create_followed_agents(buyer, agent_count), 45, interval)
 
     review_ids = list_feed_ids(buyer)
 

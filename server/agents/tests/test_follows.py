@@ -20,6 +20,13 @@ def delete_follow(client, agent):
     return client.delete(f"/follows/{agent.id}")
 
 
+def create_follower_client(*agents):
+    client = create_client(BuyerFactory())
+    for agent in agents:
+        post_follow(client, agent)
+    return client
+
+
 def get_follower_count(agent):
     return AgentProfile.objects.get(user=agent).follower_count
 
@@ -30,6 +37,13 @@ def test_follow_lists_the_agent():
     post_follow(client, agent)
 
     assert client.get("/follows").json() == {"agentIds": [str(agent.id)]}
+
+
+def test_query_count_is_constant(django_assert_num_queries):
+    client = create_follower_client(*AgentFactory.create_batch(5))
+
+    with django_assert_num_queries(2):
+        client.get("/follows")
 
 
 def test_repeated_follow_counts_once():
@@ -106,14 +120,10 @@ def test_remove_follows_decrements_every_followed_agent():
 @pytest.mark.django_db(transaction=True)
 def test_simultaneous_follows_and_unfollows_equal_a_recount():
     agent = AgentFactory()
-    clients = [create_client(buyer) for buyer in BuyerFactory.create_batch(20)]
-    for client in clients[:8]:
-        post_follow(client, agent)
+    unfollows = [partial(delete_follow, create_follower_client(agent), agent) for _ in range(8)]
+    follows = [partial(post_follow, create_client(BuyerFactory()), agent) for _ in range(12)]
 
-    run_concurrently(
-        [partial(delete_follow, client, agent) for client in clients[:8]]
-        + [partial(post_follow, client, agent) for client in clients[8:]]
-    )
+    run_concurrently([*unfollows, *follows])
 
     assert get_follower_count(agent) == agent.followers.count() == 12
 

@@ -13,13 +13,13 @@ from core.log_formatter import RedactingFormatter
         ("Refused {'alex@example.com': 550}", "Refused {'<email>': 550}"),
     ],
 )
-def test_redacts_message(message, expected):
+def test_tokens_and_email_addresses_are_redacted(message, expected):
     record = logging.makeLogRecord({"msg": message})
 
     assert RedactingFormatter().format(record) == expected
 
 
-def test_logs_exception_type_without_its_message():
+def test_exception_is_logged_without_its_message():
     error = ValueError("Failing row contains (offer 1.2m at most)")
     record = logging.makeLogRecord({"msg": "Failed", "exc_info": (ValueError, error, None)})
 

@@ -13,7 +13,7 @@ SCORE_CASES = json.loads(
 
 
 @pytest.mark.parametrize("case", SCORE_CASES, ids=lambda case: case["name"])
-def test_compute_score(case):
+def test_computed_score_matches_the_shared_case(case):
     scores = dict(zip(SCORE_CATEGORIES, case["scores"], strict=True))
 
     assert compute_score(scores, case["override"]) == case["expected"]

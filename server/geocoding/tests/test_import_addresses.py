@@ -72,7 +72,9 @@ def test_gzipped_file_is_read(import_file):
 def test_second_import_adds_nothing(import_file):
     import_file(HEADER + ROW)
 
-    assert "0 added, 1 already indexed" in import_file(HEADER + ROW)
+    output = import_file(HEADER + ROW)
+
+    assert "0 added, 1 already indexed" in output
 
 
 @pytest.mark.parametrize(

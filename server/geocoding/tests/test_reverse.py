@@ -15,7 +15,7 @@ def test_addresses_within_50_meters_are_listed_nearest_first(buyer_client):
     assert [result["address"] for result in get_results(buyer_client)] == ["2 Page St", "1 Page St"]
 
 
-def test_point_without_an_address_gives_the_nearest_zip_code_with_homes(buyer_client):
+def test_point_without_an_address_gives_the_nearest_postcode_with_street_delivery(buyer_client):
     create_postcode(lat=37.78)
     create_postcode(postcode="94188", has_street_delivery=False)
     create_postcode(BURLINGTON)
@@ -35,7 +35,7 @@ def test_point_without_an_address_gives_the_nearest_zip_code_with_homes(buyer_cl
     ]
 
 
-def test_zip_code_of_a_neighbour_beats_the_nearest_centroid(buyer_client):
+def test_postcode_of_a_nearby_address_overrides_the_nearest_centroid(buyer_client):
     create_postcode()
     create_addresses("1 Page St", lat=37.771, postcode="94114")
 
@@ -56,3 +56,10 @@ def test_invalid_coordinate_returns_400(buyer_client, field, value):
     response = buyer_client.get("/geo/reverse", {"lat": 1, "lng": 1, field: value})
 
     assert (response.status_code, list(response.json()["fieldErrors"])) == (400, [field])
+
+
+def test_query_count_is_constant(buyer_client, django_assert_num_queries):
+    create_addresses("1 Page St", "2 Page St", "3 Page St")
+
+    with django_assert_num_queries(2):
+        get_results(buyer_client)

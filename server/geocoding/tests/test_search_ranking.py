@@ -34,26 +34,26 @@ def test_unknown_number_gives_its_street(search_results, text):
     assert (result["resultType"], result["address"]) == ("street", "Page St")
 
 
-def test_unknown_number_does_not_give_a_house_on_a_similar_street(search_labels):
+def test_unknown_number_does_not_give_an_address_on_a_similar_street(search_labels):
     create_addresses("2 Hill St", "10 Mill St", "10 Hill Farm St", "10 N Hill St")
 
     assert search_labels("10 hill st") == ["Hill St, San Francisco"]
 
 
-def test_unknown_number_does_not_give_a_house_in_the_next_city(search_labels):
+def test_unknown_number_does_not_give_an_address_in_the_next_city(search_labels):
     create_addresses("2 Main St", locality=BURLINGTON)
     create_addresses("10 Main St", locality=SOUTH_BURLINGTON)
 
     assert search_labels("10 main st burlington vt") == ["Main St, Burlington"]
 
 
-def test_grid_address_does_not_match_its_mirror_image(search_labels):
+def test_grid_address_does_not_match_swapped_directionals(search_labels):
     create_addresses("148 S 100 E", locality=CLARKSTON)
 
     assert search_labels("148 e 100 s") == []
 
 
-def test_nearby_street_comes_before_a_distant_house(search_labels):
+def test_nearby_street_comes_before_a_distant_address(search_labels):
     create_addresses("2 Main St")
     create_addresses("10 Main St", locality=BURLINGTON)
 
@@ -72,7 +72,7 @@ def test_house_near_the_map_comes_first(search_labels):
 
 
 @pytest.mark.parametrize("locality_text", ["burlington", "burl", "vermont", "05401"])
-def test_typed_locality_beats_many_houses_near_the_map(search_labels, locality_text):
+def test_typed_locality_has_priority_over_distance(search_labels, locality_text):
     create_addresses("10 Main St", locality=BURLINGTON)
     create_nearby_main_streets()
 
@@ -81,7 +81,7 @@ def test_typed_locality_beats_many_houses_near_the_map(search_labels, locality_t
     assert labels == ["10 Main St, Burlington"]
 
 
-def test_typed_directional_beats_many_streets_near_the_map(search_labels):
+def test_typed_directional_has_priority_over_distance(search_labels):
     create_addresses("10 N Main St", locality=BURLINGTON)
     create_nearby_main_streets()
 
@@ -95,7 +95,7 @@ def test_house_near_the_map_is_found_before_its_name_is_typed(search_labels, tex
     assert search_labels(text, **NEAR_SAN_FRANCISCO) == ["40 S Van Ness Ave, San Francisco"]
 
 
-def test_postal_city_finds_a_house_indexed_under_another_city(search_labels):
+def test_postal_city_finds_an_address_indexed_under_another_city(search_labels):
     create_addresses("52-22 Roosevelt Ave", locality=QUEENS)
     create_city("Flushing", "NY", 40.767, -73.833, postcodes=["11377"])
 

@@ -4,6 +4,7 @@ from accounts.tests.clients import create_client
 from accounts.tests.factories import BuyerFactory, GuestFactory
 from core.tests.responses import get_refusal
 from listings.tests.factories import ListingClaimFactory
+from moderation.tests.factories import AuthorBlockFactory
 from reviews.tests.calls import get_review, list_results
 from reviews.tests.factories import ConcernFactory, ReviewFactory
 
@@ -82,7 +83,7 @@ def test_unblocking_shows_the_reviews_again():
 
 
 def test_blocked_author_cannot_delete_the_block():
-    block = BuyerFactory().blocks.create(author=BuyerFactory())
+    block = AuthorBlockFactory()
 
     response = create_client(block.author).delete(f"/blocks/{block.id}")
 
@@ -105,8 +106,7 @@ def test_blocking_a_deleted_author_returns_409():
 @pytest.mark.parametrize("row_count", [1, 10])
 def test_block_list_takes_two_queries(django_assert_num_queries, row_count):
     blocker = BuyerFactory()
-    for author in BuyerFactory.create_batch(row_count):
-        blocker.blocks.create(author=author)
+    AuthorBlockFactory.create_batch(row_count, blocker=blocker)
     client = create_client(blocker)
 
     with django_assert_num_queries(2):

@@ -7,7 +7,7 @@ from accounts.tests.factories import BuyerFactory, GuestFactory
 from core.tests.concurrency import run_concurrently
 from core.tests.responses import get_field_error_codes, get_refusal
 from moderation.tests.calls import add_reports, post_report
-from reviews.tests.calls import get_review, get_summary, publish_review, put_review
+from reviews.tests.calls import get_review, get_summary, list_pin_ids, publish_review, put_review
 from reviews.tests.factories import ReviewFactory
 
 pytestmark = pytest.mark.django_db
@@ -36,6 +36,14 @@ def test_hidden_review_leaves_the_summary():
     add_reports(review, 3)
 
     assert get_summary(review.property) == {"reviewCount": 0, "avgScore": None}
+
+
+def test_hiding_the_last_review_removes_the_pin():
+    review = publish_review()
+
+    add_reports(review, 3)
+
+    assert list_pin_ids() == []
 
 
 def test_editing_a_hidden_review_does_not_publish_it():

@@ -16,7 +16,7 @@ def build_events(*users):
     return {("requests", user.id) for user in users}
 
 
-def test_request_mail_goes_to_recipients_who_want_mail(agent, mailoutbox):
+def test_request_mail_goes_to_recipients_with_notifications_enabled(agent, mailoutbox):
     AgentFactory(wants_notification_mail=False)
 
     post_request(BuyerFactory(), ListingClaimFactory().property)
@@ -69,10 +69,12 @@ def test_repeated_task_sends_one_mail(agent, mailoutbox):
 
 
 @pytest.mark.parametrize(
-    ("wants_mail", "expected_recipients"), [(True, [["alex@example.com"]]), (False, [])]
+    ("is_mail_enabled", "expected_recipients"), [(True, [["alex@example.com"]]), (False, [])]
 )
-def test_answer_mail_follows_the_buyers_setting(agent, mailoutbox, wants_mail, expected_recipients):
-    buyer = BuyerFactory(email="alex@example.com", wants_notification_mail=wants_mail)
+def test_answer_mail_follows_the_buyers_setting(
+    agent, mailoutbox, is_mail_enabled, expected_recipients
+):
+    buyer = BuyerFactory(email="alex@example.com", wants_notification_mail=is_mail_enabled)
 
     post_answer(agent, OpinionRequestFactory(buyer=buyer))
 

@@ -30,10 +30,15 @@ def accept_code(client, code):
     return client.post("/partnership/invitation/accept", {"code": code})
 
 
-def test_preview_names_the_inviter_without_linking(invitee_client, code):
+def test_preview_names_the_inviter(invitee_client, code):
     response = invitee_client.post("/partnership/invitation/preview", {"code": code})
 
     assert response.json() == {"displayName": "Alex"}
+
+
+def test_preview_creates_no_partnership(invitee_client, code):
+    invitee_client.post("/partnership/invitation/preview", {"code": code})
+
     assert invitee_client.get("/partnership").json()["partner"] is None
 
 

@@ -71,7 +71,7 @@ def test_partner_cannot_delete_the_visit(visit, partner):
 
 
 @pytest.mark.parametrize("path", PRIVATE_PATHS)
-def test_stranger_with_no_partner_gets_404(visit, partner, path):
+def test_buyer_without_a_partner_gets_404(visit, partner, path):
     photo = PhotoFactory(visit=visit)
 
     response = create_client(BuyerFactory()).get(path.format(photo_id=photo.id))
@@ -80,9 +80,9 @@ def test_stranger_with_no_partner_gets_404(visit, partner, path):
 
 
 def test_another_buyers_partner_cannot_read_the_photo(visit):
-    stranger = create_partner(BuyerFactory())
+    client = create_client(create_partner(BuyerFactory()))
 
-    response = create_client(stranger).get(f"/partnership/photos/{PhotoFactory(visit=visit).id}")
+    response = client.get(f"/partnership/photos/{PhotoFactory(visit=visit).id}")
 
     assert response.status_code == 404
 

@@ -75,7 +75,7 @@ def test_different_address_creates_another_property(guest_client, changes):
     assert Property.objects.count() == 2
 
 
-def test_house_number_does_not_run_into_a_numbered_street(guest_client):
+def test_house_number_and_street_number_are_compared_separately(guest_client):
     PropertyFactory(**{**BODY, "address": "1 23rd St"})
 
     response = guest_client.post("/properties", {**BODY, "address": "12 3rd St"})

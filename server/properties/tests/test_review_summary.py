@@ -29,7 +29,7 @@ def test_second_review_does_not_count_the_property_again():
     assert set(read_map_cells().values()) == {(1, 37.7684, -122.4463)}
 
 
-def test_losing_the_last_review_empties_the_cells():
+def test_removing_the_last_review_empties_the_cells():
     reviewed_property = create_reviewed_property()
 
     set_review_count(reviewed_property, 0)

@@ -59,3 +59,8 @@ def list_results(user, path):
 def get_summary(target_property):
     body = create_client(BuyerFactory()).get(f"/properties/{target_property.id}").json()
     return {"reviewCount": body["reviewCount"], "avgScore": body["avgScore"]}
+
+
+def list_pin_ids():
+    response = create_client(BuyerFactory()).get("/properties?bbox=-122.45,37.76,-122.44,37.77")
+    return [pin["id"] for pin in response.json()["pins"]]

@@ -20,6 +20,13 @@ def claim(concern):
     return ListingClaimFactory(property=concern.review.property, agent__display_name="Marcus Hale")
 
 
+@pytest.fixture
+def unverified_claim(concern):
+    return ListingClaimFactory(
+        property=concern.review.property, agent__agent_profile__verified=False
+    )
+
+
 def get_concern(viewer, concern):
     return get_review(viewer, concern.review).json()["concerns"][0]
 
@@ -60,15 +67,20 @@ def test_claim_on_another_property_grants_nothing(concern):
     assert get_refusal(response) == (403, "listing_agent_required")
 
 
-def test_unverified_listing_agent_cannot_answer(concern):
-    claim = ListingClaimFactory(
-        property=concern.review.property, agent__agent_profile__verified=False
-    )
-
-    response = post_answer(claim.agent, concern)
+def test_unverified_listing_agent_cannot_answer(concern, unverified_claim):
+    response = post_answer(unverified_claim.agent, concern)
 
     assert get_refusal(response) == (403, "agent_unverified")
-    assert get_concern(claim.agent, concern)["canAnswer"] is False
+
+
+def test_unverified_listing_agent_is_not_offered_an_answer(concern, unverified_claim):
+    assert get_concern(unverified_claim.agent, concern)["canAnswer"] is False
+
+
+def test_listing_agent_can_answer_in_the_buyer_role(concern):
+    claim = ListingClaimFactory(property=concern.review.property, agent__role="buyer")
+
+    assert post_answer(claim.agent, concern).status_code == 200
 
 
 def test_answer_stays_after_the_claim_is_released(concern, claim):

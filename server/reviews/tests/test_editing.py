@@ -32,7 +32,7 @@ def test_saving_unchanged_content_does_not_mark_the_review_edited():
     assert response.json()["editedAt"] is None
 
 
-def test_answer_follows_its_concern_to_a_new_index():
+def test_reordered_concern_keeps_its_answer():
     review = ConcernFactory(text="Old roof", answer="Replaced in 2022.").review
 
     response = put_review(review.author, review, concerns=[{"text": "Dim"}, {"text": "Old roof"}])
@@ -53,7 +53,7 @@ def test_removing_a_duplicate_concern_keeps_the_answered_one():
 
 
 @pytest.mark.parametrize("concerns", [[{"text": "Very old roof"}], []], ids=["reworded", "removed"])
-def test_answered_concern_is_fixed(concerns):
+def test_answered_concern_is_immutable(concerns):
     review = ConcernFactory(text="Old roof", answer="Replaced in 2022.").review
 
     response = put_review(review.author, review, concerns=concerns)

@@ -1,15 +1,16 @@
 import pytest
 
 from accounts.tests.clients import create_client
-from accounts.tests.factories import BuyerFactory
-from reviews.tests.calls import build_scores, delete_review, get_summary, publish_review, put_review
+from reviews.tests.calls import (
+    build_scores,
+    delete_review,
+    get_summary,
+    list_pin_ids,
+    publish_review,
+    put_review,
+)
 
 pytestmark = pytest.mark.django_db
-
-
-def list_pin_ids():
-    response = create_client(BuyerFactory()).get("/properties?bbox=-122.45,37.76,-122.44,37.77")
-    return [pin["id"] for pin in response.json()["pins"]]
 
 
 def test_average_of_computed_scores_rounds_half_up():

@@ -27,7 +27,7 @@ def build_markup(field_name):
 
 @pytest.fixture
 def links_by_target_type():
-    home = PropertyFactory(
+    target_property = PropertyFactory(
         address=build_markup("address"), unit=build_markup("unit"), city=build_markup("city")
     )
     agent = AgentFactory(
@@ -36,7 +36,7 @@ def links_by_target_type():
         agent_profile__licence_number=build_markup("licence"),
     )
     review = ReviewFactory(
-        property=home,
+        property=target_property,
         author=agent,
         body=build_markup("body") * 2,
         positives=[build_markup("positive")],
@@ -47,9 +47,9 @@ def links_by_target_type():
         answer=build_markup("answer"),
         answered_by=agent,
     )
-    refresh_review_summary(locked_property=home)
+    refresh_review_summary(locked_property=target_property)
     visit = VisitFactory(
-        property=home,
+        property=target_property,
         note=build_markup("note"),
         listing_attributes={
             **build_empty_listing_attributes(),
@@ -60,9 +60,11 @@ def links_by_target_type():
     return {
         "visit": share_visit(visit, showsNotes=True),
         "shortlist": share_shortlist(visit, VisitFactory(user=visit.user), showsNotes=True),
-        "seller_report": share_seller_report(ListingClaimFactory(property=home, agent=agent)),
+        "seller_report": share_seller_report(
+            ListingClaimFactory(property=target_property, agent=agent)
+        ),
         "review": share_public_target("review", review),
-        "property": share_public_target("property", home),
+        "property": share_public_target("property", target_property),
         "agent": share_public_target("agent", agent),
     }
 

@@ -99,7 +99,7 @@ def test_shortlist_follows_the_owners_ranking(client):
     assert html.index("87 Delmar St") < html.index("612 Clayton St")
 
 
-def test_shortlist_outlives_one_deleted_visit(client, visit):
+def test_shortlist_stays_available_after_one_visit_is_deleted(client, visit):
     link = share_shortlist(visit, VisitFactory(user=visit.user))
 
     visit.delete()

@@ -10,10 +10,16 @@ from visits.tests.calls import build_mutation, list_visits
 from visits.tests.factories import PhotoFactory, VisitFactory
 
 
-def test_new_visit_has_version_one_and_a_computed_score(buyer_client):
+def test_new_visit_has_version_one(buyer_client):
     visit = buyer_client.post("/visits", build_mutation()).json()
 
-    assert (visit["version"], visit["rank"], visit["computedScore"]) == (1, 1, 4.0)
+    assert visit["version"] == 1
+
+
+def test_computed_score_is_the_mean_of_the_scored_categories(buyer_client):
+    visit = buyer_client.post("/visits", build_mutation(scores={"layout": 4, "light": 5})).json()
+
+    assert visit["computedScore"] == 4.5
 
 
 def test_override_replaces_the_computed_score(buyer_client):

@@ -24,15 +24,20 @@ def download_image(client, upload_response, **query):
     return Image.open(BytesIO(response.content))
 
 
-def break_storage():
+def patch_storage_failure():
     return patch.object(FileSystemStorage, "save", side_effect=ConnectionRefusedError)
 
 
-def test_upload_adds_a_labelled_photo_and_increments_the_version(buyer_client, visit):
+def test_upload_adds_a_labelled_photo(buyer_client, visit):
     upload_photo(buyer_client, visit, room="kitchen")
 
-    [updated_visit] = list_visits(buyer_client)
-    assert (updated_visit["version"], updated_visit["photos"][0]["room"]) == (2, "kitchen")
+    assert list_visits(buyer_client)[0]["photos"][0]["room"] == "kitchen"
+
+
+def test_upload_increments_the_version(buyer_client, visit):
+    upload_photo(buyer_client, visit)
+
+    assert list_visits(buyer_client)[0]["version"] == 2
 
 
 @pytest.mark.parametrize(("size", "expected"), [("full", (1600, 1200)), ("thumbnail", (480, 360))])
@@ -146,7 +151,7 @@ def test_repeated_upload_stores_nothing_more(
 
 
 def test_visit_saves_while_storage_refuses(buyer_client, visit):
-    with break_storage():
+    with patch_storage_failure():
         response = buyer_client.post("/visits", build_mutation(visit))
 
     assert response.status_code == 200
@@ -154,7 +159,7 @@ def test_visit_saves_while_storage_refuses(buyer_client, visit):
 
 def test_upload_that_storage_refused_succeeds_later(buyer_client, visit):
     photo_id = uuid4()
-    with break_storage():
+    with patch_storage_failure():
         refused_response = upload_photo(buyer_client, visit, id=photo_id)
 
     response = upload_photo(buyer_client, visit, id=photo_id)

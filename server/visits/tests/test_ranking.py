@@ -39,7 +39,7 @@ def test_edit_keeps_the_rank(buyer_client, visits):
     assert response.json()["rank"] == 3
 
 
-def test_deletion_closes_the_gap(buyer_client, visits):
+def test_deletion_keeps_the_ranks_dense(buyer_client, visits):
     buyer_client.delete(f"/visits/{visits['a'].id}")
 
     assert get_notes_by_rank(buyer_client) == {1: "b", 2: "c"}

@@ -74,9 +74,10 @@ def test_invalid_listing_attribute_is_named(buyer_client, name, value, expected_
 
 
 def test_visit_1000_is_the_last_one_accepted(buyer_client, buyer):
-    home = PropertyFactory()
+    target_property = PropertyFactory()
     Visit.objects.bulk_create(
-        VisitFactory.build(user=buyer, property=home, rank=rank) for rank in range(1, 1000)
+        VisitFactory.build(user=buyer, property=target_property, rank=rank)
+        for rank in range(1, 1000)
     )
 
     last_response = buyer_client.post("/visits", build_mutation())
