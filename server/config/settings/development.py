@@ -1,6 +1,6 @@
 """Settings for a developer's machine, where only PostgreSQL is required."""
 
-from config.settings.base import *  # noqa: F403
+from config.settings.base import *
 from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
 from config.settings.redis import build_redis_settings
 

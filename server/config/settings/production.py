@@ -4,7 +4,7 @@ from typing import Any
 
 from botocore.config import Config
 
-from config.settings.base import *  # noqa: F403
+from config.settings.base import *
 from config.settings.base import BASE_DIR, REST_FRAMEWORK, env
 from config.settings.redis import build_redis_settings
 

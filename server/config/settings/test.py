@@ -1,6 +1,6 @@
 """Settings for pytest."""
 
-from config.settings.base import *  # noqa: F403
+from config.settings.base import *
 from config.settings.base import env
 
 SECRET_KEY = "test-only-key-that-production-never-loads"  # noqa: S105
