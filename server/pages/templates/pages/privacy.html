@@ -13,7 +13,7 @@
     <h2>What we store</h2>
     <ul>
       <li>
-        <strong>Your account:</strong> your name, e-mail address and a hash of your password. For
+        <strong>Your account:</strong> your name, email address and a hash of your password. For
         agents, also a licence number, brokerage and state. A guest gives none of these.
       </li>
       <li>
