@@ -7,7 +7,7 @@ from core.tests.concurrency import run_concurrently
 from listings.tests.factories import ListingClaimFactory
 from properties.tests.factories import PropertyFactory
 
-pytestmark = pytest.mark.django_db(transaction=True)
+pytestmark = pytest.mark.django_db
 
 
 def prepare_decision(claim, action):
@@ -55,6 +55,7 @@ def test_claim_of_an_agent_who_lost_verification_stays_pending():
     assert claim.status == "pending"
 
 
+@pytest.mark.django_db(transaction=True)
 def test_property_gets_one_of_20_simultaneous_approvals():
     target_property = PropertyFactory()
     claims = ListingClaimFactory.create_batch(20, property=target_property, status="pending")
@@ -72,29 +73,32 @@ def test_property_gets_one_of_20_simultaneous_approvals():
         ("reject", "We couldn't confirm that you're the listing agent of 9 O'Farrell St"),
     ],
 )
-def test_decision_is_mailed_to_the_agent(mailoutbox, action, expected_text):
+def test_decision_is_mailed_to_the_agent(mailoutbox, action, expected_text, run_commit_callbacks):
     claim = ListingClaimFactory(
         status="pending", agent__email="marcus@example.com", property__address="9 O'Farrell St"
     )
 
-    decide_claim(claim, action)
+    with run_commit_callbacks():
+        decide_claim(claim, action)
 
     [mail] = mailoutbox
     assert mail.to == ["marcus@example.com"]
     assert expected_text in mail.body
 
 
-def test_agent_who_turned_off_mail_gets_none(mailoutbox):
+def test_agent_who_turned_off_mail_gets_none(mailoutbox, run_commit_callbacks):
     claim = ListingClaimFactory(status="pending", agent__wants_notification_mail=False)
 
-    decide_claim(claim, "approve")
+    with run_commit_callbacks():
+        decide_claim(claim, "approve")
 
     assert mailoutbox == []
 
 
-def test_decision_notifies_the_agents_devices(sent_events):
+def test_decision_notifies_the_agents_devices(sent_events, run_commit_callbacks):
     claim = ListingClaimFactory(status="pending")
 
-    decide_claim(claim, "approve")
+    with run_commit_callbacks():
+        decide_claim(claim, "approve")
 
     assert sent_events == [("listings", claim.agent_id), ("reviews", claim.agent_id)]
