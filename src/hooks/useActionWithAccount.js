@@ -5,9 +5,10 @@ import { useUser } from "./useUser";
 
 /**
  * Wraps `action` so that a guest goes through the upgrade first. It runs when they return to
- * this screen with a full account, and is dropped if they return without one.
+ * this screen with a full account, and is dropped if they return without one. `purpose` is as in
+ * `useNavigateWithAccount`.
  */
-export const useActionWithAccount = (action) => {
+export const useActionWithAccount = (purpose, action) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { isAnonymous } = useUser();
@@ -24,7 +25,7 @@ export const useActionWithAccount = (action) => {
   return (...actionArguments) => {
     if (isAnonymous) {
       pendingArgumentsRef.current = actionArguments;
-      navigation.navigate("CreateAccount");
+      navigation.navigate("CreateAccount", { purpose });
     } else {
       action(...actionArguments);
     }

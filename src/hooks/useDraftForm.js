@@ -12,7 +12,12 @@ const SAVE_DELAY_MS = 300;
  * A `useValidatedForm` whose values are kept on the phone under `draftKey` until `onSubmit`
  * resolves. Adds `hasDraft`, `saveDraft` (at once, as before the camera opens) and `discardDraft`.
  */
-export const useDraftForm = ({ draftKey, schema, defaultValues, onSubmit }) => {
+export const useDraftForm = ({
+  draftKey,
+  defaultValues,
+  onSubmit,
+  ...formOptions
+}) => {
   const { draftStorage } = useServices();
   const [hasDraft, setHasDraft] = useState(
     draftStorage.getDraft(draftKey) !== undefined,
@@ -38,7 +43,7 @@ export const useDraftForm = ({ draftKey, schema, defaultValues, onSubmit }) => {
   };
 
   const form = useValidatedForm({
-    schema,
+    ...formOptions,
     defaultValues: { ...defaultValues, ...draftStorage.getDraft(draftKey) },
     onSubmit: async (values) => {
       await onSubmit(values);

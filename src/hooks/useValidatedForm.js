@@ -15,25 +15,21 @@ const createResolver = (schema) => (values) => {
   return { values: data, errors };
 };
 
-const showSubmitError = (form, error) => {
-  const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
+const listFieldErrors = (form, error) =>
+  Object.entries(error.fieldErrors ?? {}).filter(
     ([name]) => form.getValues(name) !== undefined,
   );
-  if (fieldErrors.length === 0) showErrorToast(error);
-  fieldErrors.forEach(([name, [fieldError]]) =>
-    form.setError(
-      name,
-      { message: getErrorMessage(fieldError) },
-      { shouldFocus: true },
-    ),
-  );
-};
 
 /**
  * React Hook Form with a zod `schema`, plus `submit` and `isSubmitting`. If `onSubmit` rejects,
- * the values stay and the error appears beside its field, or as a toast.
+ * the values stay and the error appears beside its field, or is passed to `onError`.
  */
-export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
+export const useValidatedForm = ({
+  schema,
+  defaultValues,
+  onSubmit,
+  onError = showErrorToast,
+}) => {
   const form = useForm({ resolver: createResolver(schema), defaultValues });
   const pendingSubmitRef = useRef(null);
 
@@ -41,7 +37,12 @@ export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
     try {
       await onSubmit(values);
     } catch (error) {
-      showSubmitError(form, error);
+      const fieldErrors = listFieldErrors(form, error);
+      if (fieldErrors.length === 0) onError(error);
+      for (const [name, [fieldError]] of fieldErrors) {
+        const message = getErrorMessage(fieldError);
+        form.setError(name, { message }, { shouldFocus: true });
+      }
     }
   });
 

@@ -13,11 +13,11 @@ export const joinDetails = (...details) => details.filter(Boolean).join(" · ");
 /** Keeps a short detail, such as "4 hours ago", on one line. */
 export const preventWrapping = (text) => text.replaceAll(" ", "\u00A0");
 
+/** Returns the first letter or digit of the first two words of `name` that have one. */
 export const getInitials = (name) =>
   name
-    .trim()
     .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
     .slice(0, 2)
-    .map((word) => Array.from(word)[0])
     .join("")
     .toUpperCase();

@@ -19,7 +19,10 @@ const FollowButton = ({
   const { data: followedAgentIds = [] } = useFollowedAgentIds();
   const follow = useFollowAgent();
   const unfollow = useUnfollowAgent();
-  const followWithAccount = useActionWithAccount(follow.mutate);
+  const followWithAccount = useActionWithAccount(
+    "follow agents",
+    follow.mutate,
+  );
 
   if (agentId === user.id) return null;
 

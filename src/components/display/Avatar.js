@@ -19,7 +19,7 @@ const Avatar = ({ name, isLarge = false }) => (
       tone="accent"
       allowFontScaling={false}
     >
-      {getInitials(name)}
+      {getInitials(name) || "–"}
     </Typography>
   </View>
 );

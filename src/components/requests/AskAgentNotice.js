@@ -3,7 +3,7 @@ import Notice from "../display/Notice";
 
 /** Opens "Ask an agent". `property.id` is null until a home added offline has synced. */
 const AskAgentNotice = ({ property }) => {
-  const navigateWithAccount = useNavigateWithAccount();
+  const navigateWithAccount = useNavigateWithAccount("ask an agent");
   const stateProps = property.id
     ? {
         message: "A second opinion, without your name",

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { useUser } from "../../hooks/useUser";
 import EmptyState from "../feedback/EmptyState";
 
@@ -32,10 +34,17 @@ const describeEmptyInbox = (status, { verified, acceptsRequests }) => {
 };
 
 const EmptyInbox = ({ status }) => {
+  const navigation = useNavigation();
   const { agentProfile } = useUser();
+  const reviewAction = {
+    label: "Find a home to review",
+    onPress: () => navigation.navigate("Map"),
+  };
+
   return (
     <EmptyState
       secondaryIcon="message-circle"
+      action={agentProfile.verified ? null : reviewAction}
       {...describeEmptyInbox(status, agentProfile)}
     />
   );

@@ -10,7 +10,7 @@ import AuthorName from "./AuthorName";
 /** A review's `author`, with `detail`, such as its date, after the brokerage. */
 const AuthorByline = ({ author, detail }) => (
   <View className="shrink flex-row items-center gap-3">
-    <Avatar name={author.isDeleted ? "–" : author.displayName} />
+    <Avatar name={author.isDeleted ? "" : author.displayName} />
     <View className="shrink">
       <AuthorName
         name={author.displayName}

@@ -36,9 +36,9 @@ const ScoreInput = ({ label, value, onChange }) => {
               role="radio"
               aria-label={`${label} ${option}`}
               aria-checked={option === value}
-              className="h-target w-target rounded-full"
+              className="rounded-full"
               contentClassName={clsx(
-                "items-center justify-center rounded-full",
+                "h-target w-target items-center justify-center rounded-full",
                 className,
               )}
               onPress={() => handlePress(option)}

@@ -6,7 +6,7 @@ import { useVisits } from "../visits/useVisits";
 
 /** `startVisit` opens the editor, or sets `visitedEntry` so that existing visits are offered first. */
 export const useVisitStart = () => {
-  const navigateWithAccount = useNavigateWithAccount();
+  const navigateWithAccount = useNavigateWithAccount("record visits");
   const visits = useVisits();
   const [visitedEntry, setVisitedEntry] = useState(null);
 

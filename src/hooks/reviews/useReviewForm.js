@@ -11,7 +11,7 @@ import { useAdapters } from "../useServices";
 import { useCreateReview, useUpdateReview } from "./useReviewMutations";
 
 /** The form that edits `review`, or publishes the user's first review of `propertyId`. */
-export const useReviewForm = ({ propertyId, review, onSaved }) => {
+export const useReviewForm = ({ propertyId, review, onSaved, onError }) => {
   const { createId } = useAdapters();
   const createReview = useCreateReview();
   const updateReview = useUpdateReview();
@@ -35,5 +35,6 @@ export const useReviewForm = ({ propertyId, review, onSaved }) => {
       }
       onSaved();
     },
+    onError,
   });
 };

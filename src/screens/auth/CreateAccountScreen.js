@@ -13,7 +13,18 @@ import { createProfileSchema, EMAIL_SCHEMA } from "../../utils/accountSchemas";
 import { getNextFieldProps } from "../../utils/fieldFocus";
 import AgentProfileFields from "../account/AgentProfileFields";
 
+const UPGRADE_MESSAGE = "Everything you wrote as a guest comes with you.";
+
+const getMessage = ({ isUpgrade, purpose }) => {
+  if (!isUpgrade)
+    return "Your notes and photos stay private, on every phone you use.";
+  return purpose
+    ? `You need a free account to ${purpose}. ${UPGRADE_MESSAGE}`
+    : UPGRADE_MESSAGE;
+};
+
 const CreateAccountScreen = ({ navigation, route }) => {
+  const { purpose, nextRoute } = route.params ?? {};
   const isUpgrade = useUser() !== null;
   const requestCode = useRequestCode("registration");
   const [roleChoice, setRoleChoice] = useState("buyer");
@@ -33,7 +44,7 @@ const CreateAccountScreen = ({ navigation, route }) => {
       const role = roleChoice === "agent" ? "agent" : "buyer";
       navigation.navigate("ConfirmEmail", {
         details: { ...values, role },
-        nextRoute: route.params?.nextRoute,
+        nextRoute,
       });
     },
   });
@@ -41,11 +52,7 @@ const CreateAccountScreen = ({ navigation, route }) => {
   return (
     <AuthLayout
       title="Create your account"
-      message={
-        isUpgrade
-          ? "Everything you wrote as a guest comes with you."
-          : "Your notes and photos stay private, on every phone you use."
-      }
+      message={getMessage({ isUpgrade, purpose })}
       form={form}
       submitLabel="Continue"
     >

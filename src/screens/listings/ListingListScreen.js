@@ -58,14 +58,10 @@ const ListingListScreen = ({ navigation }) => {
             icon="key"
             title="No listings yet"
             message="Claim a home you're selling to answer its reviews and make a report for your seller."
-            action={
-              isVerified
-                ? {
-                    label: "Find your listing",
-                    onPress: () => navigation.navigate("Map"),
-                  }
-                : null
-            }
+            action={{
+              label: "Find your listing",
+              onPress: () => navigation.navigate("Map"),
+            }}
           />
         }
       />

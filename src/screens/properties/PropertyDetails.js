@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -11,6 +10,7 @@ import PropertyHeading from "../../components/properties/PropertyHeading";
 import PropertyHero from "../../components/properties/PropertyHero";
 import PropertyReviewSection from "../../components/properties/PropertyReviewSection";
 import AskAgentNotice from "../../components/requests/AskAgentNotice";
+import WriteReviewButton from "../../components/reviews/WriteReviewButton";
 import PublicScoreSummary from "../../components/scores/PublicScoreSummary";
 import { usePropertyRefresh } from "../../hooks/properties/useProperty";
 import { useVisitStart } from "../../hooks/properties/useVisitStart";
@@ -28,7 +28,6 @@ const describePublicRank = ({ publicRank }) =>
 
 const PropertyDetails = ({ entry }) => {
   const { property, visits } = entry;
-  const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const refreshProperty = usePropertyRefresh(property.id);
   const { startVisit, visitedEntry, clearVisitedEntry } = useVisitStart();
@@ -49,12 +48,11 @@ const PropertyDetails = ({ entry }) => {
       }
       actions={
         <>
-          <Button
-            label="Write review"
+          <WriteReviewButton
+            property={property}
             variant="secondary"
             isCompact={isNarrowScreen}
             className="grow"
-            onPress={() => navigation.navigate("ReviewEditor", { property })}
           />
           <Button
             label="Record my visit"

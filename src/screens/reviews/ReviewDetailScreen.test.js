@@ -134,7 +134,9 @@ describe("menu", () => {
     await pressButton("Review options");
     await pressButton("Report review");
 
-    expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^You need a free account to report a review/),
+    ).toBeOnTheScreen();
   });
 
   it("blocks the author through the review's id", async () => {

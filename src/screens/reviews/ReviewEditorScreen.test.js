@@ -11,6 +11,7 @@ import {
   buildAnsweredConcern,
   buildOwnReview,
 } from "../../../dev/fakes/factories/reviews";
+import { completeAccountCreation } from "../../../dev/jest/accountScreens";
 import { fillField, pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
@@ -89,6 +90,33 @@ it("keeps the text when a guest is over the daily limit", async () => {
     await screen.findByText(/^Guests can post 3 reviews a day/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("Your review")).toHaveDisplayValue(BODY);
+});
+
+it("returns a guest over the limit to the draft after the upgrade", async () => {
+  await renderEditor({
+    user: buildGuest(),
+    handlers: { "POST /reviews": refuseWith(429, "guest_review_limit") },
+  });
+  await fillRequiredFields();
+  await pressButton("Publish review");
+
+  await pressButton("Create account");
+  await completeAccountCreation();
+
+  expect(await screen.findByLabelText("Your review")).toHaveDisplayValue(BODY);
+});
+
+it("opens the user's review from Edit review on Property", async () => {
+  const review = buildOwnReview({ property, body: BODY });
+  await renderApp({
+    route: "Property",
+    params: { propertyId: property.id },
+    data: { reviews: [review] },
+  });
+
+  await pressButton("Edit review");
+
+  expect(await screen.findByLabelText("Your review")).toHaveDisplayValue(BODY);
 });
 
 it("fails at once when offline", async () => {

@@ -2,7 +2,6 @@ import { useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import Button from "../../components/controls/Button";
-import IconButton from "../../components/controls/IconButton";
 import Notice from "../../components/display/Notice";
 import Screen from "../../components/layout/Screen";
 import ScrollContent from "../../components/layout/ScrollContent";
@@ -13,11 +12,15 @@ import ReviewFields from "../../components/reviewEditor/ReviewFields";
 import { useReviewForm } from "../../hooks/reviews/useReviewForm";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useUser } from "../../hooks/useUser";
-import ConfirmationModal from "../../modals/ConfirmationModal";
+import GuestLimitModal from "../../modals/reviews/GuestLimitModal";
 import { formatStreetLine } from "../../utils/addresses";
 import { formatDate } from "../../utils/dates";
 import { listAnsweredConcerns } from "../../utils/reviewForm";
-import { showToast } from "../../utils/toast";
+import { showErrorToast, showToast } from "../../utils/toast";
+
+import DiscardDraftButton from "./DiscardDraftButton";
+
+const GUEST_LIMIT_CODES = ["guest_review_limit", "guest_review_ip_limit"];
 
 const getLabels = (review, user) =>
   review
@@ -38,7 +41,7 @@ const ReviewForm = ({ property, review }) => {
   const closeScreen = useCloseScreen();
   const user = useUser();
   const scrollRef = useRef(null);
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [guestLimitError, setGuestLimitError] = useState(null);
   const labels = getLabels(review, user);
   const form = useReviewForm({
     propertyId: property.id,
@@ -46,6 +49,10 @@ const ReviewForm = ({ property, review }) => {
     onSaved: () => {
       showToast(labels.success);
       closeScreen();
+    },
+    onError: (error) => {
+      if (GUEST_LIMIT_CODES.includes(error.code)) setGuestLimitError(error);
+      else showErrorToast(error);
     },
   });
 
@@ -59,7 +66,6 @@ const ReviewForm = ({ property, review }) => {
   };
 
   const handleDiscard = async () => {
-    setIsDiscarding(false);
     await form.discardDraft();
     closeScreen();
   };
@@ -75,12 +81,7 @@ const ReviewForm = ({ property, review }) => {
           }
           trailing={
             form.hasDraft ? (
-              <IconButton
-                icon="trash-2"
-                label="Discard draft"
-                tone="secondary"
-                onPress={() => setIsDiscarding(true)}
-              />
+              <DiscardDraftButton onDiscard={handleDiscard} />
             ) : null
           }
         />
@@ -108,13 +109,10 @@ const ReviewForm = ({ property, review }) => {
           answeredConcerns={listAnsweredConcerns(review)}
         />
       </ScrollContent>
-      {isDiscarding ? (
-        <ConfirmationModal
-          title="Discard this draft?"
-          message="Anything you haven't published will be lost."
-          confirmLabel="Discard"
-          onConfirm={handleDiscard}
-          onClose={() => setIsDiscarding(false)}
+      {guestLimitError ? (
+        <GuestLimitModal
+          error={guestLimitError}
+          onClose={() => setGuestLimitError(null)}
         />
       ) : null}
     </Screen>

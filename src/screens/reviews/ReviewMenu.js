@@ -13,7 +13,9 @@ import { formatStreetLine } from "../../utils/addresses";
 const ReviewMenu = ({ review }) => {
   const navigation = useNavigation();
   const [modalName, setModalName] = useState(null);
-  const handleReport = useActionWithAccount(() => setModalName("report"));
+  const handleReport = useActionWithAccount("report a review", () =>
+    setModalName("report"),
+  );
   const closeModal = () => setModalName(null);
 
   const closeScreen = () => {
