@@ -61,7 +61,7 @@ test("a covered score shows after the buyer chooses to look", async ({
   await openPartnership(page);
   await pressButton(page, "See Ours");
 
-  await page.getByRole("button", { name: "Sam covered" }).click();
+  await page.getByRole("button", { name: "Sam's score covered" }).click();
   await pressButton(page, "Look anyway");
 
   await expect(

@@ -51,7 +51,7 @@ test("ours", async ({ openDevice }) => {
   await captureAfterText(page, "Sam's notes", "ours-visit");
 
   await pressButton(page, "Back");
-  await page.getByRole("button", { name: "Sam covered" }).click();
+  await page.getByRole("button", { name: "Sam's score covered" }).click();
   await captureAfterText(page, "Look anyway", "ours-visit-covered");
 
   await pressButton(page, "Back");

@@ -49,7 +49,7 @@ export const ERROR_MESSAGES = {
   storage_failed: "That couldn't be saved. Free up some space on this phone.",
   visit_limit: "You have 1,000 visits. Delete one to make room for another.",
   photo_import_failed:
-    "That photo couldn't be added. Check that this phone has free space.",
+    "That photo couldn't be added. It may be unreadable, or this phone may be full.",
   photo_too_large:
     "A photo is too large to upload. Remove it to finish syncing.",
   photo_missing:

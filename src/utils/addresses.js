@@ -40,3 +40,10 @@ export const matchesAddress = (property, searchText) => {
 /** Returns "12" for "12 Oak" and "52-22" for "52-22 Van Loon St", but nothing for "3rd St". */
 export const extractHouseNumber = (text) =>
   text.match(/^\d+(-\d+)?[a-z]?(?=\s+\S)/i)?.[0];
+
+const UNIT_DESIGNATORS =
+  /^((#|(apartment|apt|unit|suite|ste)(?![a-z]))[.:\s]*)+/i;
+
+/** Returns "4B" for "#4b" or "Apt. 4B", since `formatStreetLine` adds its own "#". */
+export const normalizeUnit = (text) =>
+  text.trim().replace(UNIT_DESIGNATORS, "").toUpperCase();

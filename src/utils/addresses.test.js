@@ -1,4 +1,4 @@
-import { formatLocality, formatStreetLine } from "./addresses";
+import { formatLocality, formatStreetLine, normalizeUnit } from "./addresses";
 
 it.each([
   ["4", "240 Central Ave #4"],
@@ -13,4 +13,15 @@ it.each([
   [{ city: "", region: "NV", postcode: "89501" }, "NV 89501"],
 ])("formats the locality %j", (property, expected) => {
   expect(formatLocality(property)).toBe(expected);
+});
+
+it.each([
+  ["#7", "7"],
+  ["apt 4b", "4B"],
+  [" Apt. #4B ", "4B"],
+  ["Unit2", "2"],
+  ["Stern", "STERN"],
+  ["", ""],
+])("normalizes the unit %p to %p", (text, expected) => {
+  expect(normalizeUnit(text)).toBe(expected);
 });

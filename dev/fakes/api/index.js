@@ -67,6 +67,7 @@ export const createFakeApi = (data = {}) => {
         body,
         headers: config.headers,
         signal: config.signal,
+        timeoutMs: config.timeout,
       };
       requests.push(request);
       const result = await handlers[route](request);

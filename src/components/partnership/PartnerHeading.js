@@ -9,7 +9,7 @@ const PartnerHeading = ({ partner }) => (
   <View className="items-center gap-1">
     <View className="mb-2 flex-row items-center">
       <Avatar isLarge name={useUser().displayName} />
-      <View className="-ml-4 rounded-full bg-surface p-1">
+      <View className="-ml-2 rounded-full bg-surface p-1">
         {partner ? (
           <Avatar isLarge name={partner.displayName} />
         ) : (

@@ -8,7 +8,7 @@ import {
   MAX_UNIT_LENGTH,
 } from "../../constants/properties";
 import { isRefusal } from "../../services/sync/syncErrors";
-import { formatLocality } from "../../utils/addresses";
+import { formatLocality, normalizeUnit } from "../../utils/addresses";
 import { computeDistanceMeters } from "../../utils/map/geometry";
 import { getPropertyKey } from "../../utils/map/propertyIdentity";
 import { createTextSchema } from "../../utils/validation";
@@ -19,13 +19,23 @@ import { useValidatedForm } from "../useValidatedForm";
 import { useDuplicateEntries } from "./useDuplicateEntries";
 import { useAddressSearch, useReverseGeocoding } from "./useGeocoding";
 
+// The server would drop these characters silently. The surrogate range covers most emoji.
+const SYMBOL_PATTERN = /[<>{}[\]\ud800-\udfff]/;
+
 const ADDRESS_SCHEMA = z.object({
   address: createTextSchema({
     minLength: 1,
     maxLength: MAX_ADDRESS_LENGTH,
     tooShortMessage: "Enter the home's address.",
-  }).refine((text) => /[a-z]/i.test(text), ERROR_MESSAGES.street_required),
-  unit: createTextSchema({ maxLength: MAX_UNIT_LENGTH }),
+  })
+    .refine((text) => /[a-z]/i.test(text), ERROR_MESSAGES.street_required)
+    .refine(
+      (text) => !SYMBOL_PATTERN.test(text),
+      "Leave out symbols and emoji.",
+    ),
+  unit: createTextSchema({ maxLength: MAX_UNIT_LENGTH }).transform(
+    normalizeUnit,
+  ),
 });
 
 // Sync fills these in when it creates the property of a visit.
@@ -72,12 +82,13 @@ export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
       },
       onSubmit: async (values) => onSelect(await saveProperty(values)),
     });
-  const values = useWatch({ control });
+  const { address, unit } = useWatch({ control });
+  const values = { address, unit: normalizeUnit(unit) };
 
   const { data: nearbyResults = [], isPending: isLookingUp } =
     useReverseGeocoding(location);
   const proposedAddress = location.address || nearbyResults[0]?.address;
-  const typedAddress = values.address === proposedAddress ? "" : values.address;
+  const typedAddress = address === proposedAddress ? "" : address;
   const search = useAddressSearch(typedAddress, location);
 
   useEffect(() => {
@@ -88,8 +99,7 @@ export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
   // The index can position the address up to 50 m from the point that the user chose.
   const indexedPoints = nearbyResults.filter(
     (result) =>
-      result.address === values.address &&
-      computeDistanceMeters(result, location) > 0,
+      result.address === address && computeDistanceMeters(result, location) > 0,
   );
   const duplicates = useDuplicateEntries([location, ...indexedPoints]).filter(
     ({ key }) => key !== getPropertyKey(initialLocation),
@@ -103,7 +113,7 @@ export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
     duplicates,
     suggestions: (typedAddress ? search.results : nearbyResults)
       .filter(isAddressResult)
-      .filter((result) => typedAddress || result.address !== values.address),
+      .filter((result) => typedAddress || result.address !== address),
     isLookingUp,
     isSubmitting,
     submit,

@@ -87,6 +87,16 @@ describe("Add home here", () => {
     ).toBeOnTheScreen();
   });
 
+  it("refuses an address with an emoji", async () => {
+    await renderMapScreen();
+
+    longPressMap();
+    await fillField("Address", "9 Oak 🏠 St");
+    await pressButton("Add 9 Oak 🏠 St");
+
+    expect(screen.getByText("Leave out symbols and emoji.")).toBeOnTheScreen();
+  });
+
   it("tells an offline guest to reconnect", async () => {
     await renderMapScreen({ user: buildGuest(), isOnline: false });
 
@@ -127,6 +137,29 @@ describe("I'm here", () => {
     expect(
       await screen.findByRole("heading", { name: "12 Oak St" }),
     ).toBeOnTheScreen();
+  });
+
+  it("normalizes a typed unit offline", async () => {
+    await renderMapScreen({ isOnline: false });
+
+    await pressButton("I'm here");
+    await fillField("Address", "12 Oak St");
+    await fillField("Unit", "#4b");
+    await pressButton("Start visit");
+
+    expect(
+      await screen.findByRole("heading", { name: "12 Oak St #4B" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("gives the server a timeout of 4 seconds", async () => {
+    const { fakeApi } = await renderMapScreen();
+
+    await startVisitAt("12 Oak St");
+
+    expect(fakeApi.getRequests("POST /properties")).toMatchObject([
+      { timeoutMs: 4000 },
+    ]);
   });
 
   it("opens the editor when the server fails", async () => {

@@ -23,7 +23,7 @@ import { formatNumber } from "../../utils/text";
 import ClaimSection from "../listings/ClaimSection";
 
 const describePublicRank = ({ publicRank }) =>
-  publicRank &&
+  publicRank?.propertyCount > 1 &&
   `#${formatNumber(publicRank.rank)} of ${formatNumber(publicRank.propertyCount)} reviewed nearby`;
 
 const PropertyDetails = ({ entry }) => {

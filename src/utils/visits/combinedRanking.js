@@ -28,13 +28,20 @@ export const findDisagreements = (ownVisit, partnerVisit) =>
     );
   });
 
-const computeMeanScore = (visits) => {
-  const scores = visits.map((visit) => visit?.computedScore).filter(Boolean);
+const listScores = ({ ownVisit, partnerVisit }) =>
+  [ownVisit?.computedScore, partnerVisit?.computedScore].filter(Boolean);
+
+const computeMeanScore = (scores) => {
   if (scores.length === 0) return null;
   // Summed in whole tenths, so that a mean such as 4.35 rounds up.
   const tenths = scores.reduce((sum, score) => sum + Math.round(score * 10), 0);
   return Math.round(tenths / scores.length) / 10;
 };
+
+/** On equal means, a property that both buyers scored comes first. */
+const compareEntries = (left, right) =>
+  (right.meanScore ?? 0) - (left.meanScore ?? 0) ||
+  listScores(right).length - listScores(left).length;
 
 export const filterByProperty = (visits, propertyId) =>
   visits.filter((visit) => visit.property.id === propertyId);
@@ -62,18 +69,18 @@ export const buildCombinedRanking = (ownVisits, partnerVisits) => {
         property,
         ownVisit,
         partnerVisit,
-        meanScore: computeMeanScore([ownVisit, partnerVisit]),
+        meanScore: computeMeanScore(listScores({ ownVisit, partnerVisit })),
       };
     },
   );
   return entries
-    .sort((left, right) => (right.meanScore ?? 0) - (left.meanScore ?? 0))
+    .sort(compareEntries)
     .map((entry, index) => ({ ...entry, rank: index + 1 }));
 };
 
-/** Returns "Sam 4.4" or "Sam covered", and null if `visit` is missing or unscored. */
+/** Returns "Sam 4.4" or "Sam's score covered", and null if `visit` is missing or unscored. */
 export const describePersonScore = (name, visit) => {
-  if (visit?.isScoreHidden) return `${name} covered`;
+  if (visit?.isScoreHidden) return `${name}'s score covered`;
   return visit?.computedScore
     ? `${name} ${formatScore(visit.computedScore)}`
     : null;

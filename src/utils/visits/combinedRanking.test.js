@@ -26,6 +26,18 @@ describe("buildCombinedRanking", () => {
     expect(ranking.map(({ meanScore }) => meanScore)).toEqual([4, 3.5, null]);
   });
 
+  it("breaks a tie for the property that both buyers scored", () => {
+    const ownVisits = [
+      buildVisit({ overallOverride: 4 }),
+      buildVisit({ property, overallOverride: 4 }),
+    ];
+    const partnerVisit = buildPartnerVisit({ property, overallOverride: 4 });
+
+    const [firstEntry] = buildCombinedRanking(ownVisits, [partnerVisit]);
+
+    expect(firstEntry.property).toBe(property);
+  });
+
   it("rounds the mean half up", () => {
     const ownVisit = buildVisit({ property, computedScore: 4.1 });
     const partnerVisit = buildPartnerVisit({ property, computedScore: 4.6 });

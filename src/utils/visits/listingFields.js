@@ -7,6 +7,7 @@ import { formatPrice } from "./listingAttributes";
 import { parseAmount, parseCount } from "./typedNumbers";
 
 const MAX_URL_LENGTH = 2000;
+const APPROXIMATION_PATTERN = /^(~|≈|about|around|approx\.?) ?/;
 const WEB_URL_PATTERN =
   /^https?:\/\/([a-z\d]+(-+[a-z\d]+)*\.)+[a-z]{2,}([/?#]\S*)?$/i;
 
@@ -18,7 +19,13 @@ const createNumberField = ({ unitPattern, parse, numberSchema }) =>
     .toLowerCase()
     .transform((text) =>
       text
-        ? parse(text.replace(/\s+/g, " ").replace(unitPattern, "").trim())
+        ? parse(
+            text
+              .replace(/\s+/g, " ")
+              .replace(APPROXIMATION_PATTERN, "")
+              .replace(unitPattern, "")
+              .trim(),
+          )
         : null,
     )
     .pipe(numberSchema.nullable());
