@@ -77,7 +77,7 @@ test("loading, failed and at its longest", async ({ openDevice }) => {
   await page.unrouteAll();
   await pressButton(page, "Retry");
   await captureWhenVisible(
-    page.getByText("reviewed nearby"),
+    page.getByText("1 review", { exact: true }),
     "property-longest",
   );
 });
