@@ -39,7 +39,7 @@ class ListingClaimAdmin(RowActionAdmin):
     def format_locality(self, claim: ListingClaim) -> str:
         return claim.property.format_locality()
 
-    @admin.display(description="Licence")
+    @admin.display(description="License")
     def format_licence(self, claim: ListingClaim) -> str:
         profile = claim.agent.agent_profile
         return f"{profile.licence_number} ({profile.region}), {profile.brokerage}"

@@ -14,7 +14,7 @@
     <ul>
       <li>
         <strong>Your account:</strong> your name, email address and a hash of your password. For
-        agents, also a licence number, brokerage and state. A guest gives none of these.
+        agents, also a license number, brokerage and state. A guest gives none of these.
       </li>
       <li>
         <strong>Your visits:</strong> addresses, dates, notes, scores, prices and photos. We remove
@@ -44,7 +44,7 @@
       </li>
       <li>
         <strong>Follows, reads and reports</strong> are never shown to other users with your name.
-        Our moderators see reports, listing claims and agents’ licence details.
+        Our moderators see reports, listing claims and agents’ license details.
       </li>
     </ul>
 

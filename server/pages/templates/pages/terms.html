@@ -13,7 +13,7 @@
     <h2>Your account</h2>
     <p>
       You must be 18 or older. Keep your password to yourself, and don’t pose as someone else.
-      Agents must give their own current licence number and brokerage.
+      Agents must give their own current license number and brokerage.
     </p>
 
     <h2>What you write stays yours</h2>

@@ -14,7 +14,7 @@
     <aside class="card section">
       <div class="row">
         <div class="row-body">
-          <p class="detail">Licence</p>
+          <p class="detail">License</p>
           <strong>{{ profile.licence_number }}</strong>
         </div>
         {% if profile.verified %}
