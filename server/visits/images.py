@@ -19,7 +19,7 @@ DECODING_ERRORS = (OSError, SyntaxError, ValueError, LookupError, TypeError, str
 def decode_photo(file: IO[bytes]) -> Image.Image:
     """Return the pixels of `file`: upright, within MAX_EDGE_PIXELS and without metadata."""
     try:
-        image = _open_image(file)
+        image = _reduce_bit_depth(_open_image(file))
         image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
         upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:
@@ -50,3 +50,8 @@ def _open_image(file: IO[bytes]) -> Image.Image:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError
     return image
+
+
+def _reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scale 16-bit grayscale to 8 bits. `convert` alone would clip it to white."""
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image

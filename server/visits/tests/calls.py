@@ -21,9 +21,9 @@ def build_mutation(visit=None, **overrides):
     }
 
 
-def encode_image(size=(40, 30), image_format="JPEG", mode="RGB", **options):
+def encode_image(size=(40, 30), image_format="JPEG", mode="RGB", color=0, **options):
     buffer = BytesIO()
-    Image.new(mode, size).save(buffer, image_format, **options)
+    Image.new(mode, size, color).save(buffer, image_format, **options)
     return buffer.getvalue()
 
 

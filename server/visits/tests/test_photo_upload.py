@@ -82,6 +82,14 @@ def test_transparent_png_becomes_a_jpeg_on_white(buyer_client, visit):
     assert (image.format, image.getpixel((0, 0))) == ("JPEG", (255, 255, 255))
 
 
+def test_16_bit_grayscale_png_keeps_its_brightness(buyer_client, visit):
+    content = encode_image(image_format="PNG", mode="I;16", color=32_768)
+
+    response = upload_photo(buyer_client, visit, content)
+
+    assert download_image(buyer_client, response).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_photo_response_is_never_cached(buyer_client, visit):
     response = buyer_client.get(f"/photos/{PhotoFactory(visit=visit).id}")
 
