@@ -7,7 +7,7 @@ from rest_framework.exceptions import ValidationError
 
 from geocoding.models import Address
 from geocoding.results import ADDRESS_COLUMNS, GeoResult
-from geocoding.spatial import Point, compute_distance_meters, filter_within_radius
+from geocoding.spatial import HasCoordinates, Point, compute_distance_meters, filter_within_radius
 from geocoding.text.house_numbers import HouseNumber
 from geocoding.text.parsing import parse_address
 from geocoding.text.spelling import standardize_street_name
@@ -23,7 +23,9 @@ from geocoding.typed_locality import split_locality
 MAX_ADDRESS_LENGTH = 200
 MAX_UNIT_LENGTH = 20
 KEY_PREFIX_LENGTH = 3
-INDEXED_ADDRESS_RADIUS_METERS = 500
+# The point can be a phone's position, taken after its user has left the address.
+SAME_CITY_RADIUS_METERS = 5000
+NEARBY_RADIUS_METERS = 500
 # About 11 m, so that a property does not reveal where its creator stood.
 COORDINATE_DECIMAL_PLACES = 4
 
@@ -49,7 +51,7 @@ def resolve_address(*, address: str, unit: str = "", lat: float, lng: float) -> 
     if not build_name_key(street_name):
         raise ValidationError({"address": "The address has no street name."}, "street_required")
 
-    indexed_address = parsed.number and _find_indexed_address(parsed.number, street_name, point)
+    indexed_address = parsed.number and _find_indexed_address(parsed.number, street_name, locality)
     number_text = parsed.number.text if parsed.number else ""
     result = indexed_address or locality._replace(number=number_text, street_name=street_name)
     unit = standardize_unit(unit) or parsed.unit
@@ -67,7 +69,33 @@ def resolve_address(*, address: str, unit: str = "", lat: float, lng: float) -> 
     )
 
 
-def _find_indexed_address(number: HouseNumber, street_name: str, point: Point) -> GeoResult | None:
+def _find_indexed_address(
+    number: HouseNumber, street_name: str, locality: GeoResult
+) -> GeoResult | None:
+    """Return an exact match nearby or in the city of `locality`, else the one nearby completion."""
+    candidates = _list_candidates(number, street_name, locality)
+    nearby_candidates = [
+        candidate
+        for candidate in candidates
+        if compute_distance_meters(candidate, locality) <= NEARBY_RADIUS_METERS
+    ]
+
+    typed_key = _build_line_key(number.text, street_name)
+    for candidate in candidates:
+        is_exact = _build_line_key(candidate.number, candidate.street_name) == typed_key
+        if is_exact and (candidate in nearby_candidates or candidate.city == locality.city):
+            return candidate
+    completions = [
+        candidate
+        for candidate in nearby_candidates
+        if candidate.number == number.text and _is_shortened(street_name, candidate.street_name)
+    ]
+    return completions[0] if len(completions) == 1 else None
+
+
+def _list_candidates(
+    number: HouseNumber, street_name: str, point: HasCoordinates
+) -> list[GeoResult]:
     # Spellings of one street, such as "O Farrell" and "O'Farrell St", share one of these prefixes.
     addresses = Address.objects.filter(
         Q(name_key__startswith=build_street_key(street_name)[:KEY_PREFIX_LENGTH])
@@ -75,20 +103,9 @@ def _find_indexed_address(number: HouseNumber, street_name: str, point: Point) -
         number_key=number.key,
         property_id=None,
     )
-    nearby_addresses = filter_within_radius(addresses, point, INDEXED_ADDRESS_RADIUS_METERS)
-    candidates = [GeoResult(*row) for row in nearby_addresses.values_list(*ADDRESS_COLUMNS)]
-    candidates.sort(key=lambda candidate: compute_distance_meters(candidate, point))
-
-    typed_key = _build_line_key(number.text, street_name)
-    for candidate in candidates:
-        if _build_line_key(candidate.number, candidate.street_name) == typed_key:
-            return candidate
-    completions = [
-        candidate
-        for candidate in candidates
-        if candidate.number == number.text and _is_shortened(street_name, candidate.street_name)
-    ]
-    return completions[0] if len(completions) == 1 else None
+    addresses = filter_within_radius(addresses, point, SAME_CITY_RADIUS_METERS)
+    candidates = [GeoResult(*row) for row in addresses.values_list(*ADDRESS_COLUMNS)]
+    return sorted(candidates, key=lambda candidate: compute_distance_meters(candidate, point))
 
 
 def _build_line_key(number: str, street_name: str) -> str:

@@ -97,6 +97,26 @@ def test_distant_indexed_address_is_ignored():
     assert resolve_address(address="12 Elm St", **POINT).place_ref is None
 
 
+@pytest.mark.parametrize(
+    ("address", "indexed_fields", "expected_lat"),
+    [
+        ("850 clayton st", {"lat": 37.7648}, 37.7648),
+        ("850 clayton st", {"lat": 37.726}, 37.726),
+        ("850 clayton st", {"lat": 37.725}, 37.7704),
+        ("850 clayton st", {"lat": 37.7648, "city": "Daly City"}, 37.7704),
+        ("850 clayton", {"lat": 37.7648}, 37.7704),
+    ],
+    ids=["625 m away", "4.9 km away", "5.1 km away", "another city", "shortened name"],
+)
+def test_only_an_exact_address_in_the_same_city_matches_beyond_500_meters(
+    address, indexed_fields, expected_lat
+):
+    create_postcode()
+    create_addresses("850 Clayton St", **indexed_fields)
+
+    assert resolve_address(address=address, **POINT).lat == expected_lat
+
+
 def test_unindexed_address_gets_rounded_coordinates_and_the_nearest_locality():
     create_postcode()
 

@@ -6,6 +6,7 @@ from accounts.tests.clients import create_client
 from accounts.tests.factories import GuestFactory
 from core.tests.concurrency import run_concurrently
 from core.tests.responses import get_field_error_codes
+from geocoding.tests.factories import create_addresses, create_postcode
 from properties.models import Property
 from properties.tests.factories import PropertyFactory
 
@@ -53,6 +54,16 @@ def test_same_address_returns_the_existing_property(guest_client, changes):
     existing_property = PropertyFactory(**BODY, unit="2")
 
     response = guest_client.post("/properties", {**BODY, "unit": "2", **changes})
+
+    assert response.json()["id"] == str(existing_property.id)
+
+
+def test_indexed_address_typed_from_625_meters_away_returns_the_existing_property(guest_client):
+    create_postcode()
+    create_addresses("710 Ashbury St", lat=37.7684, lng=-122.4463)
+    existing_property = PropertyFactory(**BODY)
+
+    response = guest_client.post("/properties", {**BODY, "lat": 37.774})
 
     assert response.json()["id"] == str(existing_property.id)
 
