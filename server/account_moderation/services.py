@@ -3,6 +3,7 @@
 from django.db import transaction
 
 from accounts.models import AgentProfile, User
+from accounts.notifications import enqueue_notification_mail
 from live_updates.events import EventType, publish_event
 
 
@@ -11,6 +12,13 @@ def set_agent_verified(*, profile: AgentProfile, is_verified: bool) -> None:
     profile.verified = is_verified
     profile.save(update_fields=["verified"])
     publish_event(event_type=EventType.ACCOUNT, user_ids=[profile.user_id])
+    if is_verified:
+        enqueue_notification_mail(
+            user=profile.user,
+            subject="Your license is verified",
+            template_name="account_moderation/mail/agent_verified.txt",
+            context={"display_name": profile.user.display_name},
+        )
 
 
 @transaction.atomic

@@ -58,6 +58,14 @@ def test_verify_notifies_the_agents_devices(client, agent, sent_events, run_comm
     assert sent_events == [("account", agent.id)]
 
 
+def test_verification_is_mailed_to_the_agent(client, agent, mailoutbox, run_commit_callbacks):
+    with run_commit_callbacks():
+        client.post(build_verify_url(agent))
+
+    [mail] = mailoutbox
+    assert (mail.to, mail.subject) == ([agent.email], "Your license is verified")
+
+
 def test_action_refuses_get(client, agent):
     assert client.get(build_verify_url(agent)).status_code == 405
 
