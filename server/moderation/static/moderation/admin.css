@@ -89,6 +89,7 @@ input.button:is(
 
 #result_list tbody :is(td, th) {
   vertical-align: middle;
+  white-space: normal;
 }
 
 #result_list .field-format_excerpt {
