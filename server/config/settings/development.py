@@ -1,5 +1,7 @@
 """Settings for a developer's machine, where only PostgreSQL is required."""
 
+import warnings
+
 from config.settings.base import *
 from config.settings.base import INSTALLED_APPS, MIDDLEWARE, env
 from config.settings.redis import build_redis_settings
@@ -23,3 +25,7 @@ if "REDIS_URL" in env:
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+
+# WhiteNoise reads static files synchronously. Production serves them under WSGI.
+warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
