@@ -21,3 +21,16 @@ export const getInitials = (name) =>
     .slice(0, 2)
     .join("")
     .toUpperCase();
+
+const ORDINAL_SUFFIXES = {
+  1: "st",
+  2: "nd",
+  3: "rd",
+  11: "th",
+  12: "th",
+  13: "th",
+};
+
+/** Returns "1st", "12th" or "23rd". */
+export const formatOrdinal = (number) =>
+  `${number}${ORDINAL_SUFFIXES[number % 100] ?? ORDINAL_SUFFIXES[number % 10] ?? "th"}`;

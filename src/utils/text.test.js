@@ -1,4 +1,10 @@
-import { countCodePoints, formatCount, getInitials, joinDetails } from "./text";
+import {
+  countCodePoints,
+  formatCount,
+  formatOrdinal,
+  getInitials,
+  joinDetails,
+} from "./text";
 
 it("counts a surrogate pair as one code point", () => {
   expect(countCodePoints("a🏠")).toBe(2);
@@ -23,4 +29,14 @@ it.each([
   ["Zoë (Park)", "ZP"],
 ])("takes the initials of %p", (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+it.each([
+  [1, "1st"],
+  [4, "4th"],
+  [12, "12th"],
+  [23, "23rd"],
+  [111, "111th"],
+])("formats the ordinal of %i as %p", (number, expected) => {
+  expect(formatOrdinal(number)).toBe(expected);
 });

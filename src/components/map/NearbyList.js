@@ -5,6 +5,7 @@ import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
 import {
   computeDistanceMeters,
   formatDistance,
+  METERS_PER_MILE,
 } from "../../utils/map/geometry";
 import { joinDetails } from "../../utils/text";
 import EmptyState from "../feedback/EmptyState";
@@ -17,6 +18,8 @@ import NearbyListHeader from "./NearbyListHeader";
 // A user who walks with the list open must not see it reload at every step.
 const MIN_ORIGIN_SHIFT_METERS = 100;
 
+const MAX_NEARBY_DISTANCE_METERS = 25 * METERS_PER_MILE;
+
 const NearbyList = ({ origin, filter, hasMapFailed, onAddPress }) => {
   const [order, setOrder] = useState("distance");
   const [listOrigin, setListOrigin] = useState(origin);
@@ -28,11 +31,20 @@ const NearbyList = ({ origin, filter, hasMapFailed, onAddPress }) => {
   const isIncomplete =
     query.isError && query.error.code !== "offline" && Boolean(query.data);
 
+  const getDistance = ({ property }) =>
+    computeDistanceMeters(listOrigin, property);
+  const [firstEntry] = query.data ?? [];
+  const isAreaEmpty =
+    filter === "all" &&
+    query.isSuccess &&
+    firstEntry !== undefined &&
+    getDistance(firstEntry) > MAX_NEARBY_DISTANCE_METERS;
+
   const renderEntry = (entry) => (
     <EntryRow
       entry={entry}
       detail={joinDetails(
-        formatDistance(computeDistanceMeters(listOrigin, entry.property)),
+        formatDistance(getDistance(entry)),
         entry.property.city,
       )}
       onPress={openEntry}
@@ -50,8 +62,11 @@ const NearbyList = ({ origin, filter, hasMapFailed, onAddPress }) => {
         <NearbyListHeader
           order={order}
           hasMapFailed={hasMapFailed}
+          isIncomplete={isIncomplete}
+          isAreaEmpty={isAreaEmpty}
           onOrderChange={setOrder}
-          onRetry={isIncomplete ? () => query.refetch() : undefined}
+          onRetry={() => query.refetch()}
+          onAddPress={onAddPress}
         />
       }
       skeleton={<ThumbnailListSkeleton />}

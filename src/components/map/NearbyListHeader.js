@@ -19,7 +19,15 @@ const ORDER_OPTIONS = {
   },
 };
 
-const NearbyListHeader = ({ order, hasMapFailed, onOrderChange, onRetry }) => {
+const NearbyListHeader = ({
+  order,
+  hasMapFailed,
+  isIncomplete,
+  isAreaEmpty,
+  onOrderChange,
+  onRetry,
+  onAddPress,
+}) => {
   const { title, nextOrder, icon, label } = ORDER_OPTIONS[order];
   return (
     <View className="gap-2">
@@ -31,7 +39,15 @@ const NearbyListHeader = ({ order, hasMapFailed, onOrderChange, onRetry }) => {
           message="You can still search, and use this list."
         />
       ) : null}
-      {onRetry ? (
+      {isAreaEmpty ? (
+        <Notice
+          icon="plus"
+          title="No homes near here yet"
+          message="Add the first one."
+          onPress={onAddPress}
+        />
+      ) : null}
+      {isIncomplete ? (
         <Notice
           icon="refresh-cw"
           tone="muted"

@@ -6,14 +6,15 @@ import {
   isVisited,
 } from "../../utils/map/propertyEntries";
 import { formatScore } from "../../utils/scores";
-import { formatNumber } from "../../utils/text";
+import { formatNumber, formatOrdinal } from "../../utils/text";
 import Badge from "../display/Badge";
 
+// Under an address, "#4" would read as a unit.
 const formatOwnScore = (entry) => {
   const score = getOwnScore(entry);
   return score === null
     ? "Unscored"
-    : `You ${formatScore(score)} · #${entry.visits[0].rank}`;
+    : `You ${formatScore(score)} · ${formatOrdinal(entry.visits[0].rank)}`;
 };
 
 const EntryScoreBadges = ({ entry }) => {

@@ -1,42 +1,17 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
-import * as z from "zod";
 
-import { ERROR_MESSAGES } from "../../constants/errorMessages";
-import {
-  MAX_ADDRESS_LENGTH,
-  MAX_UNIT_LENGTH,
-} from "../../constants/properties";
 import { isRefusal } from "../../services/sync/syncErrors";
 import { formatLocality, normalizeUnit } from "../../utils/addresses";
+import { addressSchema } from "../../utils/map/addressSchema";
 import { computeDistanceMeters } from "../../utils/map/geometry";
 import { getPropertyKey } from "../../utils/map/propertyIdentity";
-import { createTextSchema } from "../../utils/validation";
 import { useServices } from "../useServices";
 import { useUser } from "../useUser";
 import { useValidatedForm } from "../useValidatedForm";
 
 import { useDuplicateEntries } from "./useDuplicateEntries";
 import { useAddressSearch, useReverseGeocoding } from "./useGeocoding";
-
-// The server would drop these characters silently. The surrogate range covers most emoji.
-const SYMBOL_PATTERN = /[<>{}[\]\ud800-\udfff]/;
-
-const ADDRESS_SCHEMA = z.object({
-  address: createTextSchema({
-    minLength: 1,
-    maxLength: MAX_ADDRESS_LENGTH,
-    tooShortMessage: "Enter the home's address.",
-  })
-    .refine((text) => /[a-z]/i.test(text), ERROR_MESSAGES.street_required)
-    .refine(
-      (text) => !SYMBOL_PATTERN.test(text),
-      "Leave out symbols and emoji.",
-    ),
-  unit: createTextSchema({ maxLength: MAX_UNIT_LENGTH }).transform(
-    normalizeUnit,
-  ),
-});
 
 // Sync fills these in when it creates the property of a visit.
 const UNSYNCED_PROPERTY_FIELDS = {
@@ -75,7 +50,7 @@ export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
 
   const { control, setValue, getFieldState, submit, isSubmitting } =
     useValidatedForm({
-      schema: ADDRESS_SCHEMA,
+      schema: addressSchema,
       defaultValues: {
         address: initialLocation.address ?? "",
         unit: initialLocation.unit ?? "",
@@ -87,14 +62,6 @@ export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
 
   const { data: nearbyResults = [], isPending: isLookingUp } =
     useReverseGeocoding(location);
-  const proposedAddress = location.address || nearbyResults[0]?.address;
-  const typedAddress = address === proposedAddress ? "" : address;
-  const search = useAddressSearch(typedAddress, location);
-
-  useEffect(() => {
-    if (proposedAddress && !getFieldState("address").isDirty)
-      setValue("address", proposedAddress);
-  }, [proposedAddress, getFieldState, setValue]);
 
   // The index can position the address up to 50 m from the point that the user chose.
   const indexedPoints = nearbyResults.filter(
@@ -104,6 +71,19 @@ export const useAddressForm = ({ initialLocation, timeoutMs, onSelect }) => {
   const duplicates = useDuplicateEntries([location, ...indexedPoints]).filter(
     ({ key }) => key !== getPropertyKey(initialLocation),
   );
+
+  // Offline, a visit to another unit of the building is the only source of its address.
+  const proposedAddress =
+    location.address ||
+    nearbyResults[0]?.address ||
+    duplicates[0]?.property.address;
+  const typedAddress = address === proposedAddress ? "" : address;
+  const search = useAddressSearch(typedAddress, location);
+
+  useEffect(() => {
+    if (proposedAddress && !getFieldState("address").isDirty)
+      setValue("address", proposedAddress);
+  }, [proposedAddress, getFieldState, setValue]);
 
   return {
     control,

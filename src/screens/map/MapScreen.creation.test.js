@@ -139,6 +139,18 @@ describe("I'm here", () => {
     ).toBeOnTheScreen();
   });
 
+  it("proposes the address of a visited unit offline", async () => {
+    const property = buildProperty({ ...POINT, unit: "2" });
+    await renderMapScreen({
+      data: { visits: [buildVisit({ property })] },
+      isOnline: false,
+    });
+
+    await pressButton("I'm here");
+
+    expect(await screen.findByDisplayValue("731 Ashbury St")).toBeOnTheScreen();
+  });
+
   it("normalizes a typed unit offline", async () => {
     await renderMapScreen({ isOnline: false });
 

@@ -143,6 +143,16 @@ describe("the list", () => {
     ]);
   });
 
+  it("offers to add a property when the nearest one is far away", async () => {
+    await renderMapScreen({
+      data: { properties: [buildReviewedProperty({ lat: 40 })] },
+    });
+
+    await pressButton("Show list");
+
+    expect(await screen.findByText("No homes near here yet")).toBeOnTheScreen();
+  });
+
   it("replaces a map that fails to load", async () => {
     await renderMapScreen({ data: DATA });
 

@@ -36,6 +36,9 @@ const CombinedRankingScreen = ({ navigation }) => {
           }
         />
       }
+      offlineMessage={
+        query.data ? "Offline. Showing the scores last loaded." : null
+      }
     >
       <PagedList
         query={{ ...query, data: query.data && entries }}
