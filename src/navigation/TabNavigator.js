@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useAccountRefresh } from "../hooks/account/useAccountRefresh";
+import { useUnansweredConcerns } from "../hooks/listings/useListings";
 import { usePartnerPhotoCleanup } from "../hooks/partnership/usePartnerPhotoCleanup";
 import { useRequestCounts } from "../hooks/requests/useRequests";
 import { useUser } from "../hooks/useUser";
@@ -45,10 +46,12 @@ const TabNavigator = () => {
   useInterruptedDraft();
   usePartnerPhotoCleanup();
   useAccountRefresh();
-  const tabNames =
-    useUser().role === "agent" ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;
+  const isAgent = useUser().role === "agent";
+  const tabNames = isAgent ? AGENT_TAB_NAMES : BUYER_TAB_NAMES;
   const { unreadReplyCount, openReceivedCount } = useRequestCounts();
+  const { data: concerns } = useUnansweredConcerns({ enabled: isAgent });
   const badgeCounts = {
+    ListingList: concerns?.length,
     RequestList: unreadReplyCount,
     // An agent has no Requests tab, so Inbox also holds the questions that they asked.
     Inbox: openReceivedCount + unreadReplyCount,

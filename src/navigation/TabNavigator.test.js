@@ -9,6 +9,7 @@ import {
   buildAnsweredRequest,
   buildReceivedRequest,
 } from "../../dev/fakes/factories/opinionRequests";
+import { buildConcern, buildReview } from "../../dev/fakes/factories/reviews";
 import { renderApp } from "../../dev/jest/renderApp";
 
 const getTabLabels = () =>
@@ -57,5 +58,15 @@ it("counts open requests and unread replies on the Inbox tab", async () => {
 
   expect(
     await screen.findByRole("tab", { name: "Inbox, 3 new" }),
+  ).toBeOnTheScreen();
+});
+
+it("counts unanswered concerns on the Listings tab", async () => {
+  const review = buildReview({ concerns: [buildConcern({ canAnswer: true })] });
+
+  await renderApp({ user: buildAgentAccount(), data: { reviews: [review] } });
+
+  expect(
+    await screen.findByRole("tab", { name: "Listings, 1 new" }),
   ).toBeOnTheScreen();
 });

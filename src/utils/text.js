@@ -3,9 +3,12 @@ export const countCodePoints = (text) => Array.from(text).length;
 
 export const formatNumber = (number) => number.toLocaleString("en-US");
 
+export const pluralizeNoun = (count, singular, plural = `${singular}s`) =>
+  count === 1 ? singular : plural;
+
 /** Returns "1 review" or "1,200 reviews". */
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export const formatCount = (count, singular, plural) =>
+  `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 
 /** Joins the non-empty `details` into one line, as in "Bayline Realty · Jan 7". */
 export const joinDetails = (...details) => details.filter(Boolean).join(" · ");

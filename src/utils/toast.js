@@ -14,5 +14,7 @@ export const showToast = (message, { icon = "check", action } = {}) => {
   });
 };
 
+export const hideToast = () => Toast.hide();
+
 export const showErrorToast = (error) =>
   showToast(getErrorMessage(error), { icon: getErrorIcon(error) });

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { REGION_NAMES } from "../../constants/regions";
-import { formatNumber, joinDetails } from "../../utils/text";
+import { formatNumber, joinDetails, pluralizeNoun } from "../../utils/text";
 import Avatar from "../display/Avatar";
 import Typography from "../display/Typography";
 
@@ -31,8 +31,14 @@ const AgentSummary = ({ agent }) => (
     </View>
     <VerificationBadge isVerified={agent.verified} />
     <View className="mt-2 flex-row flex-wrap gap-3 self-stretch rounded-photo bg-surface-subtle px-2 py-3.5">
-      <Fact label="Followers" value={formatNumber(agent.followerCount)} />
-      <Fact label="Reviews" value={formatNumber(agent.reviewCount)} />
+      <Fact
+        label={pluralizeNoun(agent.followerCount, "Follower")}
+        value={formatNumber(agent.followerCount)}
+      />
+      <Fact
+        label={pluralizeNoun(agent.reviewCount, "Review")}
+        value={formatNumber(agent.reviewCount)}
+      />
       <Fact label="License number" value={agent.licenceNumber} />
     </View>
   </View>

@@ -13,7 +13,8 @@ const EmptyFeed = ({ hasFollows }) => {
   const { data: agents = [] } = useSuggestedAgents();
 
   return (
-    <View>
+    <View className="gap-3">
+      {" "}
       <EmptyState
         icon="rss"
         secondaryIcon="star"

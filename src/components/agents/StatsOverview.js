@@ -1,19 +1,19 @@
 import { View } from "react-native";
 
-import { formatNumber } from "../../utils/text";
+import { formatNumber, pluralizeNoun } from "../../utils/text";
 import Typography from "../display/Typography";
 import Card from "../layout/Card";
 import Section from "../layout/Section";
 
 import DailyReadsChart from "./DailyReadsChart";
 
-const CountCard = ({ label, count }) => (
+const CountCard = ({ noun, count }) => (
   <Card accessible className="grow basis-32">
     <Typography variant="title" numberOfLines={1} adjustsFontSizeToFit>
       {formatNumber(count)}
     </Typography>
     <Typography variant="small" tone="secondary">
-      {label}
+      {pluralizeNoun(count, noun)}
     </Typography>
   </Card>
 );
@@ -28,8 +28,8 @@ const StatsOverview = ({
   return (
     <View className="gap-6">
       <View className="flex-row flex-wrap gap-3">
-        <CountCard label="Total reads" count={totalReadCount} />
-        <CountCard label="Followers" count={followerCount} />
+        <CountCard noun="Total read" count={totalReadCount} />
+        <CountCard noun="Follower" count={followerCount} />
       </View>
       <Section
         title="Reads per day"

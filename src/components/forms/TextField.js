@@ -72,7 +72,8 @@ const TextField = ({
           // A line height misaligns single-line text on iOS, so "text-input" sets none.
           className={clsx(
             "px-3.5 py-3",
-            multiline ? "text-body" : "text-input",
+            // The height limit keeps the error and the counter in view under a long text.
+            multiline ? "max-h-60 text-body" : "text-input",
             inputClassName,
           )}
           onFocus={() => setIsFocused(true)}

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER_WIDTH } from "../../constants/theme";
 import InsideSheetContext from "../../contexts/InsideSheetContext";
 import { useBackButton } from "../../hooks/useBackButton";
+import { hideToast } from "../../utils/toast";
 import Typography from "../display/Typography";
 
 // Keeps VoiceOver out of the screen behind. A native View ignores `aria-modal`.
@@ -51,7 +52,9 @@ const Sheet = ({ title, subtitle, onClose, children }) => {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
+    // Either one would cover the sheet's controls.
     Keyboard.dismiss();
+    hideToast();
     sheetRef.current.present();
   }, []);
 

@@ -31,7 +31,7 @@ const ReviewAuthorRow = ({ review }) => {
       <View
         role="group"
         aria-label="Author"
-        className="max-w-full"
+        className="max-w-full basis-44"
         style={BYLINE_STYLE}
       >
         {agent ? (

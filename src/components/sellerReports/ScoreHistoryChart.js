@@ -66,7 +66,7 @@ const Plot = ({ points, width }) => {
   );
 };
 
-/** `points` holds one entry per review, oldest first, and is not empty. */
+/** `points` holds one entry per review, oldest first, and spans at least two dates. */
 const ScoreHistoryChart = ({ points }) => {
   const [plotWidth, setPlotWidth] = useState(0);
   const firstPoint = points[0];
@@ -99,9 +99,7 @@ const ScoreHistoryChart = ({ points }) => {
           <Plot points={points} width={plotWidth} />
           <View className="flex-row flex-wrap justify-between">
             <AxisLabel>{formatDate(firstPoint.createdAt)}</AxisLabel>
-            {points.length > 1 ? (
-              <AxisLabel>{formatDate(lastPoint.createdAt)}</AxisLabel>
-            ) : null}
+            <AxisLabel>{formatDate(lastPoint.createdAt)}</AxisLabel>
           </View>
         </View>
       </View>

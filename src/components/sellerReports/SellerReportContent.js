@@ -1,3 +1,4 @@
+import { isSameDay } from "date-fns/isSameDay";
 import { View } from "react-native";
 
 import { formatLocality, formatStreetLine } from "../../utils/addresses";
@@ -11,6 +12,9 @@ import ReviewItem from "../reviews/ReviewItem";
 import CategoryComparison from "./CategoryComparison";
 import ReportFigures from "./ReportFigures";
 import ScoreHistoryChart from "./ScoreHistoryChart";
+
+const hasSeveralDates = (points) =>
+  !isSameDay(points[0].createdAt, points.at(-1).createdAt);
 
 const PositiveSummary = ({ text, reviewCount }) => (
   <ReviewItem
@@ -58,9 +62,11 @@ const SellerReportContent = ({ report }) => (
         hasNearbyProperties={report.nearbyPropertyCount > 0}
       />
     </Section>
-    <Section title="Score over time">
-      <ScoreHistoryChart points={report.scoreHistory} />
-    </Section>
+    {hasSeveralDates(report.scoreHistory) ? (
+      <Section title="Score over time">
+        <ScoreHistoryChart points={report.scoreHistory} />
+      </Section>
+    ) : null}
     <Section title="What reviewers admired">
       {report.positives.map((positive) => (
         <PositiveSummary key={positive.text} {...positive} />

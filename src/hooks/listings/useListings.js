@@ -22,11 +22,12 @@ export const useListings = () => {
   });
 };
 
-export const useUnansweredConcerns = () => {
+export const useUnansweredConcerns = ({ enabled = true } = {}) => {
   const { api } = useServices();
   return usePagedQuery({
     queryKey: [QUERY_SCOPES.listings, "concerns"],
     fetchPage: api.listUnansweredConcerns,
+    enabled,
   });
 };
 

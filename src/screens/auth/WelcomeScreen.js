@@ -1,6 +1,8 @@
 import { clsx } from "clsx";
+import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
 
 import TermsLink from "../../components/auth/TermsLink";
 import WelcomeHeadline from "../../components/auth/WelcomeHeadline";
@@ -9,6 +11,8 @@ import Button from "../../components/controls/Button";
 import { useApiMutation } from "../../hooks/useApiMutation";
 import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { useServices } from "../../hooks/useServices";
+import { selectIsSessionRevoked } from "../../redux/sessionSlice";
+import { showErrorToast } from "../../utils/toast";
 
 const WelcomeScreen = ({ navigation }) => {
   const { api, session } = useServices();
@@ -17,6 +21,11 @@ const WelcomeScreen = ({ navigation }) => {
   const signInAsGuest = useApiMutation({
     mutationFn: async () => session.start(await api.createGuest()),
   });
+  const isSessionRevoked = useSelector(selectIsSessionRevoked);
+
+  useEffect(() => {
+    if (isSessionRevoked) showErrorToast({ code: "session_ended" });
+  }, [isSessionRevoked]);
 
   return (
     <ScrollView bounces={false} contentContainerClassName="grow">

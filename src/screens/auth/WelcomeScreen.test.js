@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { refuseWith } from "../../../dev/fakes/api/responses";
 import { pressButton } from "../../../dev/jest/interactions";
 import { renderApp } from "../../../dev/jest/renderApp";
 
@@ -30,4 +31,14 @@ it("opens the terms of use", async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(
     "https://api.porchnote.test/terms",
   );
+});
+
+it("says when the server ended the session", async () => {
+  await renderApp({
+    handlers: { "POST /auth/refresh": refuseWith(401, "session_ended") },
+  });
+
+  expect(
+    await screen.findByText("You've been signed out. Sign in to continue."),
+  ).toBeOnTheScreen();
 });

@@ -31,13 +31,13 @@ export const createSession = ({ adapters, store }) => {
     services = signedOutServices;
   };
 
-  const deactivateUser = () => {
+  const deactivateUser = ({ isRevoked = false } = {}) => {
     stopServices();
-    store.dispatch(sessionEnded());
+    store.dispatch(sessionEnded({ isRevoked }));
   };
 
-  const end = async () => {
-    deactivateUser();
+  const end = async (options) => {
+    deactivateUser(options);
     await credentialStorage.clearCredentials();
   };
 
@@ -49,7 +49,7 @@ export const createSession = ({ adapters, store }) => {
       sendRequest,
       access,
       refresh,
-      onUnauthorized: end,
+      onUnauthorized: () => end({ isRevoked: true }),
     });
     services = await startUserServices({ user, client, adapters, store });
     store.dispatch(userReceived(user));
@@ -63,7 +63,8 @@ export const createSession = ({ adapters, store }) => {
     restore: async () => {
       const credentials = await credentialStorage.loadCredentials();
       // After a storage failure the credentials stay, so the next launch tries again.
-      if (credentials) await activateUser(credentials).catch(deactivateUser);
+      if (credentials)
+        await activateUser(credentials).catch(() => deactivateUser());
       else deactivateUser();
     },
 
