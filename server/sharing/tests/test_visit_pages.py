@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.tests.factories import BuyerFactory
+from properties.tests.factories import set_review_count
 from sharing.tests.calls import share_shortlist, share_visit
 from visits.models import VisitStatus
 from visits.tests.factories import PhotoFactory, VisitFactory
@@ -78,6 +79,23 @@ def test_listing_attribute_is_formatted(client, visit, label, expected_value):
     response = client.get(share_visit(visit)["url"])
 
     assert f"<dt>{label}</dt><dd>{expected_value}</dd>" in response.text
+
+
+@pytest.mark.parametrize(("review_count", "is_shown"), [(0, False), (1, True)])
+def test_public_score_shows_only_for_a_reviewed_property(client, visit, review_count, is_shown):
+    set_review_count(visit.property, review_count)
+
+    response = client.get(share_visit(visit)["url"])
+
+    assert ("What reviewers say" in response.text) is is_shown
+
+
+def test_third_photo_counts_the_remaining_ones(client, visit):
+    PhotoFactory.create_batch(4, visit=visit)
+
+    response = client.get(share_visit(visit)["url"])
+
+    assert response.text.count(">+2</span>") == 1
 
 
 def test_shortlist_shows_the_cover_photo(client, visit):

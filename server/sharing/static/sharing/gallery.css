@@ -29,6 +29,11 @@
   font-weight: 600;
 }
 
+.photo-link .remaining-count {
+  inset: 0.5rem 0.5rem auto auto;
+  font-size: 1rem;
+}
+
 .photo-grid {
   display: grid;
   grid-template-columns: repeat(3, 1fr);

@@ -43,6 +43,11 @@
   object-fit: cover;
 }
 
+.shortlist-score {
+  flex: none;
+  text-align: right;
+}
+
 .shortlist-rank {
   position: absolute;
   top: 0.75rem;

@@ -32,7 +32,12 @@
               <h2>{{ visit.property }}</h2>
               <p class="detail">{{ visit.property.format_locality }}</p>
             </div>
-            {% if visit.computed_score %}<p class="large-number">{{ visit.computed_score }}</p>{% endif %}
+            {% if visit.computed_score %}
+              <div class="shortlist-score">
+                <p class="large-number">{{ visit.computed_score }}</p>
+                <p class="detail">out of 5</p>
+              </div>
+            {% endif %}
           </div>
           {% include "sharing/partials/listing_attributes.html" %}
           {% if visit.computed_score %}

@@ -23,7 +23,7 @@
   {% if visit.photos %}
     <div class="photo-mosaic">
       {% for photo in visit.photos|slice:":3" %}
-        {% include "sharing/partials/photo_link.html" with image_url=photo.url %}
+        {% include "sharing/partials/photo_link.html" with image_url=photo.url remaining_count=visit.photos|slice:"3:"|length %}
       {% endfor %}
     </div>
   {% endif %}
@@ -67,7 +67,9 @@
         </section>
       {% endif %}
     </div>
-    {% include "sharing/partials/public_score_card.html" with property=visit.property %}
+    {% if visit.property.review_count %}
+      {% include "sharing/partials/public_score_card.html" with property=visit.property %}
+    {% endif %}
   </div>
 
   {% if visit.photos %}

@@ -6,5 +6,5 @@
   {% else %}
     <p class="user-text">No reviews yet — be the first.</p>
   {% endif %}
-  <a class="button" href="porchnote://properties/{{ property.pk }}">See this home in the app</a>
+  <a class="button button-secondary" href="porchnote://properties/{{ property.pk }}">See this home in the app</a>
 </aside>
