@@ -1,5 +1,5 @@
 import { createBuyer, signInDemoUser } from "../../e2e/support/accounts";
-import { openTab, pressButton } from "../../e2e/support/controls";
+import { openTab, pressButton, pressRow } from "../../e2e/support/controls";
 import { test } from "../../e2e/support/device";
 import {
   createInvitationCode,
@@ -11,7 +11,11 @@ import { createVisit } from "../../e2e/support/visits";
 import { createVisitAt, getVisitRows } from "../../e2e/support/visitScreens";
 
 import { captureScreen } from "./capture";
-import { captureAfterText, captureLoadingAndError } from "./captureStates";
+import {
+  captureAfterText,
+  captureLoadingAndError,
+  captureWhenVisible,
+} from "./captureStates";
 
 const LONG_ADDRESS = "12845 Martin Luther King Junior Memorial Blvd";
 
@@ -49,6 +53,13 @@ test("ours", async ({ openDevice }) => {
 
   await page.getByRole("button", { name: "Differ on" }).click();
   await captureAfterText(page, "Sam's notes", "ours-visit");
+
+  await pressRow(page, "Photo 1");
+  await captureWhenVisible(
+    page.getByRole("button", { name: "Close" }),
+    "ours-photo",
+  );
+  await pressButton(page, "Close");
 
   await pressButton(page, "Back");
   await page.getByRole("button", { name: "Sam's score covered" }).click();

@@ -4,8 +4,15 @@ import { expect } from "@playwright/test";
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   "button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]";
-// From Chromium's software WebGL and from the browser build of @gorhom/bottom-sheet.
-const BROWSER_ONLY_WARNING = /GL Driver Message|could not find scrollable ref/;
+const EXPECTED_WARNINGS = [
+  // Chromium's software WebGL.
+  "GL Driver Message",
+  // @gorhom/bottom-sheet, in a browser and when the window is resized.
+  "could not find scrollable ref",
+  "Reading from `value` during component render",
+  // The scenes turn this setting on.
+  "Reduced motion setting is enabled",
+];
 
 const findAxeViolations = async (page) => {
   const { violations } = await new AxeBuilder({ page })
@@ -40,7 +47,9 @@ const findWarnings = async (page) =>
   (await page.consoleMessages())
     .filter((message) => message.type() === "warning")
     .map((message) => message.text())
-    .filter((text) => !BROWSER_ONLY_WARNING.test(text));
+    .filter(
+      (text) => !EXPECTED_WARNINGS.some((warning) => text.includes(warning)),
+    );
 
 /** Fails the scene, without stopping it, if the screen is inaccessible or has logged a problem. */
 export const checkScreen = async (page, name) => {
