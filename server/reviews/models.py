@@ -183,3 +183,20 @@ class ReviewRead(models.Model):
 
     def __str__(self) -> str:
         return f"Read on {self.day}"
+
+
+class HiddenReviewTombstone(models.Model):
+    """Records that `author` deleted a hidden review, so that its replacement starts hidden."""
+
+    author = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    property = models.ForeignKey(Property, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="one_tombstone_per_author_and_property", fields=["author", "property"]
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"Hidden review of {self.property}"

@@ -14,7 +14,7 @@ from properties.locks import lock_property
 from reviews.content import ReviewContent, read_content, save_content
 from reviews.events import publish_review_events
 from reviews.locks import lock_review
-from reviews.models import Concern, Review, ReviewStatus
+from reviews.models import Concern, HiddenReviewTombstone, Review, ReviewStatus
 from reviews.summary import refresh_review_summary
 
 MAX_GUEST_REVIEWS_PER_DAY = 3
@@ -38,6 +38,11 @@ def create_review(
     review = Review(
         id=review_id, property=locked_property, author=author, author_role=_get_author_role(author)
     )
+    deleted_count, _ = HiddenReviewTombstone.objects.filter(
+        author=author, property=locked_property
+    ).delete()
+    if deleted_count:
+        review.status = ReviewStatus.HIDDEN
     try:
         save_content(review, content)
     except IntegrityError as error:
@@ -59,6 +64,8 @@ def update_review(*, author: User, review_id: UUID, content: ReviewContent) -> N
 @transaction.atomic
 def delete_review(*, author: User, review_id: UUID) -> None:
     review = lock_review(author.reviews.all(), review_id)
+    if review.status == ReviewStatus.HIDDEN:
+        HiddenReviewTombstone.objects.create(author=author, property=review.property)
     review.delete()
     _propagate_change(review)
 

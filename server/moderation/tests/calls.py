@@ -1,4 +1,4 @@
-from accounts.tests.clients import create_client
+from accounts.tests.clients import create_client, create_staff_client
 from accounts.tests.factories import BuyerFactory
 
 
@@ -12,3 +12,12 @@ def add_reports(review, count):
     for reporter in reporters:
         post_report(reporter, review)
     return reporters
+
+
+def decide_review(review, action):
+    create_staff_client().post(f"/admin/reviews/review/{review.id}/actions/{action}/")
+
+
+def list_queued_reviews():
+    response = create_staff_client().get("/admin/reviews/review/?decision=pending")
+    return list(response.context["cl"].result_list)

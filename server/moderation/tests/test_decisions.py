@@ -1,21 +1,11 @@
 import pytest
 
-from accounts.tests.clients import create_staff_client
 from accounts.tests.factories import BuyerFactory
 from core.tests.responses import get_refusal
-from moderation.tests.calls import add_reports, post_report
+from moderation.tests.calls import add_reports, decide_review, list_queued_reviews, post_report
 from reviews.tests.calls import get_review, get_summary, publish_review
 
 pytestmark = pytest.mark.django_db
-
-
-def decide_review(review, action):
-    create_staff_client().post(f"/admin/reviews/review/{review.id}/actions/{action}/")
-
-
-def list_queued_reviews():
-    response = create_staff_client().get("/admin/reviews/review/?decision=pending")
-    return list(response.context["cl"].result_list)
 
 
 def test_restored_review_returns_to_the_summary():
