@@ -1905,6 +1905,8 @@ components:
           type: string
         verified:
           type: boolean
+        isLicenceRejected:
+          type: boolean
         acceptsRequests:
           type: boolean
         followerCount:
@@ -1913,6 +1915,7 @@ components:
       - acceptsRequests
       - brokerage
       - followerCount
+      - isLicenceRejected
       - licenceNumber
       - region
       - verified

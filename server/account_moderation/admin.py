@@ -3,12 +3,19 @@ from django.db.models import Model
 from django.http import HttpRequest
 
 from account_moderation.forms import StaffLoginForm
-from account_moderation.services import set_agent_verified, set_user_suspended
+from account_moderation.services import reject_licence, set_agent_verified, set_user_suspended
 from accounts.models import AgentProfile, User
 from core.row_actions import RowAction, RowActionAdmin
 
 STAFF_ACCESS_FIELDS = ("is_staff", "groups")
-PROFILE_FIELDS = ("licence_number", "region", "brokerage", "verified", "render_row_actions")
+PROFILE_FIELDS = (
+    "licence_number",
+    "region",
+    "brokerage",
+    "verified",
+    "is_licence_rejected",
+    "render_row_actions",
+)
 
 admin.site.login_form = StaffLoginForm
 
@@ -52,7 +59,7 @@ class UserAdmin(RowActionAdmin):
 class AgentProfileAdmin(RowActionAdmin):
     list_display = ("user__display_name", *PROFILE_FIELDS)
     fields = readonly_fields = ("user", *PROFILE_FIELDS)
-    list_filter = ("verified", "region")
+    list_filter = ("verified", "is_licence_rejected", "region")
     list_select_related = ("user",)
     search_fields = ("user__display_name", "user__email", "licence_number", "brokerage")
     ordering = ("verified", "user__created_at")
@@ -62,6 +69,12 @@ class AgentProfileAdmin(RowActionAdmin):
             label="Verify",
             run=lambda profile: set_agent_verified(profile=profile, is_verified=True),
             is_available=lambda profile: not profile.verified,
+        ),
+        RowAction(
+            name="reject",
+            label="Reject",
+            run=lambda profile: reject_licence(profile=profile),
+            is_available=lambda profile: not profile.verified and not profile.is_licence_rejected,
         ),
         RowAction(
             name="unverify",

@@ -1,5 +1,6 @@
 """Staff decisions about accounts."""
 
+from django.conf import settings
 from django.db import transaction
 
 from accounts.models import AgentProfile, User
@@ -10,7 +11,8 @@ from live_updates.events import EventType, publish_event
 @transaction.atomic
 def set_agent_verified(*, profile: AgentProfile, is_verified: bool) -> None:
     profile.verified = is_verified
-    profile.save(update_fields=["verified"])
+    profile.is_licence_rejected = False
+    profile.save(update_fields=["verified", "is_licence_rejected"])
     publish_event(event_type=EventType.ACCOUNT, user_ids=[profile.user_id])
     if is_verified:
         enqueue_notification_mail(
@@ -19,6 +21,21 @@ def set_agent_verified(*, profile: AgentProfile, is_verified: bool) -> None:
             template_name="account_moderation/mail/agent_verified.txt",
             context={"display_name": profile.user.display_name},
         )
+
+
+@transaction.atomic
+def reject_licence(*, profile: AgentProfile) -> None:
+    """Remove `profile` from the queue until its agent edits the licence number or region."""
+    profile.verified = False
+    profile.is_licence_rejected = True
+    profile.save(update_fields=["verified", "is_licence_rejected"])
+    publish_event(event_type=EventType.ACCOUNT, user_ids=[profile.user_id])
+    enqueue_notification_mail(
+        user=profile.user,
+        subject="We couldn't verify your license",
+        template_name="account_moderation/mail/licence_rejected.txt",
+        context={"profile": profile, "contact_email": settings.CONTACT_EMAIL},
+    )
 
 
 @transaction.atomic

@@ -90,6 +90,7 @@ class AgentProfile(models.Model):
     brokerage = models.CharField(max_length=80)
     region = models.CharField(max_length=2)
     verified = models.BooleanField(default=False)
+    is_licence_rejected = models.BooleanField(default=False, db_default=False)
     accepts_requests = models.BooleanField(default=True)
     follower_count = models.PositiveIntegerField(default=0)
 

@@ -16,6 +16,7 @@ class AgentProfileSerializer(serializers.Serializer):
     brokerage = serializers.CharField()
     region = serializers.CharField()
     verified = serializers.BooleanField()
+    is_licence_rejected = serializers.BooleanField()
     accepts_requests = serializers.BooleanField()
     follower_count = serializers.IntegerField()
 

@@ -80,7 +80,7 @@ def test_accounts_cannot_be_filtered_by_private_data(dataset, staff_client, quer
     "url",
     [
         "/admin/accounts/user/?role__exact=buyer&is_active__exact=1&q=example&o=1",
-        "/admin/accounts/agentprofile/?verified__exact=0&region=CA",
+        "/admin/accounts/agentprofile/?verified__exact=0&is_licence_rejected__exact=0&region=CA",
         "/admin/listings/listingclaim/?status__exact=pending",
         "/admin/reviews/review/?decision=pending",
     ],

@@ -31,6 +31,7 @@ export const buildAgentAccount = (profileOverrides) =>
       brokerage: "Bayline Realty",
       region: "CA",
       verified: true,
+      isLicenceRejected: false,
       acceptsRequests: true,
       followerCount: 0,
       ...profileOverrides,

@@ -39,7 +39,11 @@ def _save_agent_profile(user: User, changes: dict[str, Any]) -> None:
     is_licence_edited = any(
         changes[name] != getattr(profile, name) for name in LICENCE_FIELDS if name in changes
     )
-    profiles.update(**changes, verified=profile.verified and not is_licence_edited)
+    profiles.update(
+        **changes,
+        verified=profile.verified and not is_licence_edited,
+        is_licence_rejected=profile.is_licence_rejected and not is_licence_edited,
+    )
 
 
 def _create_agent_profile(user: User, fields: dict[str, Any]) -> None:

@@ -41,6 +41,7 @@ def test_buyer_adds_the_agent_role():
     assert response.json()["agentProfile"] == {
         **profile,
         "verified": False,
+        "isLicenceRejected": False,
         "acceptsRequests": True,
         "followerCount": 0,
     }

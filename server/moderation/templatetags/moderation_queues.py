@@ -27,8 +27,11 @@ def list_queues(user: User) -> list[Queue]:
     queues = [
         Queue(
             title="Agents to verify",
-            rows=AgentProfile.objects.filter(verified=False),
-            url=reverse("admin:accounts_agentprofile_changelist", query={"verified__exact": 0}),
+            rows=AgentProfile.objects.filter(verified=False, is_licence_rejected=False),
+            url=reverse(
+                "admin:accounts_agentprofile_changelist",
+                query={"verified__exact": 0, "is_licence_rejected__exact": 0},
+            ),
             permission="accounts.change_agentprofile",
         ),
         Queue(

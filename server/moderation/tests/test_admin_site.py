@@ -26,6 +26,7 @@ def test_admin_exposes_no_visits_photos_or_requests():
 
 def test_index_page_counts_each_queue():
     AgentFactory(agent_profile__verified=False)
+    AgentFactory(agent_profile__verified=False, agent_profile__is_licence_rejected=True)
     ListingClaimFactory.create_batch(2, status="pending")
     ReviewFactory.create_batch(3, status="hidden")
 

@@ -1,12 +1,6 @@
 import Notice from "../display/Notice";
 
 const NOTICES = {
-  unverified: {
-    icon: "shield",
-    tone: "rating",
-    title: "We're checking your license",
-    message: "Once it's verified, you can claim listings and answer concerns.",
-  },
   pending: {
     icon: "clock",
     tone: "rating",
@@ -27,7 +21,6 @@ const NOTICES = {
   },
 };
 
-/** `status` is a claim's status, or "unverified" for an agent who cannot hold one yet. */
 const ClaimStatusNotice = ({ status, onPress }) => (
   <Notice {...NOTICES[status]} onPress={onPress} />
 );

@@ -4,8 +4,8 @@ import QueryContent from "../feedback/QueryContent";
 import RowListSkeleton from "../feedback/RowListSkeleton";
 import Section from "../layout/Section";
 
-import ClaimStatusNotice from "./ClaimStatusNotice";
 import UnansweredConcernSection from "./UnansweredConcernSection";
+import UnverifiedAgentNotice from "./UnverifiedAgentNotice";
 
 const ListingListHeader = ({ listings = [], concernsQuery, isVerified }) => {
   const canAnswer =
@@ -13,7 +13,7 @@ const ListingListHeader = ({ listings = [], concernsQuery, isVerified }) => {
 
   return (
     <View className="gap-6 pb-3">
-      {isVerified ? null : <ClaimStatusNotice status="unverified" />}
+      {isVerified ? null : <UnverifiedAgentNotice />}
       {canAnswer ? (
         <QueryContent
           query={concernsQuery}

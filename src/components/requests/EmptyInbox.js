@@ -1,9 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { REJECTED_LICENCE_TEXT } from "../../constants/licenceMessages";
 import { useUser } from "../../hooks/useUser";
 import EmptyState from "../feedback/EmptyState";
 
-const describeEmptyInbox = (status, { verified, acceptsRequests }) => {
+const describeEmptyInbox = (
+  status,
+  { verified, isLicenceRejected, acceptsRequests },
+) => {
   if (status === "answered") {
     return {
       icon: "check-circle",
@@ -11,6 +15,7 @@ const describeEmptyInbox = (status, { verified, acceptsRequests }) => {
       message: "The questions you answer are kept here.",
     };
   }
+  if (isLicenceRejected) return { icon: "shield", ...REJECTED_LICENCE_TEXT };
   if (!verified) {
     return {
       icon: "shield",

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import Button from "../../components/controls/Button";
 import Notice from "../../components/display/Notice";
 import ClaimStatusNotice from "../../components/listings/ClaimStatusNotice";
+import UnverifiedAgentNotice from "../../components/listings/UnverifiedAgentNotice";
 import { usePropertyListing } from "../../hooks/listings/useListings";
 import { useUser } from "../../hooks/useUser";
 import ClaimListingModal from "../../modals/listings/ClaimListingModal";
@@ -14,7 +15,7 @@ const ClaimControls = ({ property, listingAgent, ownClaim }) => {
   const { agentProfile } = useUser();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  if (!agentProfile.verified) return <ClaimStatusNotice status="unverified" />;
+  if (!agentProfile.verified) return <UnverifiedAgentNotice />;
   if (ownClaim?.status === "pending")
     return <ClaimStatusNotice status="pending" />;
   if (ownClaim?.status === "approved") {

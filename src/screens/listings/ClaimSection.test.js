@@ -49,6 +49,16 @@ it("offers an unverified agent no claim", async () => {
   expect(screen.queryByText("Claim as listing agent")).not.toBeOnTheScreen();
 });
 
+it("tells an agent that their licence was rejected", async () => {
+  await renderProperty(
+    buildAgentAccount({ verified: false, isLicenceRejected: true }),
+  );
+
+  expect(
+    await screen.findByText("We couldn't verify your license"),
+  ).toBeOnTheScreen();
+});
+
 it("shows a buyer only who lists the home", async () => {
   await renderProperty(buildBuyer(), {
     listingAgent: buildAgentByline({ displayName: "Marcus Hale" }),

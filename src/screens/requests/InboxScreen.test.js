@@ -62,6 +62,14 @@ it("pauses requests", async () => {
   expect(await screen.findByText("Requests are paused")).toBeOnTheScreen();
 });
 
+it("tells an agent that their licence was rejected", async () => {
+  await renderInbox({ profile: { verified: false, isLicenceRejected: true } });
+
+  expect(
+    await screen.findByText("We couldn't verify your license"),
+  ).toBeOnTheScreen();
+});
+
 it("tells an unverified agent why the inbox is empty", async () => {
   await renderInbox({ profile: { verified: false } });
 
