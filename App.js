@@ -2,7 +2,6 @@ import { StatusBar } from "expo-status-bar";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { configureReanimatedLogger } from "react-native-reanimated";
 import { Provider as StoreProvider } from "react-redux";
 
 import CrashFallback from "./src/components/feedback/CrashFallback";
@@ -12,9 +11,6 @@ import { createLinkingOptions } from "./src/navigation/linking";
 import RootNavigator from "./src/navigation/RootNavigator";
 import { createStore } from "./src/redux/store";
 import { createSession } from "./src/services/session/session";
-
-// @gorhom/bottom-sheet reads a shared value during render, so strict mode warns on every sheet.
-configureReanimatedLogger({ strict: false });
 
 /** Builds the root component around `adapters`, the app's only access to the device. */
 const createApp = (adapters) => {
