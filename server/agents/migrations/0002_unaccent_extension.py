@@ -1,8 +1,0 @@
-from django.contrib.postgres.operations import UnaccentExtension
-from django.db import migrations
-
-
-class Migration(migrations.Migration):
-    dependencies = [("agents", "0001_initial")]
-
-    operations = [UnaccentExtension()]
