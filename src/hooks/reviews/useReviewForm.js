@@ -24,16 +24,14 @@ export const useReviewForm = ({ propertyId, review, onSaved, onError }) => {
     defaultValues: { id, ...buildReviewFormValues(review) },
     onSubmit: async (values) => {
       const content = buildReviewContent(values, review);
-      if (review) {
-        await updateReview.mutateAsync({ id: review.id, ...content });
-      } else {
-        await createReview.mutateAsync({
-          id: values.id,
-          propertyId,
-          ...content,
-        });
-      }
-      onSaved();
+      const savedReview = review
+        ? await updateReview.mutateAsync({ id: review.id, ...content })
+        : await createReview.mutateAsync({
+            id: values.id,
+            propertyId,
+            ...content,
+          });
+      onSaved(savedReview);
     },
     onError,
   });

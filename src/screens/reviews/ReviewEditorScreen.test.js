@@ -46,6 +46,19 @@ it("publishes the scores, the text and the items that are not blank", async () =
   });
 });
 
+it("says when the server keeps the review hidden", async () => {
+  await renderEditor({
+    handlers: { "POST /reviews": () => buildOwnReview({ status: "hidden" }) },
+  });
+  await fillRequiredFields();
+
+  await pressButton("Publish review");
+
+  expect(
+    await screen.findByText(/stays hidden until a moderator/),
+  ).toBeOnTheScreen();
+});
+
 it.each([
   ["Choose a score.", 5],
   ["Write at least 20 characters.", 1],

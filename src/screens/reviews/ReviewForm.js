@@ -46,8 +46,12 @@ const ReviewForm = ({ property, review }) => {
   const form = useReviewForm({
     propertyId: property.id,
     review,
-    onSaved: () => {
-      showToast(labels.success);
+    onSaved: ({ status }) => {
+      showToast(
+        status === "hidden"
+          ? "Saved. It stays hidden until a moderator restores it."
+          : labels.success,
+      );
       closeScreen();
     },
     onError: (error) => {
