@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { get, set, useForm } from "react-hook-form";
 
 import { getErrorMessage } from "../utils/errors";
-import { showErrorToast } from "../utils/toast";
+import { hideToast, showErrorToast } from "../utils/toast";
 
 // Metro resolves @hookform/resolvers to CommonJS, which would bundle React Hook Form a second time.
 const createResolver = (schema) => (values) => {
@@ -34,6 +34,8 @@ export const useValidatedForm = ({
   const pendingSubmitRef = useRef(null);
 
   const validateAndSubmit = form.handleSubmit(async (values) => {
+    // The error of an earlier attempt must not outlast a successful retry.
+    hideToast();
     try {
       await onSubmit(values);
     } catch (error) {
