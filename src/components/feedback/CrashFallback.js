@@ -9,7 +9,10 @@ const CrashFallback = ({ resetErrorBoundary }) => (
       icon="tool"
       title="Something went wrong"
       message="Your visits and drafts are safe on this phone."
-      action={{ label: "Back to Porchnote", onPress: () => resetErrorBoundary() }}
+      action={{
+        label: "Back to Porchnote",
+        onPress: () => resetErrorBoundary(),
+      }}
     />
   </View>
 );

@@ -3,7 +3,10 @@ import { View } from "react-native";
 import { ZOOM_LEVELS } from "../../constants/map";
 import { SHADOW_STYLE } from "../../constants/theme";
 import { useOpenEntry } from "../../hooks/properties/useOpenEntry";
-import { computeDistanceMeters, formatDistance } from "../../utils/map/geometry";
+import {
+  computeDistanceMeters,
+  formatDistance,
+} from "../../utils/map/geometry";
 import { sortEntriesByDistance } from "../../utils/map/propertyEntries";
 import EntryRow from "../properties/EntryRow";
 

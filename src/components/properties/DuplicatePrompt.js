@@ -1,7 +1,10 @@
 import { View } from "react-native";
 
 import { formatStreetLine } from "../../utils/addresses";
-import { computeDistanceMeters, formatDistance } from "../../utils/map/geometry";
+import {
+  computeDistanceMeters,
+  formatDistance,
+} from "../../utils/map/geometry";
 import { isReviewed, isVisited } from "../../utils/map/propertyEntries";
 import { formatCount, joinDetails } from "../../utils/text";
 import Button from "../controls/Button";

@@ -1,6 +1,9 @@
 import { useSyncExternalStore } from "react";
 
-import { getVisitDraftKey, VISIT_DRAFT_PREFIX } from "../../utils/visits/visitDrafts";
+import {
+  getVisitDraftKey,
+  VISIT_DRAFT_PREFIX,
+} from "../../utils/visits/visitDrafts";
 import { useServices } from "../useServices";
 
 /** Returns the editor values of every visit that has unsaved changes. */

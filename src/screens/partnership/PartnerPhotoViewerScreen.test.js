@@ -3,7 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { buildPartnerVisit } from "../../../dev/fakes/factories/partnership";
 import { buildPhoto } from "../../../dev/fakes/factories/visits";
 import { pressButton } from "../../../dev/jest/interactions";
-import { endPartnership, renderPartnerVisit } from "../../../dev/jest/partnerScreens";
+import {
+  endPartnership,
+  renderPartnerVisit,
+} from "../../../dev/jest/partnerScreens";
 
 const renderViewer = async () => {
   const photos = [buildPhoto({ room: "kitchen", caption: "New range" })];

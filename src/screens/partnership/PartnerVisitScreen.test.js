@@ -3,7 +3,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { buildPartnerVisit } from "../../../dev/fakes/factories/partnership";
 import { buildPhoto, buildVisit } from "../../../dev/fakes/factories/visits";
 import { pressButton } from "../../../dev/jest/interactions";
-import { endPartnership, renderPartnerVisit } from "../../../dev/jest/partnerScreens";
+import {
+  endPartnership,
+  renderPartnerVisit,
+} from "../../../dev/jest/partnerScreens";
 
 it("shows the partner's category scores", async () => {
   await renderPartnerVisit(buildPartnerVisit({ scores: { light: 4 } }));
