@@ -1,4 +1,4 @@
-"""The variables with which the production settings run on this machine."""
+"""The variables with which the production settings run locally."""
 
 import os
 import secrets
@@ -16,7 +16,10 @@ def build_production_env(
 ) -> Environment:
     """The database is the one at DATABASE_URL, with `database_suffix` appended to its name."""
     url = urlsplit(os.environ.get("DATABASE_URL", "postgres:///porchnote"))
+    # PGPASSWORD, PGHOST and the other libpq variables supply what the URL omits.
+    libpq_env = {name: value for name, value in os.environ.items() if name.startswith("PG")}
     return {
+        **libpq_env,
         "PATH": os.environ["PATH"],
         "PYTHONPATH": str(SERVER_DIRECTORY.parent),
         "DJANGO_SETTINGS_MODULE": "config.settings.production",

@@ -1,4 +1,4 @@
-"""Runs the server's commands and background processes on this machine."""
+"""Runs the server's commands and background processes locally."""
 
 import os
 import shlex
@@ -7,7 +7,7 @@ import socket
 import subprocess
 import sys
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import TypeVar
 
@@ -40,6 +40,13 @@ def is_listening(port: int) -> bool:
         return probe.connect_ex(("127.0.0.1", port)) == 0
 
 
+def wait_until_listening(process: subprocess.Popen[bytes], port: int, log_path: Path) -> None:
+    """Wait until `port` accepts connections. Raise RuntimeError as soon as `process` exits."""
+    wait_until(lambda: process.poll() is not None or is_listening(port))
+    if process.returncode is not None:
+        raise RuntimeError(f"{process.args!r} exited with {process.returncode}. See {log_path}.")
+
+
 def build_python_command(arguments: str) -> list[str]:
     return [sys.executable, "-m", *shlex.split(arguments)]
 
@@ -62,7 +69,7 @@ def run_python(
 @contextmanager
 def run_process(
     command: list[str], log_path: Path, env: Environment | None = None
-) -> Iterator[None]:
+) -> Iterator[subprocess.Popen[bytes]]:
     """Run `command` in the background, and kill it and its children on exit."""
     with log_path.open("a") as log_file:
         process = subprocess.Popen(  # noqa: S603
@@ -74,9 +81,10 @@ def run_process(
             start_new_session=True,
         )
     try:
-        yield
+        yield process
     finally:
-        os.killpg(process.pid, signal.SIGKILL)
+        with suppress(ProcessLookupError):
+            os.killpg(process.pid, signal.SIGKILL)
         process.wait()
 
 
@@ -85,6 +93,6 @@ def run_redis(log_path: Path) -> Iterator[int]:
     """Run an empty Redis on a free loopback port, and yield that port."""
     port = find_free_port()
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with run_process(command, log_path):
-        wait_until(lambda: is_listening(port))
+    with run_process(command, log_path) as process:
+        wait_until_listening(process, port, log_path)
         yield port

@@ -26,14 +26,29 @@ export const prepareDatabase = async ({
   );
 };
 
-export const waitUntilReachable = (url) =>
+const isReachable = (url) =>
+  fetch(url).then(
+    (response) => response.ok,
+    () => false,
+  );
+
+/** Waits for a 2xx response from `url`. Rejects as soon as `serverProcess` exits. */
+export const waitUntilReachable = (url, serverProcess) =>
   pWaitFor(
-    () =>
-      fetch(url).then(
-        (response) => response.ok,
-        () => false,
-      ),
-    { interval: 200, timeout: STARTUP_TIMEOUT_MS },
+    () => {
+      const exitStatus = serverProcess.exitCode ?? serverProcess.signalCode;
+      if (exitStatus !== null) {
+        throw new Error(`The server for ${url} exited with ${exitStatus}.`);
+      }
+      return isReachable(url);
+    },
+    {
+      interval: 200,
+      timeout: {
+        milliseconds: STARTUP_TIMEOUT_MS,
+        message: `${url} gave no 2xx response within ${STARTUP_TIMEOUT_MS} ms.`,
+      },
+    },
   );
 
 /** Starts one process that serves HTTP and WebSockets, and returns it without waiting. */

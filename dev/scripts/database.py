@@ -21,8 +21,11 @@ def main() -> None:
     action = {"create": create_database, "drop": drop_database}[sys.argv[1]]
     database_url = os.environ["DATABASE_URL"]
     try:
+        database_name = conninfo_to_dict(database_url).get("dbname")
+        if not database_name:
+            sys.exit("DATABASE_URL must end in a database name, such as /porchnote.")
         with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
-            action(connection, str(conninfo_to_dict(database_url)["dbname"]))
+            action(connection, str(database_name))
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
         sys.exit(f"DATABASE_URL must name a running PostgreSQL and a role with CREATEDB: {reason}")

@@ -1,5 +1,4 @@
 // `npm run dev`: the API, the phone's bundler and the browser preview.
-import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -11,15 +10,26 @@ import {
   spawnApiServer,
   waitUntilReachable,
 } from "./backend.mjs";
+import { exitWithError } from "./exit.mjs";
 import { runExpo } from "./expo.mjs";
 import { LOOPBACK_HOST } from "./localServer.mjs";
 import { startMailServer } from "./mailServer.mjs";
-import { PREVIEW_DIRECTORY, PYTHON_PATH, SERVER_DIRECTORY } from "./paths.mjs";
+import { PREVIEW_DIRECTORY, SERVER_DIRECTORY } from "./paths.mjs";
 import { writePreviewAssets } from "./previewAssets.mjs";
 
-const exitWithError = (message) => {
-  console.error(message);
-  process.exit(1);
+const parseOptions = () => {
+  try {
+    return parseArgs({
+      options: {
+        lan: { type: "boolean", default: false },
+        addresses: { type: "string", multiple: true, default: [] },
+      },
+    }).values;
+  } catch (error) {
+    return exitWithError(
+      `${error.message}\nUsage: npm run dev -- [--lan] [--addresses FILE]...`,
+    );
+  }
 };
 
 const findLanAddress = () =>
@@ -31,18 +41,7 @@ const findLanAddress = () =>
 const printMail = ({ recipient, subject, text }) =>
   console.log(`\nMail to ${recipient}: ${subject}\n${text}`);
 
-const { values: options } = parseArgs({
-  options: {
-    lan: { type: "boolean", default: false },
-    addresses: { type: "string", multiple: true, default: [] },
-  },
-});
-if (!existsSync(PYTHON_PATH)) {
-  exitWithError(
-    "The server's packages are missing. Run: poetry -C server install",
-  );
-}
-
+const options = parseOptions();
 const publicHost = options.lan ? findLanAddress() : LOOPBACK_HOST;
 const apiPort = await getPort({ port: 8000 });
 const bundlerPort = await getPort({ port: 8081 });
@@ -70,42 +69,39 @@ const expoOptions = {
   stderr: "inherit",
   reject: false,
 };
-const processes = [
-  spawnApiServer({
-    host: options.lan ? "0.0.0.0" : LOOPBACK_HOST,
-    port: apiPort,
-    extraArgs: ["--reload", `--reload-dir=${SERVER_DIRECTORY}`],
-    env: {
-      EMAIL_URL: mailServer.smtpUrl,
-      PUBLIC_URL: apiUrl,
-      ALLOWED_HOSTS: ["localhost", LOOPBACK_HOST, publicHost].join(),
-    },
-  }),
-  runExpo(
-    [
-      "start",
-      "--dev-client",
-      `--port=${bundlerPort}`,
-      options.lan ? "--lan" : "--localhost",
-    ],
-    expoOptions,
-  ),
-  runExpo(
-    [
-      "start",
-      PREVIEW_DIRECTORY,
-      "--web",
-      "--localhost",
-      `--port=${previewPort}`,
-    ],
-    expoOptions,
-  ),
-];
-// execa stops the remaining processes when this one exits.
-Promise.race(processes).then(({ exitCode }) => process.exit(exitCode));
+const apiProcess = spawnApiServer({
+  host: options.lan ? "0.0.0.0" : LOOPBACK_HOST,
+  port: apiPort,
+  extraArgs: ["--reload", `--reload-dir=${SERVER_DIRECTORY}`],
+  env: {
+    EMAIL_URL: mailServer.smtpUrl,
+    PUBLIC_URL: apiUrl,
+    ALLOWED_HOSTS: ["localhost", LOOPBACK_HOST, publicHost].join(),
+  },
+});
+const bundlerProcess = runExpo(
+  [
+    "start",
+    "--dev-client",
+    `--port=${bundlerPort}`,
+    options.lan ? "--lan" : "--localhost",
+  ],
+  expoOptions,
+);
+const previewProcess = runExpo(
+  ["start", PREVIEW_DIRECTORY, "--web", "--localhost", `--port=${previewPort}`],
+  expoOptions,
+);
+// execa stops the remaining processes when this one exits. After a signal, `exitCode` is undefined.
+Promise.race([apiProcess, bundlerProcess, previewProcess]).then(
+  ({ exitCode }) => process.exit(exitCode ?? 1),
+);
 
-await waitUntilReachable(`http://${LOOPBACK_HOST}:${apiPort}/health`);
-await waitUntilReachable(previewUrl);
+await waitUntilReachable(
+  `http://${LOOPBACK_HOST}:${apiPort}/health`,
+  apiProcess,
+);
+await waitUntilReachable(previewUrl, previewProcess);
 console.log(`
 Porchnote is running. Ctrl-C stops it.
 

@@ -1,4 +1,4 @@
-// Draws the map's marker images. Each is centred on its point, and the map adds the text.
+// Draws the map's marker images. Each is centered on its point, and the map adds the text.
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 

@@ -1,6 +1,16 @@
+import { existsSync } from "node:fs";
+
 import { execa } from "execa";
 
+import { exitWithError } from "./exit.mjs";
 import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from "./paths.mjs";
+
+// Checked on import, so that a script stops before it starts any other work.
+if (!existsSync(PYTHON_PATH)) {
+  exitWithError(
+    "The server's packages are missing. Run: poetry -C server install",
+  );
+}
 
 export const DATABASE_URL = process.env.DATABASE_URL ?? "postgres:///porchnote";
 
@@ -12,6 +22,8 @@ export const runPython = (args, { env, ...options } = {}) =>
       PYTHONPATH: SERVER_DIRECTORY,
       DJANGO_SETTINGS_MODULE: "config.settings.development",
       DATABASE_URL,
+      // With an inherited REDIS_URL, mail would wait for a Celery worker that no script starts.
+      REDIS_URL: undefined,
       ...env,
     },
     ...options,

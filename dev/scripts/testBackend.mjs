@@ -14,7 +14,7 @@ import { LOOPBACK_HOST } from "./localServer.mjs";
 import { startMailServer } from "./mailServer.mjs";
 import { DATABASE_URL, runPython } from "./python.mjs";
 
-export const createTemporaryDatabaseUrl = () => {
+const createTemporaryDatabaseUrl = () => {
   const url = new URL(DATABASE_URL);
   url.pathname += `_test_${randomBytes(4).toString("hex")}`;
   return url.href;
@@ -48,7 +48,7 @@ export const startTestBackend = async ({ hasDemoData = false } = {}) => {
   try {
     await prepareDatabase({ hasDemoData, env });
     apiProcess = spawnApiServer({ port, env });
-    await waitUntilReachable(`${apiUrl}/health`);
+    await waitUntilReachable(`${apiUrl}/health`, apiProcess);
   } catch (error) {
     await stop();
     throw error;

@@ -14,7 +14,7 @@ def create_client(api_url):
 
 
 def request_code(client):
-    """Request a registration code for a new e-mail address, and return the address."""
+    """Request a registration code for a new email address, and return the address."""
     email = f"{uuid4().hex}@example.com"
     client.post("/auth/code", json={"email": email, "purpose": "registration"}).raise_for_status()
     return email

@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import shutil
 
 import boto3
 import pytest
@@ -15,11 +16,10 @@ from dev.production.environment import build_production_env
 from dev.production.processes import (
     build_python_command,
     find_free_port,
-    is_listening,
     run_process,
     run_python,
     run_redis,
-    wait_until,
+    wait_until_listening,
 )
 
 
@@ -35,6 +35,8 @@ def log_path(work_directory):
 
 @pytest.fixture(scope="session")
 def redis_proxy(log_path):
+    if shutil.which("redis-server") is None:
+        pytest.exit("redis-server is not on PATH.", returncode=1)
     with run_redis(log_path) as port:
         yield FaultProxy(port)
 
@@ -108,11 +110,12 @@ def ports(production_env, database_url, log_path):
         return run_process(build_python_command(arguments), log_path, production_env)
 
     with (
-        run_module(f"gunicorn --bind=127.0.0.1:{ports['http']} --workers=1"),
-        run_module(f"uvicorn config.asgi:application --port={ports['websocket']}"),
+        run_module(f"gunicorn --bind=127.0.0.1:{ports['http']} --workers=1") as gunicorn,
+        run_module(f"uvicorn config.asgi:application --port={ports['websocket']}") as uvicorn,
         run_module("celery --app=config worker --concurrency=2 --loglevel=INFO"),
     ):
-        wait_until(lambda: all(map(is_listening, ports.values())))
+        wait_until_listening(gunicorn, ports["http"], log_path)
+        wait_until_listening(uvicorn, ports["websocket"], log_path)
         yield ports
 
 

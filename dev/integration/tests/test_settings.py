@@ -10,7 +10,8 @@ def test_production_settings_pass_the_deployment_check(production_env):
 
 
 @pytest.mark.parametrize(
-    "name", ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL"]
+    "name",
+    ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL", "CONTACT_EMAIL"],
 )
 def test_production_refuses_to_start_without_a_required_variable(production_env, name):
     incomplete_env = {key: value for key, value in production_env.items() if key != name}
