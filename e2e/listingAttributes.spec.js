@@ -18,7 +18,9 @@ import {
   saveVisit,
 } from "./support/visitScreens";
 
-test("facts typed offline sync as numbers", async ({ openDevice }) => {
+test("listing attributes typed offline sync as numbers", async ({
+  openDevice,
+}) => {
   const buyer = await createBuyer();
   await createVisitAt(buyer, "10 Alder St");
   const page = await openDevice(buyer);

@@ -8,7 +8,7 @@ import { createProperty, createUniquePosition } from "./support/properties";
 import { publishReview } from "./support/reviews";
 import { listVisits } from "./support/visits";
 
-test("a partly typed address leads to its home", async ({ openDevice }) => {
+test("a partly typed address leads to its property", async ({ openDevice }) => {
   const page = await openDevice(await createGuest());
 
   await searchMap(page, "710 ashbu");
@@ -19,7 +19,7 @@ test("a partly typed address leads to its home", async ({ openDevice }) => {
   ).toBeVisible();
 });
 
-test("a long press adds the home at that point", async ({ openDevice }) => {
+test("a long press adds the property at that point", async ({ openDevice }) => {
   const page = await openDevice(await createGuest(), {
     position: { lat: 37.768315, lng: -122.450255 },
   });
@@ -32,7 +32,7 @@ test("a long press adds the home at that point", async ({ openDevice }) => {
   ).toBeVisible();
 });
 
-test("a long press beside a reviewed home offers that home", async ({
+test("a long press beside a reviewed property offers that property", async ({
   openDevice,
 }) => {
   const author = await createBuyer();
@@ -50,7 +50,7 @@ test("a long press beside a reviewed home offers that home", async ({
   ).toBeVisible();
 });
 
-test("a home typed offline after I'm here syncs in its standard spelling", async ({
+test("an address typed offline after I'm here syncs in its standard spelling", async ({
   openDevice,
 }) => {
   const buyer = await createBuyer();

@@ -29,7 +29,7 @@ test("accepting a code links two buyers", async ({ openDevice }) => {
   ).toBeVisible();
 });
 
-test("Ours shows the mean score and a disagreement as the partner saves", async ({
+test("the combined ranking updates when the partner saves a visit", async ({
   openDevice,
 }) => {
   const buyer = await createBuyer();
@@ -50,7 +50,7 @@ test("Ours shows the mean score and a disagreement as the partner saves", async 
   ).toBeVisible();
 });
 
-test("a covered score shows after the buyer chooses to look", async ({
+test("a hidden score shows after the buyer chooses to look", async ({
   openDevice,
 }) => {
   const buyer = await createBuyer();
@@ -69,7 +69,7 @@ test("a covered score shows after the buyer chooses to look", async ({
   ).toBeVisible();
 });
 
-test("unlinking removes the partner's homes from an open screen", async ({
+test("unlinking removes the partner's visits from an open screen", async ({
   openDevice,
 }) => {
   const buyer = await createBuyer();

@@ -4,6 +4,7 @@ import { expect } from "@playwright/test";
 
 import { createAgent, createBuyer, createGuest } from "./support/accounts";
 import { completeAccountCreation } from "./support/accountScreens";
+import { searchAgents } from "./support/agents";
 import { fillField, openTab, pressButton } from "./support/controls";
 import { test } from "./support/device";
 import { openPropertyBySearch } from "./support/map";
@@ -18,16 +19,11 @@ const ANSWER = "Only if the seller pays for an engineer's report.";
 const createUniqueAgent = () =>
   createAgent({ displayName: `Agent ${randomUUID().slice(0, 8)}` });
 
-const searchAgents = (page, { user }) =>
-  page
-    .getByRole("searchbox", { name: "Name or brokerage" })
-    .fill(user.displayName);
-
 const askAgent = async (page, agent) => {
   await openPropertyBySearch(page, ADDRESS);
   await page.getByRole("button", { name: "Ask an agent" }).click();
   await page.getByRole("radio", { name: "Choose an agent" }).click();
-  await searchAgents(page, agent);
+  await searchAgents(page, agent.user.displayName);
   await pressButton(page, `Choose ${agent.user.displayName}`);
   await fillField(page, "Your question", QUESTION);
   await pressButton(page, "Send question");
@@ -51,7 +47,7 @@ const declineOpenRequest = async (page) => {
 /** Restarts the app, and collects each API response and WebSocket frame that it then receives. */
 const recordTraffic = async (page) => {
   const traffic = { responses: [], frames: [] };
-  // Intercepted and not observed, because the browser discards the body of a cancelled request.
+  // Intercepted and not observed, because the browser discards the body of a canceled request.
   await page.route(`${process.env.API_URL}/**`, async (route) => {
     const response = await route.fetch();
     traffic.responses.push(
@@ -69,7 +65,18 @@ const recordTraffic = async (page) => {
   return traffic;
 };
 
-test("an agent sees the home and the question, and receives nothing about the buyer", async ({
+test("an agent sees the address and the question", async ({ openDevice }) => {
+  const agent = await createUniqueAgent();
+  await askAgent(await openDevice(await createBuyer()), agent);
+  const agentPage = await openDevice(agent);
+
+  await openTab(agentPage, "Inbox");
+
+  await expect(agentPage.getByText(QUESTION)).toBeVisible();
+  await expect(agentPage.getByRole("heading", { name: ADDRESS })).toBeVisible();
+});
+
+test("an agent's device receives nothing about the buyer", async ({
   openDevice,
 }) => {
   const buyer = await createBuyer({ displayName: "Quinlan Zabrowski" });
@@ -80,8 +87,6 @@ test("an agent sees the home and the question, and receives nothing about the bu
   await openTab(agentPage, "Inbox");
 
   await askAgent(await openDevice(buyer), agent);
-  await expect(agentPage.getByText(QUESTION)).toBeVisible();
-  await expect(agentPage.getByRole("heading", { name: ADDRESS })).toBeVisible();
   await answerOpenRequest(agentPage);
   await createRequest(buyer, secondProperty, { agentId: agent.user.id });
   await declineOpenRequest(agentPage);
@@ -121,7 +126,7 @@ test("a guest who taps Follow follows the agent after upgrading", async ({
   const page = await openDevice(await createGuest());
   await openTab(page, "Feed");
   await pressButton(page, "Find agents");
-  await searchAgents(page, agent);
+  await searchAgents(page, agent.user.displayName);
   await page.getByRole("button", { name: agent.user.displayName }).click();
   await expect(page.getByText("License number")).toBeVisible();
 

@@ -35,7 +35,7 @@ const readReviewAs = async (openDevice, credentials, review) => {
   return page;
 };
 
-test("a guest's review appears on the Property screen labelled Guest", async ({
+test("a guest's review appears on the Property screen labeled Guest", async ({
   openDevice,
 }) => {
   const page = await openDevice(null, { position: createUniquePosition() });
@@ -78,9 +78,7 @@ test("the read count has each other reader once a day", async ({
   });
 });
 
-test("readers see the listing agent's answer, and another agent has no Answer button", async ({
-  openDevice,
-}) => {
+test("readers see the listing agent's answer", async ({ openDevice }) => {
   const review = await reviewNewProperty(await createGuest(), {
     concerns: [{ text: "Old roof" }],
   });
@@ -102,6 +100,20 @@ test("readers see the listing agent's answer, and another agent has no Answer bu
   await expect(concern).toContainText(
     /Marcus Hale, listing agent.*Replaced in 2022\./,
   );
+});
+
+test("an agent without the claim has no Answer button", async ({
+  openDevice,
+}) => {
+  const review = await reviewNewProperty(await createGuest(), {
+    concerns: [{ text: "Old roof" }],
+  });
+  await createApprovedClaim(await createAgent(), review.property);
+
+  const page = await readReviewAs(openDevice, await createAgent(), review);
+
+  const concern = page.getByRole("group", { name: "Old roof" });
+  await expect(concern).toBeVisible();
   await expect(concern.getByRole("button")).toHaveCount(0);
 });
 

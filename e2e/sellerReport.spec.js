@@ -26,7 +26,7 @@ const createReviewedListing = async () => {
   return { agent, buyer, property, review };
 };
 
-test("the report compares the listing with reviewed homes nearby", async ({
+test("the report compares the listing with reviewed properties nearby", async ({
   openDevice,
 }) => {
   const { agent, buyer, property } = await createReviewedListing();

@@ -11,7 +11,7 @@ import {
 } from "./support/sharing";
 import { createVisitAt } from "./support/visitScreens";
 
-test("one link shows the chosen homes in rank order", async ({
+test("one link shows the chosen visits in rank order", async ({
   openDevice,
   page: recipientPage,
 }) => {
@@ -33,7 +33,7 @@ test("one link shows the chosen homes in rank order", async ({
   ]);
 });
 
-test("revoking a shortlist ends the pages of its homes", async ({
+test("revoking a shortlist ends the pages of its visits", async ({
   openDevice,
   page: recipientPage,
 }) => {

@@ -15,7 +15,7 @@ import {
   startVisit,
 } from "./support/visitScreens";
 
-/** Returns a JPEG of one colour, as a file for Playwright's file chooser. */
+/** Returns a JPEG of one color, as a file for Playwright's file chooser. */
 const generatePhoto = async (page, size) => {
   const dataUrl = await page.evaluate(({ width, height }) => {
     const canvas = Object.assign(document.createElement("canvas"), {

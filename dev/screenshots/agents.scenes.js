@@ -4,6 +4,7 @@ import {
   createGuest,
   signInDemoUser,
 } from "../../e2e/support/accounts";
+import { searchAgents } from "../../e2e/support/agents";
 import { openTab, pressButton } from "../../e2e/support/controls";
 import { test, updateDeviceSettings } from "../../e2e/support/device";
 
@@ -21,9 +22,6 @@ const openOwnProfile = async (page) => {
   await openTab(page, "Account");
   await page.getByRole("button", { name: "My agent profile" }).click();
 };
-
-const searchAgents = (page, text) =>
-  page.getByRole("searchbox", { name: "Name or brokerage" }).fill(text);
 
 test("feed", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));

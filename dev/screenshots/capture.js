@@ -11,7 +11,8 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
-const MAX_SETTLING_FRAME_COUNT = 8;
+const LAYOUT_FRAME_COUNT = 8;
+const MAX_SCREENSHOT_ATTEMPT_COUNT = 8;
 
 const waitForMap = (page) =>
   expect(
@@ -23,12 +24,12 @@ const waitForLayout = (page) =>
   page.evaluate(async (frameCount) => {
     for (let count = 0; count < frameCount; count += 1)
       await new Promise(requestAnimationFrame);
-  }, MAX_SETTLING_FRAME_COUNT);
+  }, LAYOUT_FRAME_COUNT);
 
 /** Retakes the screenshot until two in a row are equal, so images and layout have settled. */
 const saveSettledScreenshot = async (page, options) => {
   let previousImage = null;
-  for (let count = 0; count < MAX_SETTLING_FRAME_COUNT; count += 1) {
+  for (let count = 0; count < MAX_SCREENSHOT_ATTEMPT_COUNT; count += 1) {
     const image = await page.screenshot({ animations: "disabled", ...options });
     if (previousImage?.equals(image)) return;
     previousImage = image;

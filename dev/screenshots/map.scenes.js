@@ -5,9 +5,9 @@ import { pressButton } from "../../e2e/support/controls";
 import { test, updateDeviceSettings } from "../../e2e/support/device";
 import { getMap, longPressMap, searchMap } from "../../e2e/support/map";
 
-import { captureWhenVisible } from "./captureStates";
+import { captureAfterText, captureWhenVisible } from "./captureStates";
 
-// On the street map, but over a mile from the demo's homes.
+// On the street map, but over a mile from the demo's properties.
 const EMPTY_AREA_POSITION = { lat: 37.7552, lng: -122.4337 };
 
 const isNearbyList = ({ pathname }) => pathname === "/properties/nearby";
@@ -23,12 +23,9 @@ test("pins, overlapping pins and the list", async ({ openDevice }) => {
   );
 
   await pressButton(page, "Show list");
-  await captureWhenVisible(
-    page.getByText("731 Ashbury St"),
-    "map-list-distance",
-  );
+  await captureAfterText(page, "731 Ashbury St", "map-list-distance");
   await pressButton(page, "Sort by score");
-  await captureWhenVisible(page.getByText("San Francisco"), "map-list-score");
+  await captureAfterText(page, "San Francisco", "map-list-score");
 
   await pressButton(page, "Show map");
   await updateDeviceSettings(page, {
@@ -42,27 +39,21 @@ test("pins, overlapping pins and the list", async ({ openDevice }) => {
 test("search", async ({ openDevice }) => {
   const page = await openDemoMap(openDevice);
   await searchMap(page, "612 c");
-  await captureWhenVisible(page.getByText("612 Cole St"), "map-search-results");
+  await captureAfterText(page, "612 Cole St", "map-search-results");
 
   await searchMap(page, "240 central");
   await page.getByText("240 Central Ave", { exact: true }).click();
-  await captureWhenVisible(
-    page.getByText("Is this the same home?"),
-    "map-add-duplicate",
-  );
+  await captureAfterText(page, "Is this the same home?", "map-add-duplicate");
 });
 
-test("adding a home and starting a visit", async ({ openDevice }) => {
+test("adding a property and starting a visit", async ({ openDevice }) => {
   const page = await openDemoMap(openDevice);
   await longPressMap(page, { x: 40, y: -45 });
-  await captureWhenVisible(page.getByText("San Francisco, CA"), "map-add-home");
+  await captureAfterText(page, "San Francisco, CA", "map-add-property");
 
   await page.keyboard.press("Escape");
   await pressButton(page, "I'm here");
-  await captureWhenVisible(
-    page.getByText("San Francisco, CA"),
-    "map-start-visit",
-  );
+  await captureAfterText(page, "San Francisco, CA", "map-start-visit");
 });
 
 test("offline", async ({ openDevice }) => {
@@ -75,15 +66,17 @@ test("offline", async ({ openDevice }) => {
   await captureWhenVisible(getMap(page).getByRole("button"), "map-offline");
 
   await searchMap(page, "87 del");
-  await captureWhenVisible(
-    page.getByText("Searching only your own homes"),
+  await captureAfterText(
+    page,
+    "Searching only your own homes",
     "map-search-offline",
   );
   await pressButton(page, "Cancel");
   await pressButton(page, "I'm here");
   await pressButton(page, "Start visit");
-  await captureWhenVisible(
-    page.getByText("Enter the home's address."),
+  await captureAfterText(
+    page,
+    "Enter the home's address.",
     "map-start-visit-offline",
   );
 });
@@ -102,10 +95,7 @@ test("failed tiles and a failed list", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer(), {
     areMapTilesFailing: true,
   });
-  await captureWhenVisible(
-    page.getByText("731 Ashbury St"),
-    "map-list-without-tiles",
-  );
+  await captureAfterText(page, "731 Ashbury St", "map-list-without-tiles");
 
   await page.route(isNearbyList, () => {});
   await pressButton(page, "Sort by score");
@@ -119,31 +109,22 @@ test("failed tiles and a failed list", async ({ openDevice }) => {
   );
 });
 
-test("a town with no homes", async ({ openDevice }) => {
+test("a town with no properties", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer(), {
     position: EMPTY_AREA_POSITION,
   });
-  await captureWhenVisible(
-    page.getByText("Add the first home here"),
-    "map-empty",
-  );
+  await captureAfterText(page, "Add the first home here", "map-empty");
 
   await page.getByRole("searchbox").focus();
-  await captureWhenVisible(page.getByText("Find any home"), "map-search-empty");
+  await captureAfterText(page, "Find any home", "map-search-empty");
   await searchMap(page, "12 Quillfeather Ln");
-  await captureWhenVisible(
-    page.getByText("No matches."),
-    "map-search-no-matches",
-  );
+  await captureAfterText(page, "No matches.", "map-search-no-matches");
 
   await page.getByText("Add “12 Quillfeather Ln”").click();
-  await captureWhenVisible(page.getByText("Move the map"), "map-place-pin");
+  await captureAfterText(page, "Move the map", "map-place-pin");
 
   await pressButton(page, "Cancel");
   await pressButton(page, "Show list");
   await pressButton(page, "Sort by score");
-  await captureWhenVisible(
-    page.getByText("No homes here yet"),
-    "map-list-empty",
-  );
+  await captureAfterText(page, "No homes here yet", "map-list-empty");
 });

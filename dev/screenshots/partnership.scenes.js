@@ -25,7 +25,7 @@ const openComparison = async (page) => {
   await pressButton(page, "Compare");
 };
 
-test("compare", async ({ openDevice }) => {
+test("visit comparison", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));
   await openComparison(page);
   await captureAfterText(page, "differ on", "compare-default");
@@ -42,28 +42,32 @@ test("compare", async ({ openDevice }) => {
   await captureAfterText(page, "It takes two", "compare-empty");
 });
 
-test("ours", async ({ openDevice }) => {
+test("combined ranking", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));
   await captureLoadingAndError(page, {
-    name: "ours",
+    name: "combined-ranking",
     apiPath: "/partnership",
     openScreen: () => openCombinedRanking(page),
   });
-  await captureAfterText(page, "Differ on", "ours-default");
+  await captureAfterText(page, "Differ on", "combined-ranking-default");
 
   await page.getByRole("button", { name: "Differ on" }).click();
-  await captureAfterText(page, "Sam's notes", "ours-visit");
+  await captureAfterText(page, "Sam's notes", "combined-ranking-visit");
 
   await pressRow(page, "Photo 1");
   await captureWhenVisible(
     page.getByRole("button", { name: "Close" }),
-    "ours-photo",
+    "combined-ranking-photo",
   );
   await pressButton(page, "Close");
 
   await pressButton(page, "Back");
   await page.getByRole("button", { name: "Sam's score covered" }).click();
-  await captureAfterText(page, "Look anyway", "ours-visit-covered");
+  await captureAfterText(
+    page,
+    "Look anyway",
+    "combined-ranking-visit-hidden-score",
+  );
 
   await pressButton(page, "Back");
   await pressButton(page, "Partner");
@@ -81,7 +85,11 @@ test("linking", async ({ openDevice }) => {
   await createVisitAt(buyer, "12 Alder St");
   const page = await openDevice(buyer);
   await openCombinedRanking(page);
-  await captureAfterText(page, "Buying with someone?", "ours-no-partner");
+  await captureAfterText(
+    page,
+    "Buying with someone?",
+    "combined-ranking-no-partner",
+  );
 
   await pressButton(page, "Add a partner");
   await captureAfterText(page, "Choose a home together", "partner-default");
@@ -125,8 +133,8 @@ test("longest content", async ({ openDevice }) => {
 
   await pressButton(page, "Back");
   await pressButton(page, "Ours");
-  await captureAfterText(page, "Differ on", "ours-longest");
+  await captureAfterText(page, "Differ on", "combined-ranking-longest");
 
   await page.getByRole("button", { name: "Differ on" }).click();
-  await captureAfterText(page, "'s notes", "ours-visit-longest");
+  await captureAfterText(page, "'s notes", "combined-ranking-visit-longest");
 });

@@ -9,30 +9,25 @@ import { openPropertyBySearch, pressPin } from "../../e2e/support/map";
 import { createProperty } from "../../e2e/support/properties";
 import { publishReview } from "../../e2e/support/reviews";
 
-import { captureScreen } from "./capture";
-import { captureWhenVisible } from "./captureStates";
+import { captureScreen, scrollToHeading } from "./capture";
+import { captureAfterText, captureWhenVisible } from "./captureStates";
 
 const isPropertyDetail = ({ pathname }) =>
   /^\/properties\/[\da-f-]{36}$/.test(pathname);
 
-test("a reviewed home", async ({ openDevice }) => {
+test("a reviewed property", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer());
   await openPropertyBySearch(page, "731 Ashbury St");
-  await captureWhenVisible(page.getByText("Dana Reyes"), "property-reviewed");
+  await captureAfterText(page, "Dana Reyes", "property-reviewed");
 
-  await page
-    .getByRole("heading", { name: "Reviews" })
-    .evaluate((heading) => heading.scrollIntoView());
+  await scrollToHeading(page, "Reviews");
   await captureScreen(page, "property-reviews");
 });
 
-test("a visited home", async ({ openDevice }) => {
+test("a visited property", async ({ openDevice }) => {
   const page = await openDevice(await signInDemoUser("alex"));
   await pressPin(page, { address: "1428 Waller St, your visit" });
-  await captureWhenVisible(
-    page.getByText("reviewed nearby"),
-    "property-visited",
-  );
+  await captureAfterText(page, "reviewed nearby", "property-visited");
 
   await pressButton(page, "Record my visit");
   await captureScreen(page, "property-existing-visit");
@@ -43,13 +38,10 @@ test("a visited home", async ({ openDevice }) => {
   await captureScreen(page, "property-offline");
 });
 
-test("an agent at a home without reviews", async ({ openDevice }) => {
+test("an agent at a property without reviews", async ({ openDevice }) => {
   const page = await openDevice(await createAgent());
   await openPropertyBySearch(page, "710 Ashbury St");
-  await captureWhenVisible(
-    page.getByText("Claim as listing agent"),
-    "property-empty",
-  );
+  await captureAfterText(page, "Claim as listing agent", "property-empty");
 });
 
 test("loading, failed and at its longest", async ({ openDevice }) => {

@@ -21,6 +21,7 @@ import { captureScreen, scrollToHeading } from "./capture";
 import { captureAfterText, captureLoadingAndError } from "./captureStates";
 
 const DEMO_REVIEW_TEXT = "The best light on the block";
+const MAX_GUEST_REVIEWS_PER_DAY = 3;
 
 const openOwnReviews = async (page) => {
   await openTab(page, "Account");
@@ -87,6 +88,26 @@ test("a guest writes a review", async ({ openDevice }) => {
 
   await pressButton(page, "Discard draft");
   await captureAfterText(page, "Discard this", "reviews-editor-discard");
+});
+
+test("a guest at the daily review limit", async ({ openDevice }) => {
+  const guest = await createGuest();
+  for (let count = 0; count < MAX_GUEST_REVIEWS_PER_DAY; count += 1)
+    await publishReview(guest, await createProperty(guest));
+  const page = await openDevice(guest);
+  await openPropertyBySearch(page, "1239 Waller St");
+  await pressButton(page, "Write review");
+  await selectScores(page, {
+    Layout: 4,
+    Condition: 3,
+    Light: 5,
+    Location: 4,
+    Value: 4,
+  });
+  await fillField(page, "Your review", "Sunny kitchen and a deep garden.");
+
+  await pressButton(page, "Publish review");
+  await captureAfterText(page, "today's guest limit", "reviews-guest-limit");
 });
 
 test("an agent's own reviews", async ({ openDevice }) => {

@@ -49,7 +49,7 @@ test("shortlist share sheet", async ({ openDevice }) => {
   await captureScreen(page, "sharing-sheet-shortlist-picker");
 });
 
-test("home share sheet", async ({ openDevice }) => {
+test("property share sheet", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer());
   await openPropertyBySearch(page, "731 Ashbury St");
   await pressButton(page, "Share");

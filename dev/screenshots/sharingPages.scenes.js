@@ -54,7 +54,7 @@ test("shortlist, visit and photo pages", async ({ page }) => {
   await captureWebPage(page, "pages-visit-photo", { fullPage: false });
 });
 
-test("review, home and agent pages", async ({ page }) => {
+test("review, property and agent pages", async ({ page }) => {
   const guest = await createGuest();
   const { user: agent } = await signInDemoUser("dana");
   const reviews = await callApi(guest, `GET /agents/${agent.id}/reviews`);

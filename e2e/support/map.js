@@ -6,7 +6,7 @@ export const getMap = (page) =>
 export const searchMap = (page, text) =>
   page.getByRole("searchbox", { name: "Address, city or ZIP" }).fill(text);
 
-/** Holds the mouse down at `offset` pixels from the map's centre until "Add home here" opens. */
+/** Holds the mouse down at `offset` pixels from the map's center until "Add home here" opens. */
 export const longPressMap = async (page, offset = { x: 0, y: 0 }) => {
   const map = getMap(page);
   await expect(map).toHaveAttribute("aria-busy", "false");
@@ -21,7 +21,7 @@ export const longPressMap = async (page, offset = { x: 0, y: 0 }) => {
   await page.mouse.up();
 };
 
-/** Adds a home at the map's centre, and ends on its Property screen. */
+/** Adds a property at the map's center, and ends on its Property screen. */
 export const addPropertyByLongPress = async (page, address) => {
   await longPressMap(page);
   await page.getByRole("textbox", { name: "Address" }).fill(address);

@@ -18,12 +18,14 @@ export const publishReview = (credentials, property, overrides) =>
 export const claimListing = (credentials, property) =>
   callApi(credentials, "POST /claims", { propertyId: property.id });
 
-/** `action` is "approve" or "reject". */
-export const decideClaim = (claim, action) =>
-  runAdminAction({ model: "listings/listingclaim", id: claim.id, action });
-
-export const createApprovedClaim = async (credentials, property) =>
-  decideClaim(await claimListing(credentials, property), "approve");
+export const createApprovedClaim = async (credentials, property) => {
+  const { id } = await claimListing(credentials, property);
+  await runAdminAction({
+    model: "listings/listingclaim",
+    id,
+    action: "approve",
+  });
+};
 
 export const answerConcern = (credentials, concern, answer) =>
   callApi(credentials, `POST /concerns/${concern.id}/answer`, { answer });

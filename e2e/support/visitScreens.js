@@ -4,7 +4,7 @@ import { fillField, openTab, pressButton, pressRadio } from "./controls";
 import { createProperty } from "./properties";
 import { createVisit } from "./visits";
 
-/** Creates a home at `address` and a visit to it, which goes last unless it has scores. */
+/** Creates a property at `address` and a visit to it, which goes last unless it has scores. */
 export const createVisitAt = async (credentials, address, overrides) =>
   createVisit(
     credentials,

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import {
+  createAgent,
   createBuyer,
   createGuest,
   signInDemoUser,
@@ -32,17 +33,22 @@ const LONG_ADDRESS = "12800 Doctor Martin Luther King Junior Memorial Pkwy";
 
 /** Captures the screen once `text` is showing. */
 const captureAfterExactText = (page, text, name) =>
-  captureWhenVisible(getVisibleText(page, text), `notebook-${name}`);
+  captureWhenVisible(getVisibleText(page, text), `visits-${name}`);
 
 /** Captures the sheet that `buttonName` opens, then closes it. */
 const captureSheet = async (page, buttonName, name) => {
   await page.getByRole("button", { name: buttonName }).click();
   await expect(page.getByRole("dialog")).toBeInViewport();
-  await captureScreen(page, `notebook-${name}`);
+  await captureScreen(page, `visits-${name}`);
   // A focused button would get a keyboard focus ring.
   await page.evaluate(() => document.activeElement.blur());
   await page.keyboard.press("Escape");
   await expect(page.getByRole("dialog")).toBeHidden();
+};
+
+const openOwnVisitList = async (page) => {
+  await openTab(page, "Account");
+  await pressButton(page, "My homes");
 };
 
 const takeRoomPhotos = async (page, rooms) => {
@@ -79,6 +85,21 @@ test("My homes without visits", async ({ openDevice }) => {
   const page = await openDevice(await createBuyer());
   await openTab(page, "My homes");
   await captureAfterExactText(page, "No homes yet", "list-empty");
+});
+
+test("an agent's My homes", async ({ openDevice }) => {
+  const agent = await createAgent();
+  const emptyPage = await openDevice(agent);
+  await openOwnVisitList(emptyPage);
+  await captureAfterExactText(emptyPage, "No homes yet", "list-agent-empty");
+
+  await createVisitAt(agent, "12 Alder St", {
+    scores: { layout: 5, light: 4 },
+  });
+  await createVisitAt(agent, "34 Birch St", { scores: { layout: 3 } });
+  const page = await openDevice(agent);
+  await openOwnVisitList(page);
+  await captureAfterExactText(page, "34 Birch St", "list-agent");
 });
 
 test("visit detail and photo viewer", async ({ openDevice }) => {
@@ -125,7 +146,7 @@ test("visit editor", async ({ openDevice }) => {
   await fillField(page, "Asking price", "1.29m");
   await fillField(page, "Baths", "2.1");
   await fillField(page, "Square feet", "1600");
-  await captureAfterExactText(page, /half bath/, "editor-facts");
+  await captureAfterExactText(page, /half bath/, "editor-listing-attributes");
   await captureSheet(page, "Status: Visited", "editor-status");
 
   await pressButton(page, "Close");

@@ -1,0 +1,2 @@
+export const searchAgents = (page, text) =>
+  page.getByRole("searchbox", { name: "Name or brokerage" }).fill(text);
