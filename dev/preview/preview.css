@@ -68,7 +68,7 @@ textarea:focus {
   font-weight: 700;
 }
 
-/* Tailwind resets this colour, which React Native sets with placeholderTextColor. */
+/* Tailwind resets this color, which React Native sets with placeholderTextColor. */
 input:placeholder-shown,
 textarea:placeholder-shown,
 input::placeholder,

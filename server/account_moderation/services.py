@@ -25,7 +25,7 @@ def set_agent_verified(*, profile: AgentProfile, is_verified: bool) -> None:
 
 @transaction.atomic
 def reject_licence(*, profile: AgentProfile) -> None:
-    """Remove `profile` from the queue until its agent edits the licence number or region."""
+    """Remove `profile` from the queue until its agent edits the license number or region."""
     profile.verified = False
     profile.is_licence_rejected = True
     profile.save(update_fields=["verified", "is_licence_rejected"])

@@ -24,4 +24,4 @@ class IsAgent(BasePermission):
 
 def require_verified_agent(user: User) -> None:
     if not user.is_verified_agent:
-        raise ForbiddenError("agent_unverified", "The agent's licence is not verified.")
+        raise ForbiddenError("agent_unverified", "The agent's license is not verified.")

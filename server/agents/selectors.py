@@ -24,7 +24,7 @@ def _list_reviews_of_outer_agent() -> QuerySet[Review]:
 
 
 def search_agents(search_text: str) -> QuerySet[AgentProfile]:
-    """Return the agents whose name, brokerage, licence or state has each word of `search_text`."""
+    """Return the agents whose name, brokerage, license or state has each word of `search_text`."""
     words = search_text.lower().replace(",", " ").split()
     return list_agents().filter(*map(_build_word_filter, words))
 

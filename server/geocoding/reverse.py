@@ -28,10 +28,10 @@ def find_nearest_addresses(point: Point, radius_meters: float) -> list[GeoResult
 
 
 def find_nearest_locality(point: Point) -> GeoResult | None:
-    # A neighbour's ZIP code is right more often than that of the nearest ZIP code centroid.
-    if neighbours := find_nearest_addresses(point, LOCALITY_RADIUS_METERS):
-        neighbour = neighbours[0]
-        return GeoResult(neighbour.city, neighbour.region, *point, postcode=neighbour.postcode)
+    # A neighbor's ZIP code is right more often than that of the nearest ZIP code centroid.
+    if neighbors := find_nearest_addresses(point, LOCALITY_RADIUS_METERS):
+        neighbor = neighbors[0]
+        return GeoResult(neighbor.city, neighbor.region, *point, postcode=neighbor.postcode)
     postcode = order_by_distance(Postcode.objects.filter(has_street_delivery=True), point).first()
     if postcode is None:
         return None

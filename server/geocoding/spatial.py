@@ -1,7 +1,7 @@
 """Spatial queries, without PostGIS, on any model that has `lat` and `lng` columns.
 
 They share one GiST index on the Mercator projection of the two columns. Mercator has the same
-local scale in every direction, so planar distance orders neighbours correctly.
+local scale in every direction, so planar distance orders neighbors correctly.
 """
 
 import math

@@ -48,7 +48,7 @@ def accept_invitation(*, invitee: User, code: str) -> None:
     user_ids = sorted([inviter_id, invitee.id])
     for user_id in user_ids:
         lock_user(user_id)
-    # Read again under the lock, since the code may have just been used, replaced or cancelled.
+    # Read again under the lock, since the code may have just been used, replaced or canceled.
     inviter = get_invitation(invitee=invitee, code=code).inviter
     _refuse_existing_partnership(user_ids)
     PartnerInvitation.objects.filter(inviter__in=user_ids).delete()

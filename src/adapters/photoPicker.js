@@ -6,7 +6,7 @@ import {
 } from "expo-image-picker";
 import { Linking } from "react-native";
 
-// A cancelled or failed result has no assets, and there may be no pending result at all.
+// A canceled or failed result has no assets, and there may be no pending result at all.
 const getAssetUris = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
 /** The system's camera and photo library. Photos are URIs of files in a purgeable cache. */

@@ -1,4 +1,4 @@
-/** The values of a photo's `room`, in the order of a walkthrough. An unlabelled photo has "". */
+/** The values of a photo's `room`, in the order of a walkthrough. An unlabeled photo has "". */
 export const ROOM_LABELS = {
   exterior: "Exterior",
   living: "Living",

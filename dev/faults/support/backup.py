@@ -1,4 +1,4 @@
-"""Backs up the notebook's tables at TEST_DATABASE_URL: `python backup.py create|restore`."""
+"""Backs up the visit tables at TEST_DATABASE_URL: `python backup.py create|restore`."""
 
 import os
 import sys

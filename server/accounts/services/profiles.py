@@ -8,7 +8,7 @@ from accounts.models import AgentProfile, Role, User
 from core.errors import ForbiddenError
 
 REQUIRED_AGENT_FIELDS = ("licence_number", "brokerage", "region")
-# A number identifies a licence only together with the state that issued it.
+# A number identifies a license only together with the state that issued it.
 LICENCE_FIELDS = ("licence_number", "region")
 
 

@@ -72,7 +72,7 @@ def test_code_expires_after_48_hours(code, advance_clock):
     assert get_field_error_codes(response) == {"code": "invitation_invalid"}
 
 
-def test_cancelled_code_is_refused(inviter_client, invitee_client, code):
+def test_canceled_code_is_refused(inviter_client, invitee_client, code):
     inviter_client.delete("/partnership/invitation")
 
     response = accept_code(invitee_client, code)

@@ -5,10 +5,10 @@ from properties.models import Property
 from properties.tests.factories import PropertyFactory, create_reviewed_property
 from visits.tests.factories import VisitFactory
 
-NEIGHBOURHOOD_BBOX = "-122.46,37.76,-122.43,37.78"
+NEIGHBORHOOD_BBOX = "-122.46,37.76,-122.43,37.78"
 
 
-def get_content(client, bbox=NEIGHBOURHOOD_BBOX):
+def get_content(client, bbox=NEIGHBORHOOD_BBOX):
     return client.get("/properties", {"bbox": bbox}).json()
 
 

@@ -91,7 +91,7 @@ def test_answer_stays_after_the_claim_is_released(concern, claim):
     assert get_concern(BuyerFactory(), concern)["answer"] == "Replaced in 2022."
 
 
-def test_answer_of_a_deleted_agent_is_labelled_former_user(concern, claim):
+def test_answer_of_a_deleted_agent_is_labeled_former_user(concern, claim):
     post_answer(claim.agent, concern)
 
     claim.agent.delete()

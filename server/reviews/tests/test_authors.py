@@ -13,7 +13,7 @@ def get_author(review):
     return get_review(BuyerFactory(), review).json()["author"]
 
 
-def test_guest_is_labelled_guest_whatever_the_display_name():
+def test_guest_is_labeled_guest_whatever_the_display_name():
     review = ReviewFactory(author=GuestFactory(display_name="Dana Reyes"))
 
     author = get_author(review)
@@ -32,7 +32,7 @@ def test_upgraded_guest_is_shown_by_the_new_name():
     assert (author["displayName"], author["isGuest"]) == ("Robin Ellis", False)
 
 
-def test_deleted_author_is_labelled_former_user():
+def test_deleted_author_is_labeled_former_user():
     review = ReviewFactory()
 
     review.author.delete()
@@ -73,7 +73,7 @@ def test_user_id_of_a_non_agent_author_is_never_exposed(create_author):
 
 
 @pytest.mark.parametrize(("status", "expected"), [("approved", True), ("pending", False)])
-def test_earlier_review_by_the_listing_agent_is_labelled(status, expected):
+def test_earlier_review_by_the_listing_agent_is_labeled(status, expected):
     review = ReviewFactory()
 
     ListingClaimFactory(agent=review.author, property=review.property, status=status)

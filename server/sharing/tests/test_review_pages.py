@@ -59,13 +59,13 @@ def test_evening_review_keeps_its_date_in_the_united_states(client):
     assert "Jan 7, 2027" in client.get(share_public_target("review", review)["url"]).text
 
 
-def test_guests_review_is_labelled_guest(client):
+def test_guests_review_is_labeled_guest(client):
     link = share_public_target("review", ReviewFactory(author=GuestFactory()))
 
     assert "<strong>Guest</strong>" in client.get(link["url"]).text
 
 
-def test_deleted_author_is_labelled_former_user(client):
+def test_deleted_author_is_labeled_former_user(client):
     review = ReviewFactory()
     link = share_public_target("review", review)
 
@@ -74,7 +74,7 @@ def test_deleted_author_is_labelled_former_user(client):
     assert "<strong>Former user</strong>" in client.get(link["url"]).text
 
 
-def test_listing_agents_review_is_labelled(client):
+def test_listing_agents_review_is_labeled(client):
     review = ReviewFactory()
     ListingClaimFactory(property=review.property, agent=review.author)
 

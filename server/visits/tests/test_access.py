@@ -66,7 +66,7 @@ def test_another_users_photo_id_cannot_be_reused(buyer_client, buyer, foreign_ph
     assert response.status_code == 404
 
 
-def test_another_users_photo_cannot_be_labelled(buyer_client, foreign_photo):
+def test_another_users_photo_cannot_be_labeled(buyer_client, foreign_photo):
     buyer_client.post(
         "/visits", build_mutation(photoLabels=[{"id": foreign_photo.id, "caption": "x"}])
     )

@@ -28,7 +28,7 @@ def patch_storage_failure():
     return patch.object(FileSystemStorage, "save", side_effect=ConnectionRefusedError)
 
 
-def test_upload_adds_a_labelled_photo(buyer_client, visit):
+def test_upload_adds_a_labeled_photo(buyer_client, visit):
     upload_photo(buyer_client, visit, room="kitchen")
 
     assert list_visits(buyer_client)[0]["photos"][0]["room"] == "kitchen"

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { SHADOW_STYLE } from "../../constants/theme";
 import Icon from "../display/Icon";
 
-/** A pin whose tip stays at the centre of its parent while the map moves under it. */
+/** A pin whose tip stays at the center of its parent while the map moves under it. */
 const CenterPin = () => (
   <View
     pointerEvents="none"

@@ -7,7 +7,7 @@ const { accent, rating, surface } = COLORS;
 // The sky and the ground extend past the view box, so that they fill any `width`.
 const FULL_WIDTH = { x: -360, width: 792 };
 
-/** A house with its porch light on, in one of the theme's colour families. */
+/** A house with its porch light on, in one of the theme's color families. */
 const HouseDrawing = ({ size, width = size, palette = accent }) => (
   <Svg width={width} height={size} viewBox="0 0 72 72" aria-hidden>
     <Rect {...FULL_WIDTH} height={72} fill={palette.subtle} />

@@ -14,7 +14,7 @@ import RoomChips from "../photos/RoomChips";
 
 import CameraControls from "./CameraControls";
 
-/** A camera that stays open. Each photo goes to `importer`, labelled with the selected room. */
+/** A camera that stays open. Each photo goes to `importer`, labeled with the selected room. */
 const WalkthroughCamera = ({ title, importer, onClose }) => {
   const { Camera, haptics } = useAdapters();
   const cameraRef = useRef(null);

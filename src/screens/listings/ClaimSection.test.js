@@ -49,7 +49,7 @@ it("offers an unverified agent no claim", async () => {
   expect(screen.queryByText("Claim as listing agent")).not.toBeOnTheScreen();
 });
 
-it("tells an agent that their licence was rejected", async () => {
+it("tells an agent that their license was rejected", async () => {
   await renderProperty(
     buildAgentAccount({ verified: false, isLicenceRejected: true }),
   );

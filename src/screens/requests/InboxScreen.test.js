@@ -62,7 +62,7 @@ it("pauses requests", async () => {
   expect(await screen.findByText("Requests are paused")).toBeOnTheScreen();
 });
 
-it("tells an agent that their licence was rejected", async () => {
+it("tells an agent that their license was rejected", async () => {
   await renderInbox({ profile: { verified: false, isLicenceRejected: true } });
 
   expect(

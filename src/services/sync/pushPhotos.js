@@ -32,7 +32,7 @@ const uploadPhoto = async (
   visitId,
   photoId,
 ) => {
-  // The user may have removed or relabelled the photo while it waited for its turn.
+  // The user may have removed or relabeled the photo while it waited for its turn.
   const photo = findById(
     listCurrentPendingPhotos(visitStore, visitId),
     photoId,

@@ -36,7 +36,7 @@
       </li>
       <li>
         <strong>Reviews, listing agents’ answers and agent profiles</strong> are public, with your
-        name. A guest’s reviews are labelled “Guest”.
+        name. A guest’s reviews are labeled “Guest”.
       </li>
       <li>
         <strong>Second opinions</strong> show the agent the address, your question and its date,
