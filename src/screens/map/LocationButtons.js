@@ -11,7 +11,7 @@ import StartVisitModal from "../../modals/properties/StartVisitModal";
 /** The locate button, and "I'm here", which leads from the phone's position to the visit editor. */
 const LocationButtons = ({
   camera,
-  hasLocateButton,
+  isOverMap,
   onVisitStart,
   onSearchPress,
   onAddPress,
@@ -44,8 +44,8 @@ const LocationButtons = ({
   };
 
   return (
-    <View pointerEvents="box-none" className="items-end gap-3 px-4 pb-3">
-      {hasLocateButton ? (
+    <View pointerEvents="box-none" className="items-end gap-3 px-4">
+      {isOverMap ? (
         <IconButton
           icon="navigation"
           label="Show my location"
@@ -58,8 +58,8 @@ const LocationButtons = ({
         label="I'm here"
         icon="plus"
         isLoading={isStartingVisit}
-        className="min-w-32"
-        style={SHADOW_STYLE}
+        className={isOverMap ? "min-w-32" : "self-stretch"}
+        style={isOverMap ? SHADOW_STYLE : undefined}
         onPress={handleVisitPress}
       />
       {visitPosition ? (

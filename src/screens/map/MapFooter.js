@@ -8,7 +8,7 @@ import ExistingVisitModal from "../../modals/properties/ExistingVisitModal";
 
 import LocationButtons from "./LocationButtons";
 
-/** The buttons and the card that float above the tabs, with the sheets that they open. */
+/** The buttons and the card above the tabs, with the sheets that they open. */
 const MapFooter = ({
   camera,
   content,
@@ -26,6 +26,7 @@ const MapFooter = ({
     onSearchPress,
     onAddPress: () => startPositioning(),
   };
+  const hasCard = step === "positioning" || (step === "idle" && !isListShown);
   const pinPosition = isListShown ? camera.origin : camera.viewport;
 
   const handlePropertySelect = (property) => {
@@ -36,39 +37,47 @@ const MapFooter = ({
   };
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+    <View
+      pointerEvents="box-none"
+      className={
+        isListShown
+          ? "border-t border-surface-muted py-2"
+          : "absolute inset-x-0 bottom-0 gap-3"
+      }
+    >
       {step === "idle" ? (
         <LocationButtons
           camera={camera}
-          hasLocateButton={!isListShown}
+          isOverMap={!isListShown}
           onVisitStart={startVisit}
           {...fallbackActions}
         />
       ) : null}
-      <View
-        pointerEvents="box-none"
-        className="px-4 pb-3"
-        onLayout={({ nativeEvent }) =>
-          onCardHeightChange(nativeEvent.layout.height)
-        }
-      >
-        {step === "positioning" ? (
-          <PinPositionCard
-            address={address}
-            hasMap={!isListShown}
-            onConfirm={() => openForm({ ...pinPosition, address })}
-            onCancel={endCreation}
-          />
-        ) : null}
-        {step === "idle" && !isListShown ? (
-          <MapSummaryCard
-            content={content}
-            camera={camera}
-            filter={filter}
-            {...fallbackActions}
-          />
-        ) : null}
-      </View>
+      {hasCard ? (
+        <View
+          pointerEvents="box-none"
+          className="px-4 pb-3"
+          onLayout={({ nativeEvent }) =>
+            onCardHeightChange(nativeEvent.layout.height)
+          }
+        >
+          {step === "positioning" ? (
+            <PinPositionCard
+              address={address}
+              hasMap={!isListShown}
+              onConfirm={() => openForm({ ...pinPosition, address })}
+              onCancel={endCreation}
+            />
+          ) : (
+            <MapSummaryCard
+              content={content}
+              camera={camera}
+              filter={filter}
+              {...fallbackActions}
+            />
+          )}
+        </View>
+      ) : null}
       {step === "form" ? (
         <AddPropertyModal
           location={location}

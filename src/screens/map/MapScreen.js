@@ -8,7 +8,6 @@ import MapFilterChips from "../../components/map/MapFilterChips";
 import MapSearchBar from "../../components/map/MapSearchBar";
 import NearbyList from "../../components/map/NearbyList";
 import SearchPanel from "../../components/map/SearchPanel";
-import BottomInsetContext from "../../contexts/BottomInsetContext";
 import { useMapCamera } from "../../hooks/map/useMapCamera";
 import { useMapContent } from "../../hooks/map/useMapContent";
 import { usePropertyCreation } from "../../hooks/map/usePropertyCreation";
@@ -17,7 +16,6 @@ import MapFooter from "./MapFooter";
 import PropertyMap from "./PropertyMap";
 
 const ATTRIBUTION_MARGIN = 8;
-const FLOATING_BUTTON_INSET = 64;
 
 const MapScreen = ({ navigation }) => {
   const insets = useSafeAreaInsets();
@@ -84,14 +82,12 @@ const MapScreen = ({ navigation }) => {
           <MapFilterChips value={filter} onChange={setFilter} />
           <OfflineBanner className="mx-4 mt-1.5 self-start border border-stroke" />
           {isListShown ? (
-            <BottomInsetContext value={FLOATING_BUTTON_INSET}>
-              <NearbyList
-                origin={camera.origin}
-                filter={filter}
-                hasMapFailed={hasMapFailed}
-                onAddPress={() => propertyCreation.startPositioning()}
-              />
-            </BottomInsetContext>
+            <NearbyList
+              origin={camera.origin}
+              filter={filter}
+              hasMapFailed={hasMapFailed}
+              onAddPress={() => propertyCreation.startPositioning()}
+            />
           ) : null}
           <MapFooter
             camera={camera}
