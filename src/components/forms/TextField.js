@@ -58,6 +58,8 @@ const TextField = ({
           {label}
         </Typography>
       )}
+      {/* Under a tall field, an error could be hidden by the action bar. */}
+      {multiline ? <FieldError message={error} /> : null}
       <View
         className={clsx(
           "flex-row items-center rounded-input border bg-surface",
@@ -82,7 +84,7 @@ const TextField = ({
         />
         {trailing}
       </View>
-      <FieldError message={error} />
+      {multiline ? null : <FieldError message={error} />}
       {hint && !error ? (
         <Typography variant="caption" tone="secondary">
           {hint}
