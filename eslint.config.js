@@ -28,8 +28,8 @@ const TEST_FILES = ["**/*.test.js", "**/*.perf-test.js"];
 
 module.exports = defineConfig([
   globalIgnores([
-    "server/.venv",
-    "server/staticfiles",
+    "server",
+    "test-results",
     "**/dist",
     "**/.expo",
     "dev/preview/public/generated",
