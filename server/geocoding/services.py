@@ -29,9 +29,12 @@ class AddressRow(NamedTuple):
 STREET_COLUMNS = ("name_key", "street_name", "city", "region", "postcode", "lat", "lng")
 
 
-@transaction.atomic
 def add_imported_addresses(*, rows: Sequence[AddressRow]) -> int:
-    """Add the `rows` that the index lacks, and return their count."""
+    """Add the `rows` that the index lacks, and return their count.
+
+    Each table commits separately, addresses last. In one transaction, concurrent batches would
+    wait for each other on the streets and words that they share.
+    """
     streets = {(row.street_name, row.city, row.region, row.postcode): row for row in rows}
     street_rows = [
         (name_key, *street, row.lat, row.lng)

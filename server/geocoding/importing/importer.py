@@ -31,7 +31,7 @@ class ImportSummary:
 def import_address_file(
     path: Path, postcode_lookup: PostcodeLookup, report_progress: Callable[[int], object]
 ) -> ImportSummary:
-    """Import `path` in one transaction per batch. `report_progress` gets the file's offset."""
+    """Import `path` batch by batch. `report_progress` gets the file's offset."""
     summary = ImportSummary()
     pending_writes: deque[Future[int]] = deque()
     with path.open("rb") as file, ThreadPoolExecutor(WRITER_COUNT) as executor:
