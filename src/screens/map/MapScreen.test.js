@@ -74,6 +74,20 @@ describe("pins", () => {
     expect(getPinLabels()).toContain(REVIEWED_PIN);
   });
 
+  it("are no longer requested for the area that a pan has left", async () => {
+    const { fakeApi } = await renderMapScreen({
+      handlers: { "GET /properties": neverRespond },
+    });
+    const staleRequest = fakeApi
+      .getRequests("GET /properties")
+      .find(({ signal }) => !signal.aborted);
+
+    fireEvent(getMapView(), "idle", { lat: 37.769, lng: -122.447, zoom: 15.5 });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(staleRequest.signal.aborted).toBe(true);
+  });
+
   it("open Property", async () => {
     await renderMapScreen({ data: DATA });
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { receiveEvent } from "../../../dev/fakes/adapters/webSocket";
 import { refuseField } from "../../../dev/fakes/api/responses";
 import {
   buildAgentAccount,
@@ -47,6 +48,19 @@ it("opens the map from the empty state", async () => {
   await pressButton("Open the map");
 
   expect(await screen.findByText("Add the first home here")).toBeOnTheScreen();
+});
+
+it("downloads only the thumbnail of a row's photo", async () => {
+  const { adapters, fakeApi } = await renderList();
+  fakeApi.data.visits.push(
+    buildVisitAt("12 Alder St", { photos: [buildPhoto()] }),
+  );
+
+  await act(async () => receiveEvent(adapters, "visits"));
+  await screen.findByText("12 Alder St");
+
+  const requests = fakeApi.getRequests("GET /photos/:id");
+  expect(requests.map(({ query }) => query.size)).toEqual(["thumbnail"]);
 });
 
 it("offers a guest an account", async () => {
