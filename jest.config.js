@@ -36,6 +36,9 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores the default is one process, whose heap would grow with every test file.
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     createPlatformProject("ios"),
     createPlatformProject("android"),
